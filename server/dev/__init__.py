@@ -1,0 +1,1 @@
+"""Development entry point, fakes and demo data. Production code never imports this."""

@@ -1,0 +1,7 @@
+"""The fakes that development and tests hand to `create_app`."""
+
+from ikemori.integrations.services import Services
+
+
+def create_fake_services() -> Services:
+    return Services()

@@ -1,0 +1,1 @@
+"""The Ikemori server."""

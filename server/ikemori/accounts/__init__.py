@@ -1,0 +1,1 @@
+"""Profiles, sign-in, sessions and the per-account revision counter."""

@@ -1,0 +1,1 @@
+"""Advisor conversations and photo scans."""

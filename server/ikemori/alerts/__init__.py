@@ -1,0 +1,1 @@
+"""Pond alerts and their delivery."""

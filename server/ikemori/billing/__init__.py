@@ -1,0 +1,1 @@
+"""Plans, plan limits, subscriptions and studio credits."""

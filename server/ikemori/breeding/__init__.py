@@ -1,0 +1,1 @@
+"""Pairing analysis and offspring images."""

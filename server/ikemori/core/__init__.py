@@ -1,0 +1,1 @@
+"""Settings, database access, errors, mail and realtime, shared by all features."""

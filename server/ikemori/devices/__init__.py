@@ -1,0 +1,1 @@
+"""Controllers, smart plugs and their automation."""

@@ -1,0 +1,1 @@
+"""Interfaces and production adapters for external systems."""

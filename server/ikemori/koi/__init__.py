@@ -1,0 +1,1 @@
+"""Koi, their measurements, history and ancestry."""

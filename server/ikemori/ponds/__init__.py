@@ -1,0 +1,1 @@
+"""Ponds, water tests, feeding plans, journal entries and reminders."""

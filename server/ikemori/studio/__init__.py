@@ -1,0 +1,1 @@
+"""Studio cards and their public pages."""

@@ -1,0 +1,1 @@
+"""Push and pull of the records that phones keep offline."""

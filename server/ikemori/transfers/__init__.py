@@ -1,0 +1,1 @@
+"""Passing a koi and its history to a new owner."""

@@ -1,0 +1,3 @@
+from ikemori.core.feature import Feature
+
+FEATURE = Feature()

@@ -1,0 +1,1 @@
+"""Vet and city search."""

@@ -1,0 +1,17 @@
+import socket
+import time
+
+
+def find_free_port():
+    with socket.socket() as listener:
+        listener.bind(("127.0.0.1", 0))
+        return listener.getsockname()[1]
+
+
+def wait_until(predicate, timeout_seconds=30):
+    """Return the first truthy result of `predicate`, or fail after `timeout_seconds`."""
+    deadline = time.monotonic() + timeout_seconds
+    while not (result := predicate()):
+        assert time.monotonic() < deadline, f"Condition not met within {timeout_seconds} s"
+        time.sleep(0.05)
+    return result
