@@ -11,7 +11,7 @@ from ikemori.advisor import feature as advisor
 from ikemori.alerts import feature as alerts
 from ikemori.billing import feature as billing
 from ikemori.breeding import feature as breeding
-from ikemori.core import health
+from ikemori.core import health, pages
 from ikemori.core.api import ApiApplication
 from ikemori.core.background import init_celery
 from ikemori.core.crash_reports import init_crash_reports
@@ -37,7 +37,7 @@ from ikemori.transfers import feature as transfers
 from ikemori.vets import feature as vets
 
 FEATURES = [
-    Feature(blueprints=[health.blueprint]),
+    Feature(blueprints=[health.blueprint, pages.blueprint]),
     account_deletion.FEATURE,
     accounts.FEATURE,
     advisor.FEATURE,
