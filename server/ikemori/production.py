@@ -1,10 +1,16 @@
 """Builds the application from the environment, with the real services."""
 
+from ikemori.accounts.email_addresses import find_email_address
 from ikemori.app import create_app
 from ikemori.core.api import ApiApplication
 from ikemori.core.settings import Settings, load_settings
+from ikemori.integrations.push import SocketAndEmailPushSender
 from ikemori.integrations.services import Services
 
 
 def create_production_app() -> ApiApplication:
-    return create_app(load_settings(Settings), Services())
+    settings = load_settings(Settings)
+    services = Services(
+        push_sender=SocketAndEmailPushSender(find_email_address),
+    )
+    return create_app(settings, services)

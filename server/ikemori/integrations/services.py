@@ -4,10 +4,12 @@ from dataclasses import dataclass
 
 from flask import current_app
 
+from ikemori.integrations.push import PushSender
+
 
 @dataclass(frozen=True)
 class Services:
-    pass
+    push_sender: PushSender
 
 
 def get_services() -> Services:
