@@ -1,0 +1,1 @@
+"""A fake model with canned replies and drawn images."""

@@ -1,0 +1,1 @@
+"""One module per prompt name, with `build_reply(prompt)`, which returns the JSON object."""
