@@ -4,6 +4,7 @@ from ikemori.accounts.email_addresses import find_email_address
 from ikemori.app import create_app
 from ikemori.core.api import ApiApplication
 from ikemori.core.settings import Settings, load_settings
+from ikemori.integrations.openai_compatible import ModelSettings, OpenAiCompatibleClient
 from ikemori.integrations.push import SocketAndEmailPushSender
 from ikemori.integrations.services import Services
 
@@ -11,6 +12,7 @@ from ikemori.integrations.services import Services
 def create_production_app() -> ApiApplication:
     settings = load_settings(Settings)
     services = Services(
+        model_client=OpenAiCompatibleClient(load_settings(ModelSettings)),
         push_sender=SocketAndEmailPushSender(find_email_address),
     )
     return create_app(settings, services)

@@ -4,11 +4,13 @@ from dataclasses import dataclass
 
 from flask import current_app
 
+from ikemori.integrations.model import ModelClient
 from ikemori.integrations.push import PushSender
 
 
 @dataclass(frozen=True)
 class Services:
+    model_client: ModelClient
     push_sender: PushSender
 
 
