@@ -17,7 +17,7 @@ def test_page_follows_accept_language(app, accept_language, expected_language):
     with app.test_request_context(headers={"Accept-Language": accept_language}):
         response = render_missing_page("pages:openInApp", "pages:tagline")
 
-    assert f'<html lang="{expected_language}">' in response.text
+    assert f'<html lang="{expected_language}">' in response.get_data(as_text=True)
 
 
 def test_stylesheet_is_public(client):
