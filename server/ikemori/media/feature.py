@@ -1,4 +1,4 @@
 from ikemori.core.feature import Feature
-from ikemori.media import models  # noqa: F401
+from ikemori.media import routes
 
-FEATURE = Feature()
+FEATURE = Feature(blueprints=[routes.blueprint])

@@ -2,7 +2,8 @@ from datetime import datetime
 from uuid import UUID
 
 from ikemori.accounts.schemas import SyncedRecordResponse
-from ikemori.core.schemas import Instant, RequestSchema
+from ikemori.core.schemas import Instant, QuerySchema, RequestSchema
+from ikemori.media.uploads import UploadedFile
 
 
 class PhotoFields(RequestSchema):
@@ -17,3 +18,8 @@ class PhotoRecord(SyncedRecordResponse):
     taken_at: datetime
     url: str | None
     thumbnail_url: str | None
+
+
+class PhotoUploadForm(QuerySchema):
+    photo_id: UUID
+    file: UploadedFile

@@ -1,0 +1,14 @@
+"""What a push causes in other features."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+
+def apply_push_effects(
+    owner_id: UUID, removed_koi_ids: Collection[UUID], deleted_pond_ids: Collection[UUID]
+) -> None:
+    """React to koi that died or were deleted, and to deleted ponds.
+
+    Runs in the transaction of the push, under the owner's profile lock, before the push writes or
+    deletes any row. It must not commit, and must leave network calls to `run_after_commit`.
+    """
