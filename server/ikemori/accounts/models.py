@@ -39,6 +39,8 @@ class Profile(Base):
     plan: Mapped[Plan] = mapped_column(default="free")
     studio_credits: Mapped[int] = mapped_column(default=0)
     credits_reset_at: Mapped[date | None]
+    # The day of the month on which credits reset; a short month moves only `credits_reset_at`.
+    credits_reset_day: Mapped[int | None]
     storefront_slug: Mapped[str] = mapped_column(
         unique=True, default=lambda: f"koi-{uuid4().hex[:10]}"
     )

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from flask import current_app
 
 from ikemori.integrations.model import ModelClient
+from ikemori.integrations.purchases import AppStoreVerifier, GooglePlayVerifier
 from ikemori.integrations.push import PushSender
 
 
@@ -12,6 +13,9 @@ from ikemori.integrations.push import PushSender
 class Services:
     model_client: ModelClient
     push_sender: PushSender
+    # None when the operator has not configured the store; its purchases then grant nothing.
+    app_store_verifier: AppStoreVerifier | None = None
+    google_play_verifier: GooglePlayVerifier | None = None
 
 
 def get_services() -> Services:
