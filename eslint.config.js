@@ -28,6 +28,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     files: ['**/*.{ts,tsx,mts}'],
+    languageOptions: { parser: require('@typescript-eslint/parser') },
     rules: {
       // tsc checks these, and far faster.
       'import/namespace': 'off',
