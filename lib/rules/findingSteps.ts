@@ -1,0 +1,174 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { WATER_BANDS } from '@/lib/generated/waterBands';
+import { isFreeAmmoniaHighRisk } from './ammonia';
+import {
+  BAKING_SODA_PH,
+  calculateBakingSodaDose,
+  calculateChangeVolumeL,
+  calculateSaltG,
+  DEFAULT_TARGET_KH_DH,
+} from './doses';
+import { isFeedingSuspended, MIN_FEEDING_TEMP_C } from './feeding';
+import {
+  getReadingValues,
+  getWorstStatus,
+  type WaterReadings,
+  type WaterValues,
+} from './waterStatus';
+
+export type Calculator =
+  'volume' | 'bakingSoda' | 'salt' | 'waterChange' | 'freeAmmonia';
+
+type PlainStepType =
+  | 'aerate'
+  | 'stopFeeding'
+  | 'stopFeedingCold'
+  | 'halveFeeding'
+  | 'feedWheatgerm'
+  | 'checkFilter'
+  | 'bindAmmonia'
+  | 'measurePhAndTemp'
+  | 'measureKh'
+  | 'measureAmmoniaFirst'
+  | 'noBakingSoda'
+  | 'comparePhMorningEvening'
+  | 'noAcid'
+  | 'removeSludge'
+  | 'addMinerals'
+  | 'shade'
+  | 'keepIceHole'
+  | 'leaveUndisturbed'
+  | 'reduceStock'
+  | 'retestTomorrow'
+  | 'retestSoon';
+
+export type FindingStep =
+  | { type: PlainStepType }
+  | {
+      type: 'changeWater' | 'changeWaterGradually';
+      changePct: number;
+      volumeL: number;
+    }
+  | {
+      type: 'addBakingSoda';
+      gramsPerDay: number;
+      dayCount: number;
+      targetKhDh: number;
+    }
+  | { type: 'addSalt'; grams: number; saltPct: number };
+
+export const STEP_CALCULATORS: Partial<
+  Record<FindingStep['type'], Calculator>
+> = {
+  changeWater: 'waterChange',
+  changeWaterGradually: 'waterChange',
+  addBakingSoda: 'bakingSoda',
+  measureAmmoniaFirst: 'bakingSoda',
+  addSalt: 'salt',
+  measurePhAndTemp: 'freeAmmonia',
+};
+
+const SMALL_CHANGE_PCT = 10;
+const MEDIUM_CHANGE_PCT = 20;
+const LARGE_CHANGE_PCT = 30;
+const NITRITE_SALT_PCT = 0.1;
+/** Below this pH, a large change with ordinary tap water lifts the pH noticeably. */
+const TAP_WATER_MIN_PH = 7.5;
+/** Stands in for an unknown temperature: warmth makes ammonia more toxic. */
+const WORST_CASE_TEMP_C = WATER_BANDS.bands.tempC.amberMax;
+/** A filter stalls at low KH, so an older ammonia value does not clear a dose. */
+const MAX_AMMONIA_AGE_MS = 2 * millisecondsInDay;
+
+/** True if the ammonia would be high risk once the pH has risen. */
+export function isPhRiseDangerous({ ammoniaMgL, tempC }: WaterValues): boolean {
+  return isFreeAmmoniaHighRisk({
+    ammoniaMgL,
+    pH: BAKING_SODA_PH,
+    tempC: tempC ?? WORST_CASE_TEMP_C,
+  });
+}
+
+/** True if one large water change could shock the fish or make the ammonia toxic. */
+export function needsGradualChange(values: WaterValues): boolean {
+  const { pH } = values;
+  if (pH != null && pH < WATER_BANDS.bands.pH.amberMin) return true;
+  return (pH == null || pH < TAP_WATER_MIN_PH) && isPhRiseDangerous(values);
+}
+
+function getChangePct(readings: WaterReadings): number {
+  const values = getReadingValues(readings);
+  if (needsGradualChange(values)) return SMALL_CHANGE_PCT;
+  if (isFeedingSuspended(readings)) return LARGE_CHANGE_PCT;
+  const isCold = (values.tempC ?? Infinity) < WATER_BANDS.bands.tempC.greenMin;
+  if (isCold) return SMALL_CHANGE_PCT;
+  return getWorstStatus({ nitrateMgL: values.nitrateMgL }) === 'red'
+    ? LARGE_CHANGE_PCT
+    : MEDIUM_CHANGE_PCT;
+}
+
+/** Returns the one water change that serves every finding of `readings`. */
+export function getWaterChangeStep(
+  readings: WaterReadings,
+  volumeL: number
+): FindingStep {
+  const changePct = getChangePct(readings);
+  return {
+    type: needsGradualChange(getReadingValues(readings))
+      ? 'changeWaterGradually'
+      : 'changeWater',
+    changePct,
+    volumeL: calculateChangeVolumeL(volumeL, changePct),
+  };
+}
+
+/** Returns `mildStep` unless the water forbids feeding altogether. */
+export function getFeedingStep(
+  readings: WaterReadings,
+  mildStep: 'halveFeeding' | 'feedWheatgerm'
+): FindingStep {
+  if (isFeedingSuspended(readings)) return { type: 'stopFeeding' };
+  const isTooCold = (readings.tempC?.value ?? Infinity) < MIN_FEEDING_TEMP_C;
+  return { type: isTooCold ? 'stopFeedingCold' : mildStep };
+}
+
+export function getSaltStep(volumeL: number): FindingStep {
+  return {
+    type: 'addSalt',
+    grams: calculateSaltG(volumeL, NITRITE_SALT_PCT),
+    saltPct: NITRITE_SALT_PCT,
+  };
+}
+
+/** Returns the steps that raise KH. A dose needs a fresh and safe ammonia value. */
+export function getRaiseKhSteps(
+  readings: WaterReadings,
+  volumeL: number,
+  now: Date
+): FindingStep[] {
+  const { khDh, ammoniaMgL, tempC } = readings;
+  if (isPhRiseDangerous(getReadingValues(readings)))
+    return [{ type: 'noBakingSoda' }, getWaterChangeStep(readings, volumeL)];
+  if (!khDh) return [{ type: 'measureKh' }];
+  if (
+    !ammoniaMgL ||
+    now.getTime() - Date.parse(ammoniaMgL.takenAt) > MAX_AMMONIA_AGE_MS
+  )
+    return [{ type: 'measureAmmoniaFirst' }];
+
+  const dose = calculateBakingSodaDose({
+    volumeL,
+    currentKhDh: khDh.value,
+    targetKhDh: DEFAULT_TARGET_KH_DH,
+    ammoniaMgL: ammoniaMgL.value,
+    tempC: tempC?.value ?? WORST_CASE_TEMP_C,
+  });
+  if (dose.outcome !== 'dose') return [];
+  return [
+    {
+      type: 'addBakingSoda',
+      gramsPerDay: dose.gramsPerDay,
+      dayCount: dose.dayCount,
+      targetKhDh: DEFAULT_TARGET_KH_DH,
+    },
+  ];
+}
