@@ -1,4 +1,4 @@
 from ikemori.core.feature import Feature
-from ikemori.ponds import models  # noqa: F401
+from ikemori.ponds.spreadsheet_import import routes as import_routes
 
-FEATURE = Feature()
+FEATURE = Feature(blueprints=[import_routes.blueprint])

@@ -1,0 +1,1 @@
+"""Imports water tests from a CSV or xlsx file."""

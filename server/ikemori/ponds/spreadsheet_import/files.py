@@ -1,0 +1,164 @@
+"""Turns the bytes of a CSV or xlsx file into rows of text, within the import's limits."""
+
+import csv
+import re
+from collections.abc import Iterable, Iterator
+from contextlib import closing
+from dataclasses import dataclass, field
+from datetime import datetime
+from io import BytesIO, StringIO
+from itertools import islice
+from zipfile import ZipFile
+
+from charset_normalizer import from_bytes
+from openpyxl import load_workbook
+from openpyxl.worksheet.worksheet import Worksheet
+
+from ikemori.core.errors import ApiError
+from ikemori.ponds.spreadsheet_import.dates import format_spreadsheet_datetime
+from ikemori.ponds.spreadsheet_import.headers import HEADER_SEARCH_ROW_COUNT, Row, score_table
+from ikemori.reference_data import load_table
+
+IMPORT_LIMITS = load_table("import_limits")
+# Columns beyond this one are not read.
+MAX_COLUMN_COUNT = 100
+MAX_SHEET_COUNT = 50
+XLSX_LAST_ROW = 1_048_576
+DELIMITERS = ",;\t|"
+DELIMITER_SAMPLE_LENGTH = 32_000
+# What Excel saves in the five languages.
+ENCODINGS = ["utf_8", "utf_16", "cp1252", "cp932"]
+ZIP_SIGNATURE = b"PK\x03\x04"
+# The signatures of legacy or encrypted Excel files, PDF, PNG and JPEG.
+UNSUPPORTED_SIGNATURES = (b"\xd0\xcf\x11\xe0", b"%PDF", b"\x89PNG", b"\xff\xd8\xff")
+DELIMITER_HINT_PATTERN = re.compile(r"\Asep=.(?=[\r\n])")
+
+
+@dataclass(frozen=True)
+class Table:
+    """The rows of a file that are not blank."""
+
+    rows: list[Row]
+    is_delimited_text: bool
+    sheet_names: list[str] = field(default_factory=list)
+    sheet_index: int = 0
+
+
+def read_table(content: bytes, sheet_index: int | None) -> Table:
+    """Read `content`. Without `sheet_index`, take the sheet that looks most like a water log."""
+    if content.startswith(UNSUPPORTED_SIGNATURES):
+        raise _create_unreadable_error()
+    if content.startswith(ZIP_SIGNATURE):
+        return _read_xlsx(content, sheet_index)
+    return _read_csv(content)
+
+
+def check_row_count(row_count: int, allowance: int = 0) -> None:
+    max_rows = IMPORT_LIMITS["rowCount"]
+    if row_count > max_rows + allowance:
+        message = f"file must have at most {max_rows} rows"
+        raise ApiError(413, "tooManyRows", message, {"maxRows": max_rows})
+
+
+def create_size_error(limit_name: str) -> ApiError:
+    max_bytes = IMPORT_LIMITS[limit_name]
+    message = f"file exceeds the {limit_name} limit of {max_bytes}"
+    return ApiError(413, "spreadsheetTooLarge", message, {"maxBytes": max_bytes})
+
+
+def _create_unreadable_error() -> ApiError:
+    return ApiError(422, "unreadableSpreadsheet", "file must be a CSV or xlsx file")
+
+
+def _collect_rows(rows: Iterable[Row]) -> list[Row]:
+    """Return `rows` as a list, and stop reading as soon as there are too many."""
+    collected = []
+    for row in rows:
+        collected.append(row)
+        check_row_count(len(collected), allowance=HEADER_SEARCH_ROW_COUNT + 1)
+    return collected
+
+
+def _read_csv(content: bytes) -> Table:
+    decoded = from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
+    if decoded is None:
+        raise _create_unreadable_error()
+    text = DELIMITER_HINT_PATTERN.sub("", str(decoded))
+    sample = text[:DELIMITER_SAMPLE_LENGTH]
+    delimiter = max(DELIMITERS, key=lambda candidate: _score_delimiter(sample, candidate))
+    rows = _collect_rows(_iterate_csv_rows(text, delimiter, strict=True))
+    return Table(rows, is_delimited_text=True)
+
+
+def _score_delimiter(sample: str, delimiter: str) -> tuple[bool, tuple[int, int], int]:
+    rows = list(islice(_iterate_csv_rows(sample, delimiter, strict=False), HEADER_SEARCH_ROW_COUNT))
+    field_count, width = score_table(rows)
+    # Without a recognized header, the delimiter that occurs in most rows is taken. A comma counts
+    # for half, since it may be the decimal separator.
+    split_row_count = sum(len(row.cells) > 1 for row in rows) * (1 if delimiter == "," else 2)
+    has_header = field_count > 1
+    return has_header, (field_count, width) if has_header else (0, 0), split_row_count
+
+
+def _iterate_csv_rows(text: str, delimiter: str, strict: bool) -> Iterator[Row]:
+    lines = StringIO(text, newline="")
+    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=strict)
+    line = 1
+    try:
+        for cells in reader:
+            if "".join(cells).strip():
+                yield Row(line, cells[:MAX_COLUMN_COUNT])
+            line = reader.line_num + 1
+    except csv.Error as error:
+        # After an unclosed quote, no later row boundary can be trusted.
+        message = f"file is malformed from line {line}: {error}"
+        raise ApiError(422, "malformedCsv", message, {"line": line}) from None
+
+
+def _read_xlsx(content: bytes, sheet_index: int | None) -> Table:
+    try:
+        _check_unpacked_size(content)
+        with closing(load_workbook(BytesIO(content), read_only=True, data_only=True)) as workbook:
+            sheets = workbook.worksheets[:MAX_SHEET_COUNT]
+            if sheet_index is None:
+                sheet_index = sheets.index(max(sheets, key=_score_sheet))
+            if sheet_index >= len(sheets):
+                message = f"options.sheetIndex must be below {len(sheets)}, got {sheet_index}"
+                raise ApiError(422, "invalidInput", message)
+            rows = _collect_rows(_iterate_sheet_rows(sheets[sheet_index], XLSX_LAST_ROW))
+            return Table(rows, False, [sheet.title for sheet in sheets], sheet_index)
+    except ApiError:
+        raise
+    except Exception as error:
+        # openpyxl has no error class of its own: a damaged file raises whatever its parsers raise.
+        raise _create_unreadable_error() from error
+
+
+def _check_unpacked_size(content: bytes) -> None:
+    # ZipFile never unpacks more of a member than the size that the archive declares for it.
+    with ZipFile(BytesIO(content)) as archive:
+        if sum(member.file_size for member in archive.infolist()) > IMPORT_LIMITS["unpackedBytes"]:
+            raise create_size_error("unpackedBytes")
+
+
+def _score_sheet(sheet: Worksheet) -> int:
+    field_count, _width = score_table(list(_iterate_sheet_rows(sheet, HEADER_SEARCH_ROW_COUNT)))
+    return field_count
+
+
+def _iterate_sheet_rows(sheet: Worksheet, last_row: int) -> Iterator[Row]:
+    # Explicit bounds override the sheet's declared size, which some writers get wrong.
+    value_rows = sheet.iter_rows(max_row=last_row, max_col=MAX_COLUMN_COUNT, values_only=True)
+    for line, values in enumerate(value_rows, start=1):
+        if values.count(None) == len(values):
+            continue
+        width = max(index for index, value in enumerate(values) if value is not None) + 1
+        cells = [_format_cell(value) for value in values[:width]]
+        if "".join(cells).strip():
+            yield Row(line, cells)
+
+
+def _format_cell(value: object) -> str:
+    if isinstance(value, datetime):
+        return format_spreadsheet_datetime(value)
+    return "" if value is None else str(value)
