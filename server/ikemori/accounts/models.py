@@ -111,5 +111,5 @@ class Tombstone(Base):
         ForeignKey("profiles.id", ondelete="CASCADE"), primary_key=True
     )
     record_id: Mapped[UUID] = mapped_column(primary_key=True)
-    record_type: Mapped[RecordType]
+    record_type: Mapped[RecordType] = mapped_column(primary_key=True)
     revision: Mapped[int]

@@ -1,6 +1,6 @@
 """Base classes and field types for request and response schemas."""
 
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, timedelta, timezone
 from functools import cache
 from typing import Annotated, Any
 from uuid import UUID
@@ -13,6 +13,7 @@ from ikemori.reference_data import load_table
 TEXT_LIMITS = load_table("text_limits")
 MIN_YEAR = 1900
 MAX_YEAR = 2200
+EASTERNMOST_TIME_ZONE = timezone(timedelta(hours=14))
 # PostgreSQL cannot store U+0000 in a text column.
 STORABLE_TEXT_PATTERN = r"^[^\x00]*$"
 
@@ -67,6 +68,14 @@ def _convert_to_utc(value: datetime) -> datetime:
     return value.astimezone(UTC)
 
 
+def _clamp_to_now(value: datetime) -> datetime:
+    return min(value, datetime.now(UTC))
+
+
+def _clamp_to_today(value: date) -> date:
+    return min(value, datetime.now(EASTERNMOST_TIME_ZONE).date())
+
+
 Name = Annotated[
     str,
     StringConstraints(
@@ -81,5 +90,8 @@ Note = Annotated[
 ]
 Instant = Annotated[AwareDatetime, AfterValidator(_check_year), AfterValidator(_convert_to_utc)]
 Day = Annotated[date, AfterValidator(_check_year)]
+# A phone's clock can be ahead, so a future value is clamped instead of refused.
+PastInstant = Annotated[Instant, AfterValidator(_clamp_to_now)]
+PastDay = Annotated[Day, AfterValidator(_clamp_to_today)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]

@@ -6,9 +6,9 @@ from pydantic import Field
 
 from ikemori.accounts.schemas import SyncedRecordResponse
 from ikemori.core.schemas import (
-    Day,
     Name,
     Note,
+    PastDay,
     RequestSchema,
     ResponseSchema,
     limit_to_input_range,
@@ -46,8 +46,8 @@ class KoiFields(RequestSchema):
     sex: Sex = "unknown"
     birth_year: Annotated[int, limit_to_input_range("birthYear")] | None = None
     breeder: Name | None = None
-    acquired_on: Day | None = None
-    died_on: Day | None = None
+    acquired_on: PastDay | None = None
+    died_on: PastDay | None = None
     cover_photo_id: UUID | None = None
     mother_id: UUID | None = None
     father_id: UUID | None = None
@@ -77,7 +77,7 @@ class KoiRecord(SyncedRecordResponse):
 
 class MeasurementFields(RequestSchema):
     koi_id: UUID
-    date: Day
+    date: PastDay
     length_cm: Annotated[float, limit_to_input_range("lengthCm")]
     weight_g: Annotated[int, limit_to_input_range("weightG")] | None = None
     method: MeasurementMethod = "manual"
@@ -93,7 +93,7 @@ class MeasurementRecord(SyncedRecordResponse):
 
 class HistoryEventFields(RequestSchema):
     koi_id: UUID
-    date: Day
+    date: PastDay
     type: HistoryEventType
     text: Note = ""
     pond_id: UUID | None = None

@@ -2,14 +2,14 @@ from datetime import datetime
 from uuid import UUID
 
 from ikemori.accounts.schemas import SyncedRecordResponse
-from ikemori.core.schemas import Instant, QuerySchema, RequestSchema
+from ikemori.core.schemas import PastInstant, QuerySchema, RequestSchema
 from ikemori.media.uploads import UploadedFile
 
 
 class PhotoFields(RequestSchema):
     koi_id: UUID | None = None
     test_id: UUID | None = None
-    taken_at: Instant
+    taken_at: PastInstant
 
 
 class PhotoRecord(SyncedRecordResponse):

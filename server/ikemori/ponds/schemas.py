@@ -13,6 +13,7 @@ from ikemori.core.schemas import (
     Longitude,
     Name,
     Note,
+    PastInstant,
     RequestSchema,
     ResponseSchema,
     limit_to_input_range,
@@ -38,7 +39,7 @@ class PondFields(RequestSchema):
     lat: Latitude | None = None
     lng: Longitude | None = None
     time_zone: TimeZone = "UTC"
-    archived_at: Instant | None = None
+    archived_at: PastInstant | None = None
     feeding_pct: Annotated[int, limit_to_input_range("feedingPct")] = 100
     alert_temp_high_c: TempC = 28
     alert_temp_low_c: TempC = 4
@@ -60,7 +61,7 @@ class PondRecord(SyncedRecordResponse):
 
 
 class WaterValueFields(RequestSchema):
-    taken_at: Instant
+    taken_at: PastInstant
     temp_c: TempC | None = None
     ph: Annotated[float, limit_to_input_range("pH")] | None = Field(default=None, alias="pH")
     ammonia_mg_l: Annotated[float, limit_to_input_range("ammoniaMgL")] | None = None
@@ -100,7 +101,7 @@ class FeedingPlanFields(RequestSchema):
     grams_per_day: Annotated[float, limit_to_input_range("eventAmount")]
     feeds_per_day: int = Field(ge=0, le=24)
     total_weight_g: Annotated[int, limit_to_input_range("totalWeightG")] | None = None
-    computed_at: Instant
+    computed_at: PastInstant
 
 
 class FeedingPlanRecord(SyncedRecordResponse):
@@ -114,7 +115,7 @@ class FeedingPlanRecord(SyncedRecordResponse):
 
 class PondEventFields(RequestSchema):
     pond_id: UUID
-    at: Instant
+    at: PastInstant
     type: PondEventType
     amount: Annotated[float, limit_to_input_range("eventAmount")] | None = None
     text: Note | None = None

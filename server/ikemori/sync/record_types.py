@@ -91,3 +91,4 @@ REFERENCES_TO = {
     model: [reference for reference in REFERENCES if reference.target is model]
     for model in RECORD_TYPE_NAMES
 }
+PARENT_REFERENCES = [reference for reference in REFERENCES_TO[Koi] if reference.source is Koi]

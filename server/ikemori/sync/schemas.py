@@ -1,6 +1,6 @@
 """The messages of push and pull. The variants for each record type are built from RECORD_TYPES."""
 
-from typing import Annotated, Any, Literal, Union
+from typing import Annotated, Any, Literal, Union, get_args
 from uuid import UUID
 
 from pydantic import BaseModel, Field, GetPydanticSchema, RootModel, create_model
@@ -19,7 +19,7 @@ Action = Literal["create", "update", "delete"]
 
 
 class Operation(RequestSchema):
-    """What all operations share. `OPERATION_SCHEMAS` holds the variants that type `fields`."""
+    """An operation whose `fields` are yet to be validated with one of `FIELDS_SCHEMAS`."""
 
     id: UUID
     action: Action
@@ -51,26 +51,26 @@ def _create_update_schema(name: str, fields_schema: type[RequestSchema]) -> type
     return create_model(name, __base__=RequestSchema, **fields)
 
 
-def _create_operation_schemas() -> dict[tuple[str, str], type[Operation]]:
-    schemas: dict[tuple[str, str], type[Operation]] = {}
+def _create_fields_schemas() -> dict[tuple[RecordType, Action], type[RequestSchema]]:
+    schemas: dict[tuple[RecordType, Action], type[RequestSchema]] = {}
     for record_type, definition in RECORD_TYPES.items():
-        if definition.fields_schema is None:
-            continue
-        name = definition.model.__name__
-        fields_by_action: dict[str, Any] = {
-            "create": definition.fields_schema,
-            "update": _create_update_schema(f"{name}UpdateFields", definition.fields_schema),
-            "delete": (dict[str, Any] | None, Field(default=None, description="Ignored.")),
-        }
-        for action, fields in fields_by_action.items():
-            schemas[record_type, action] = create_model(
-                f"{name}{action.title()}Operation",
-                __base__=Operation,
-                action=_create_literal(action),
-                record_type=_create_literal(record_type),
-                fields=fields,
-            )
+        if fields_schema := definition.fields_schema:
+            name = f"{definition.model.__name__}UpdateFields"
+            schemas[record_type, "create"] = fields_schema
+            schemas[record_type, "update"] = _create_update_schema(name, fields_schema)
     return schemas
+
+
+def _create_operation_variant(record_type: RecordType, action: Action) -> type[BaseModel]:
+    ignored_fields = (dict[str, Any] | None, Field(default=None, description="Ignored."))
+    fields: Any = FIELDS_SCHEMAS.get((record_type, action), ignored_fields)
+    return create_model(
+        f"{RECORD_TYPES[record_type].model.__name__}{action.title()}Operation",
+        __base__=Operation,
+        action=_create_literal(action),
+        record_type=_create_literal(record_type),
+        fields=fields,
+    )
 
 
 def _create_union_schema(name: str, variants: list[type[BaseModel]]) -> type[BaseModel]:
@@ -90,8 +90,7 @@ def _document_as(schema: type[BaseModel]) -> GetPydanticSchema:
     )
 
 
-# (recordType, action) -> schema.
-OPERATION_SCHEMAS = _create_operation_schemas()
+FIELDS_SCHEMAS = _create_fields_schemas()
 CHANGE_SCHEMAS = {
     record_type: create_model(
         f"{definition.model.__name__}Change",
@@ -101,7 +100,15 @@ CHANGE_SCHEMAS = {
     )
     for record_type, definition in RECORD_TYPES.items()
 }
-SyncOperation = _create_union_schema("SyncOperation", list(OPERATION_SCHEMAS.values()))
+SyncOperation = _create_union_schema(
+    "SyncOperation",
+    [
+        _create_operation_variant(record_type, action)
+        for record_type, definition in RECORD_TYPES.items()
+        if definition.fields_schema
+        for action in get_args(Action)
+    ],
+)
 SyncChange = _create_union_schema("SyncChange", list(CHANGE_SCHEMAS.values()))
 SyncRecord = _create_union_schema(
     "SyncRecord", [definition.record_schema for definition in RECORD_TYPES.values()]

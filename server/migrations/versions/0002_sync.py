@@ -25,8 +25,12 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sync_epoch")),
     )
+    op.drop_constraint("pk_tombstones", "tombstones")
+    op.create_primary_key("pk_tombstones", "tombstones", ["owner_id", "record_id", "record_type"])
 
 
 def downgrade() -> None:
+    op.drop_constraint("pk_tombstones", "tombstones")
+    op.create_primary_key("pk_tombstones", "tombstones", ["owner_id", "record_id"])
     op.drop_table("sync_epoch")
     op.drop_table("applied_operations")
