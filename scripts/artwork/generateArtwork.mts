@@ -1,4 +1,5 @@
 /** Renders the sources in assets/artwork/ to the app icons and assets/koi/. */
+import { Buffer } from 'node:buffer';
 import fs from 'node:fs';
 import sharp from 'sharp';
 import { PORTRAITS } from '@/assets/artwork/portraits';

@@ -1,0 +1,34 @@
+import type { Schemas } from '@/lib/api/types';
+import { compareMeasurements, type RankedMeasurement } from './growth';
+import { estimateWeightG } from './stocking';
+
+type Measurement = RankedMeasurement &
+  Pick<Schemas['MeasurementRecord'], 'lengthCm' | 'weightG'>;
+
+export interface KoiSize {
+  date: string;
+  method: Measurement['method'];
+  lengthCm: number;
+  weightG: number;
+  isLengthEstimated: boolean;
+  isWeightEstimated: boolean;
+}
+
+/** Returns the size of the highest-ranked measurement. A missing weight is estimated from its length. */
+export function getLatestSize(
+  measurements: readonly Measurement[]
+): KoiSize | null {
+  if (measurements.length === 0) return null;
+  const { date, method, lengthCm, weightG } = measurements.reduce(
+    (latest, measurement) =>
+      compareMeasurements(measurement, latest) >= 0 ? measurement : latest
+  );
+  return {
+    date,
+    method,
+    lengthCm,
+    weightG: weightG ?? estimateWeightG(lengthCm),
+    isLengthEstimated: method === 'ai',
+    isWeightEstimated: method === 'ai' || weightG === null,
+  };
+}
