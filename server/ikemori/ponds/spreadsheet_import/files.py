@@ -80,7 +80,7 @@ def _collect_rows(rows: Iterable[Row]) -> list[Row]:
 
 
 def _read_csv(content: bytes) -> Table:
-    decoded = from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
+    decoded = from_bytes(content, cp_isolation=ENCODINGS).best()
     if decoded is None:
         raise _create_unreadable_error()
     text = DELIMITER_HINT_PATTERN.sub("", str(decoded))

@@ -25,7 +25,7 @@ FIELD_PATTERNS: dict[ImportField, str] = {
     "khDh": r"d?kh|alk|alkalinity|alkalitet|alkalinit(ät|eit)|(non-)?carbonate"
     r"|[ck]arbona+t ?(hardhet|hardheid|h(ä|ae)rte)|炭酸塩?硬度|アルカリ度",
     "ghDh": r"d?gh|hardness|(total)?hardhet|(gesamt|wasser)?h(ä|ae)rte|(totaal)?hardheid|硬度",
-    "pH": r"ph(wert|waarde|verdi)?|surhetsgrad|zuurgraad|ペーハー|水素イオン",
+    "pH": r"p ?h(wert|waarde|verdi)?|surhetsgrad|zuurgraad|ペーハー|水素イオン",
     "tempC": r"(water|vann|wasser)?temp(erature?|eratuur)?|水温|温度|^(t ?\(?)?°[cf]\)?$",
 }
 FIELD_EXPRESSIONS = {

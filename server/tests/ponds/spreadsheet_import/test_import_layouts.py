@@ -30,6 +30,7 @@ LOG = f"{ENGLISH_HEADER}\n{DATA_ROW}\n"
         "日付,水温(℃),ｐＨ,アンモニア,亜硝酸塩,硝酸塩,炭酸塩硬度,総硬度,備考",
         "DATE,Temp °C,PH,NH₃/NH₄⁺,NO2 (ppm),NO3 mg/l,dKH,°dGH,comment",
         "takenAt,tempC,pH,ammoniaMgL,nitriteMgL,nitrateMgL,khDh,ghDh,note",
+        "Taken At,Temp C,P H,Ammonia Mg L,Nitrite Mg L,Nitrate Mg L,D Kh,D Gh,Note",
     ],
 )
 def test_headers_are_recognized(preview, header):
