@@ -1,4 +1,4 @@
-/** Renders the sources in assets/artwork/ to the app icons and assets/koi/. */
+/** Renders the sources in assets/artwork/ to the app icons and the koi portraits. */
 import { Buffer } from 'node:buffer';
 import fs from 'node:fs';
 import sharp from 'sharp';
@@ -50,8 +50,31 @@ await renderMark(MARK_SVG.replace(' rx="23"', ''), 1024)
   .removeAlpha()
   .toFile('assets/icon.png');
 
+// Public pages and link previews need the background in the image itself.
+const SHOW_BOWL_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="600" height="600">
+  <linearGradient id="bowl" x2="1" y2="1">
+    <stop stop-color="#2C8AD6"/>
+    <stop offset="0.55" stop-color="#1868B4"/>
+    <stop offset="1" stop-color="#0E4A8C"/>
+  </linearGradient>
+  <rect width="600" height="600" fill="url(#bowl)"/>
+</svg>`;
+
 for (const [varietyId, portrait] of Object.entries(PORTRAITS)) {
-  await sharp(Buffer.from(buildPortraitSvg(portrait)), { density: 144 })
+  const image = sharp(Buffer.from(buildPortraitSvg(portrait)), {
+    density: 144,
+  });
+  await image
+    .clone()
     .webp({ quality: 82, alphaQuality: 90, smartSubsample: true })
     .toFile(`assets/koi/${varietyId}.webp`);
+
+  const tilted = image.resize(450).rotate(26, { background: '#0000' }).png();
+  const input = await sharp(await tilted.toBuffer())
+    .resize(600, 600)
+    .toBuffer();
+  await sharp(Buffer.from(SHOW_BOWL_SVG))
+    .composite([{ input }])
+    .jpeg({ quality: 82, mozjpeg: true })
+    .toFile(`server/ikemori/static/koi/${varietyId}.jpg`);
 }

@@ -78,6 +78,16 @@ def app(session_app, settings, services):
 
 
 @pytest.fixture
+def eager_tasks(app):
+    """Run each Celery task at once, in the process that queues it."""
+    celery = app.extensions["celery"]
+    celery.set_current()
+    celery.conf.task_always_eager = True
+    yield
+    celery.conf.task_always_eager = False
+
+
+@pytest.fixture
 def client(app):
     """A guest."""
     return app.test_client()

@@ -1,3 +1,4 @@
 from ikemori.core.feature import Feature
+from ikemori.inbox import commands, routes
 
-FEATURE = Feature()
+FEATURE = Feature(blueprints=[routes.blueprint], commands=[commands.reports_group])

@@ -1,3 +1,7 @@
 from ikemori.core.feature import Feature
+from ikemori.market import commands, pages, routes
 
-FEATURE = Feature()
+FEATURE = Feature(
+    blueprints=[routes.public_blueprint, routes.blueprint, pages.blueprint],
+    commands=[commands.listings_group],
+)

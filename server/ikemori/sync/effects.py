@@ -3,6 +3,8 @@
 from collections.abc import Collection
 from uuid import UUID
 
+from ikemori.transfers.closing import close_koi_offers
+
 
 def apply_push_effects(
     owner_id: UUID, removed_koi_ids: Collection[UUID], deleted_pond_ids: Collection[UUID]
@@ -12,3 +14,5 @@ def apply_push_effects(
     Runs in the transaction of the push, under the owner's profile lock, before the push writes or
     deletes any row. It must not commit, and must leave network calls to `run_after_commit`.
     """
+    if removed_koi_ids:
+        close_koi_offers(removed_koi_ids)

@@ -8,7 +8,9 @@ from sqlalchemy import insert, select
 from ikemori.accounts.revisions import lock_profiles
 from ikemori.core.database import db_session
 from ikemori.core.errors import ApiError
-from ikemori.koi.models import Koi
+from ikemori.koi.models import Koi, Measurement
+from ikemori.market.service import refresh_listings
+from ikemori.media.models import Photo
 from ikemori.ponds.models import Pond
 from ikemori.sync.apply import apply_operation
 from ikemori.sync.effects import apply_push_effects
@@ -84,6 +86,8 @@ def _store_outcome(records: RecordSet, applied_operations: Collection[ValidOpera
         # The effects' own changes to these records must not overwrite those of the push.
         db_session.flush()
     flush_records(records)
+    if any(operation.model in (Koi, Measurement, Photo) for operation in applied_operations):
+        refresh_listings(records.owner_id)
     if applied_operations:
         rows = [
             {"owner_id": records.owner_id, "operation_id": operation.id}

@@ -1,3 +1,9 @@
-from ikemori.core.feature import Feature
+from datetime import timedelta
 
-FEATURE = Feature()
+from ikemori.core.feature import Feature
+from ikemori.transfers import routes, tasks
+
+FEATURE = Feature(
+    blueprints=[routes.blueprint, routes.page_blueprint],
+    periodic_tasks={tasks.expire_transfers: timedelta(hours=1)},
+)

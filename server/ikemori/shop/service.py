@@ -1,0 +1,28 @@
+from collections.abc import Sequence
+
+from sqlalchemy import delete, select
+
+from ikemori.core.database import db_session
+from ikemori.shop.models import Product
+from ikemori.shop.schemas import ProductPage, ProductQuery
+
+PAGE_SIZE = 40
+
+
+def list_products(query: ProductQuery) -> ProductPage:
+    statement = select(Product).where(Product.position >= query.cursor).order_by(Product.position)
+    if query.category:
+        statement = statement.where(Product.category == query.category)
+    products = db_session.scalars(statement.limit(PAGE_SIZE + 1)).all()
+    next_cursor = products[PAGE_SIZE].position if len(products) > PAGE_SIZE else None
+    return ProductPage.model_validate(
+        {"products": products[:PAGE_SIZE], "next_cursor": next_cursor}
+    )
+
+
+def replace_catalogue(products: Sequence[Product]) -> None:
+    """Make `products`, in their order, the whole catalogue. The caller commits."""
+    db_session.execute(delete(Product))
+    for position, product in enumerate(products):
+        product.position = position
+    db_session.add_all(products)

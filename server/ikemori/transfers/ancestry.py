@@ -1,0 +1,85 @@
+"""The snapshot of a koi's ancestors, which no longer depends on the sender's records."""
+
+from dataclasses import dataclass
+from typing import Any
+from uuid import UUID, uuid5
+
+from sqlalchemy import select
+
+from ikemori.core.database import db_session
+from ikemori.koi.models import Koi
+from ikemori.koi.schemas import Ancestor
+
+
+@dataclass(frozen=True)
+class AncestrySnapshot:
+    mother: Ancestor | None
+    father: Ancestor | None
+    ancestors: list[Ancestor]
+
+
+def build_ancestry_snapshot(koi: Koi) -> AncestrySnapshot:
+    relatives = _load_koi_with_ancestors(koi.id)
+    # The snapshots that relatives arrived with come first, so that current records replace them.
+    nodes = {
+        node.lineage_id: node
+        for relative in relatives.values()
+        for node in map(Ancestor.model_validate, relative.ancestors)
+    }
+
+    def register_parent(
+        child: Koi, role: str, parent_id: UUID | None, external: dict[str, Any] | None
+    ) -> UUID | None:
+        """Return the lineage id of a parent, adding a node for one known only by name."""
+        if parent_id:
+            return relatives[parent_id].lineage_id
+        if not external:
+            return None
+        lineage_id = UUID(external.get("lineageId") or uuid5(child.lineage_id, role).hex)
+        node = Ancestor(
+            lineage_id=lineage_id,
+            name=external["name"],
+            variety=external.get("variety"),
+            mother_lineage_id=None,
+            father_lineage_id=None,
+        )
+        return nodes.setdefault(lineage_id, node).lineage_id
+
+    for relative in relatives.values():
+        mother = register_parent(relative, "mother", relative.mother_id, relative.external_mother)
+        father = register_parent(relative, "father", relative.father_id, relative.external_father)
+        nodes[relative.lineage_id] = Ancestor(
+            lineage_id=relative.lineage_id,
+            name=relative.name,
+            variety=relative.variety,
+            mother_lineage_id=mother,
+            father_lineage_id=father,
+        )
+
+    root = nodes.pop(koi.lineage_id)
+    ancestors = _collect_ancestors(root, nodes)
+    return AncestrySnapshot(
+        mother=ancestors.get(root.mother_lineage_id),
+        father=ancestors.get(root.father_lineage_id),
+        ancestors=list(ancestors.values()),
+    )
+
+
+def _load_koi_with_ancestors(koi_id: UUID) -> dict[UUID, Koi]:
+    links = select(Koi.id, Koi.mother_id, Koi.father_id)
+    tree = links.where(Koi.id == koi_id).cte(recursive=True)
+    tree = tree.union(links.join(tree, Koi.id.in_([tree.c.mother_id, tree.c.father_id])))
+    return {koi.id: koi for koi in db_session.scalars(select(Koi).join(tree, tree.c.id == Koi.id))}
+
+
+def _collect_ancestors(root: Ancestor, nodes: dict[UUID, Ancestor]) -> dict[UUID | None, Ancestor]:
+    """Return the nodes that are reachable from `root`, by lineage id."""
+    ancestors: dict[UUID | None, Ancestor] = {}
+    stack = [root]
+    while stack:
+        child = stack.pop()
+        for lineage_id in (child.mother_lineage_id, child.father_lineage_id):
+            if lineage_id and lineage_id in nodes and lineage_id not in ancestors:
+                ancestors[lineage_id] = nodes[lineage_id]
+                stack.append(nodes[lineage_id])
+    return ancestors

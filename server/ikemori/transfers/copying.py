@@ -1,0 +1,127 @@
+"""Copies a koi to another account, in a number of statements that no history changes."""
+
+from datetime import date
+from typing import Any
+from uuid import UUID, uuid4
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import Subquery, func, insert, literal, select
+
+from ikemori.accounts.models import Profile, SyncedRecord
+from ikemori.accounts.revisions import reserve_revisions, save_records
+from ikemori.core.database import db_session, get_current_time
+from ikemori.koi.models import HistoryEvent, Koi, Measurement, TransferredWaterTest
+from ikemori.koi.schemas import Ancestor, ExternalParent
+from ikemori.market.storefronts import get_public_name
+from ikemori.media.models import Photo
+from ikemori.media.service import set_photo_urls
+from ikemori.media.storage import copy_image, has_image
+from ikemori.ponds.models import Pond
+from ikemori.transfers.ancestry import build_ancestry_snapshot
+from ikemori.transfers.schemas import TransferContents
+from ikemori.transfers.water_tests import select_water_tests
+
+COPIED_KOI_FIELDS = ("name", "variety", "traits", "sex", "birth_year", "breeder", "lineage_id")
+
+
+def count_contents(koi: Koi) -> TransferContents:
+    sources = _select_history(koi)
+    measurement_count, history_event_count, water_test_count = _count_rows(*sources.values())
+    return TransferContents(
+        measurement_count=measurement_count,
+        history_event_count=history_event_count,
+        water_test_count=water_test_count,
+        photo_count=len(_list_stored_photos(koi)),
+        ancestor_count=len(build_ancestry_snapshot(koi).ancestors),
+    )
+
+
+def copy_koi(koi: Koi, recipient: Profile, pond: Pond | None) -> Koi:
+    """Add a copy of `koi` and its history to `recipient`. The caller holds both profile locks."""
+    today = get_current_time().astimezone(ZoneInfo(pond.time_zone if pond else "UTC")).date()
+    ancestry = build_ancestry_snapshot(koi)
+    photo_copies = {
+        photo.id: _copy_photo(photo, recipient.id) for photo in _list_stored_photos(koi)
+    }
+    cover_photo = photo_copies.get(koi.cover_photo_id) if koi.cover_photo_id else None
+    copy = Koi(
+        **{field_name: getattr(koi, field_name) for field_name in COPIED_KOI_FIELDS},
+        pond_id=pond.id if pond else None,
+        acquired_on=today,
+        cover_photo_id=cover_photo.id if cover_photo else None,
+        external_mother=_build_external_parent(ancestry.mother),
+        external_father=_build_external_parent(ancestry.father),
+        ancestors=[ancestor.model_dump(mode="json") for ancestor in ancestry.ancestors],
+    )
+    save_records(recipient.id, [copy])
+    db_session.flush()
+
+    for photo in photo_copies.values():
+        photo.koi_id = copy.id
+    save_records(recipient.id, list(photo_copies.values()))
+    sources = _select_history(koi)
+    for (model, source), row_count in zip(
+        sources.items(), _count_rows(*sources.values()), strict=True
+    ):
+        _insert_rows(model, source, copy, reserve_revisions(recipient.id, row_count))
+    _add_transfer_events(koi, copy, today)
+    return copy
+
+
+def _select_history(koi: Koi) -> dict[type[SyncedRecord], Subquery]:
+    """Map each record type to the values that are copied. Moves lose their pond ids."""
+    measurements = select(
+        Measurement.date,
+        Measurement.length_cm,
+        Measurement.weight_g,
+        Measurement.method,
+        Measurement.created_at,
+    )
+    events = select(
+        HistoryEvent.date, HistoryEvent.type, HistoryEvent.text, HistoryEvent.created_at
+    )
+    return {
+        Measurement: measurements.where(Measurement.koi_id == koi.id).subquery(),
+        HistoryEvent: events.where(HistoryEvent.koi_id == koi.id).subquery(),
+        TransferredWaterTest: select_water_tests(koi).subquery(),
+    }
+
+
+def _count_rows(*sources: Subquery) -> list[int]:
+    counts = [select(func.count()).select_from(source).scalar_subquery() for source in sources]
+    return list(db_session.execute(select(*counts)).one())
+
+
+def _insert_rows(model: type[SyncedRecord], source: Subquery, koi: Koi, revisions: range) -> None:
+    rows = select(
+        func.gen_random_uuid().label("id"),
+        literal(koi.owner_id).label("owner_id"),
+        literal(koi.id).label("koi_id"),
+        (func.row_number().over() + (revisions.start - 1)).label("revision"),
+        *source.c,
+    )
+    db_session.execute(insert(model).from_select(list(rows.selected_columns.keys()), rows))
+
+
+def _list_stored_photos(koi: Koi) -> list[Photo]:
+    photos = db_session.scalars(select(Photo).where(Photo.koi_id == koi.id, Photo.url.is_not(None)))
+    return [photo for photo in photos if has_image(koi.owner_id, photo.id)]
+
+
+def _copy_photo(photo: Photo, recipient_id: UUID) -> Photo:
+    copy = Photo(id=uuid4(), taken_at=photo.taken_at, created_at=photo.created_at)
+    copy_image(photo.owner_id, photo.id, recipient_id, copy.id)
+    set_photo_urls(copy)
+    return copy
+
+
+def _build_external_parent(parent: Ancestor | None) -> dict[str, Any] | None:
+    return ExternalParent.model_validate(parent).model_dump(mode="json") if parent else None
+
+
+def _add_transfer_events(original: Koi, copy: Koi, day: date) -> None:
+    """Record the handover as "sender → recipient" in the history of both koi."""
+    owners = [db_session.get_one(Profile, koi.owner_id) for koi in (original, copy)]
+    for koi, owner in zip((original, copy), owners, strict=True):
+        text = " → ".join(get_public_name(profile, owner.language) for profile in owners)
+        save_records(owner.id, [HistoryEvent(koi_id=koi.id, date=day, type="transfer", text=text)])
