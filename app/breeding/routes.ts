@@ -1,0 +1,9 @@
+import type { Routes } from '@/lib/navigation/routes';
+
+declare module '@/lib/navigation/routes' {
+  interface RouteParams {
+    Pairing: { koiId?: string } | undefined;
+  }
+}
+
+export const BREEDING_ROUTES: Routes = {};

@@ -1,0 +1,85 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type InitialState,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createURL } from 'expo-linking';
+import { useState, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useColors } from '@/hooks/useColors';
+import { navigationRef } from '@/lib/navigation/navigationRef';
+import type { Route, RouteName, StackParams } from '@/lib/navigation/routes';
+import { ROUTES } from './allRoutes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParams>();
+const ROUTE_ENTRIES = Object.entries(ROUTES) as [RouteName, Route<RouteName>][];
+
+const LINKING: LinkingOptions<StackParams> = {
+  prefixes: [createURL('/')],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Ponds: '',
+          Koi: 'koi',
+          Advisor: 'advisor',
+          Market: 'market',
+          More: 'more',
+        },
+      },
+      ...Object.fromEntries(
+        ROUTE_ENTRIES.map(([name, { path }]) => [name, path])
+      ),
+    },
+  },
+};
+
+interface RootNavigatorProps {
+  initialState?: InitialState;
+  /** Mounted once navigation is ready, so that they can navigate. */
+  children: ReactNode;
+}
+
+export function RootNavigator({ initialState, children }: RootNavigatorProps) {
+  const [isReady, setIsReady] = useState(false);
+  const isMotionReduced = useReducedMotion();
+  const { background } = useColors();
+  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+
+  function chooseAnimation(isForm?: boolean) {
+    if (isMotionReduced) return 'none';
+    return isForm ? 'slide_from_bottom' : 'default';
+  }
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={initialState ? undefined : LINKING}
+      initialState={initialState}
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animationDuration: 250 }}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {ROUTE_ENTRIES.map(([name, { component, isForm }]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{ animation: chooseAnimation(isForm) }}
+          />
+        ))}
+      </Stack.Navigator>
+      {isReady && children}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,3 @@
+import type { Routes } from '@/lib/navigation/routes';
+
+export const STUDIO_ROUTES: Routes = {};

@@ -1,0 +1,59 @@
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Bowl, Ripples } from '@/components/ui/Bowl';
+import { SwimmingKoi } from '@/components/ui/SwimmingKoi';
+import { Text } from '@/components/ui/Text';
+
+/** The height that the form below needs; the artwork takes the rest of the window. */
+const FORM_HEIGHT = 370;
+const MIN_HEIGHT = 280;
+
+export function SignInHero() {
+  const { t } = useTranslation('account');
+  const height = Math.max(
+    useWindowDimensions().height - FORM_HEIGHT,
+    MIN_HEIGHT
+  );
+  return (
+    <Bowl className="justify-end px-6 pb-12" style={{ height }}>
+      <Ripples left="54%" top="28%" />
+      <SwimmingKoi
+        variety="kohaku"
+        length={height * 0.6}
+        heading={36}
+        left="29%"
+        top="45%"
+      />
+      <SwimmingKoi
+        variety="showa"
+        length={height * 0.46}
+        heading={-32}
+        left="75%"
+        top="54%"
+      />
+      <SwimmingKoi
+        variety="yamabukiOgon"
+        length={height * 0.29}
+        heading={-104}
+        left="78%"
+        top="23%"
+      />
+      <View className="flex-row items-center gap-3">
+        <Image
+          source={require('@/assets/app-mark.png')}
+          alt=""
+          style={{ width: 56, height: 56 }}
+        />
+        <View className="flex-1">
+          <Text variant="display" color="onHeader" maxFontSizeMultiplier={1.2}>
+            Ikemori
+          </Text>
+          <Text color="onHeader" maxFontSizeMultiplier={1.2}>
+            {t('signIn.tagline')}
+          </Text>
+        </View>
+      </View>
+    </Bowl>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { usePressHandler, type PressHandler } from '@/hooks/usePressHandler';
+import type { IconName } from '@/lib/theme/icons';
+import type { Hue } from '@/lib/theme/tokens';
+import { Icon, IconCircle } from './Icon';
+import { Text } from './Text';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  hue?: Hue;
+  /** Replaces the icon circle. */
+  leading?: ReactNode;
+  value?: string;
+  /** Replaces the chevron. It may be a control only in a row without `onPress`. */
+  trailing?: ReactNode;
+  onPress?: PressHandler;
+  /** Makes the row an option of a choice, with a check mark when selected. */
+  isSelected?: boolean;
+  isDestructive?: boolean;
+}
+
+const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 px-3 py-2';
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  hue,
+  leading,
+  value,
+  trailing,
+  onPress,
+  isSelected,
+  isDestructive,
+}: ListRowProps) {
+  const { handlePress } = usePressHandler(onPress);
+  const isOption = isSelected !== undefined;
+  const content = (
+    <>
+      {leading ??
+        (icon && <IconCircle name={icon} hue={isDestructive ? 'red' : hue} />)}
+      <View className="flex-1">
+        <Text variant="strong" color={isDestructive ? 'red' : 'text'}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="small" color="textSecondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text
+          variant="small"
+          color="textSecondary"
+          className="max-w-[45%] text-right"
+        >
+          {value}
+        </Text>
+      ) : null}
+      {trailing ??
+        (onPress && !isOption && <Icon name="chevron-right" size={22} />)}
+      {isSelected && <Icon name="check" size={22} color="link" />}
+    </>
+  );
+
+  if (!onPress) return <View className={ROW_CLASSES}>{content}</View>;
+  return (
+    <Pressable
+      role={isOption ? 'radio' : 'button'}
+      aria-checked={isSelected}
+      onPress={handlePress}
+      className={`${ROW_CLASSES} active:bg-surfaceMuted`}
+    >
+      {content}
+    </Pressable>
+  );
+}

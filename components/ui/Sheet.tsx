@@ -1,0 +1,111 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, Keyboard, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+const SLIDE_DISTANCE = 80;
+const SLIDE_DURATION_MS = 160;
+
+interface SheetProps {
+  isOpen: boolean;
+  onClose(): void;
+  title?: string;
+  /** Fixed content above and below the scrolling body. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Pass false when `children` is a list that scrolls by itself. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+/** A bottom sheet. Its content is mounted only while it is open, so a draft inside starts fresh. */
+export function Sheet({ isOpen, ...props }: SheetProps) {
+  return isOpen ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({
+  onClose,
+  title,
+  header,
+  footer,
+  isScrollable = true,
+  children,
+}: Omit<SheetProps, 'isOpen'>) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const [offset] = useState(
+    () => new Animated.Value(isMotionReduced ? 0 : SLIDE_DISTANCE)
+  );
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    Animated.timing(offset, {
+      toValue: 0,
+      duration: SLIDE_DURATION_MS,
+      useNativeDriver: true,
+    }).start();
+  }, [offset]);
+
+  return (
+    <Overlay onClose={onClose}>
+      <Pressable
+        aria-hidden
+        accessible={false}
+        onPress={onClose}
+        className="absolute inset-0 bg-scrim"
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={{
+          flex: 1,
+          justifyContent: 'flex-end',
+          paddingTop: insets.top + 24,
+          pointerEvents: 'box-none',
+        }}
+      >
+        <Animated.View
+          style={{ flexShrink: 1, transform: [{ translateY: offset }] }}
+        >
+          <View
+            className="shrink overflow-hidden rounded-t-sheet bg-surface"
+            style={{ paddingBottom: Math.max(insets.bottom, 12) }}
+          >
+            {title ? (
+              <View className="flex-row items-center pb-1 pl-4 pr-2 pt-3">
+                <Text role="heading" variant="heading" className="flex-1">
+                  {title}
+                </Text>
+                <IconButton
+                  variant="plain"
+                  icon="close"
+                  label={t('actions.close')}
+                  onPress={onClose}
+                />
+              </View>
+            ) : null}
+            {header}
+            {isScrollable ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName="gap-3 px-4 py-2"
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+            {footer && (
+              <View className="flex-row gap-2 px-4 pt-2">{footer}</View>
+            )}
+          </View>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}

@@ -1,0 +1,39 @@
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+import type { ColorToken } from '@/lib/theme/tokens';
+
+const VARIANT_CLASSES = {
+  display: 'text-display font-bold',
+  title: 'text-title font-bold',
+  heading: 'text-heading font-bold',
+  body: 'text-body',
+  strong: 'text-body font-medium',
+  bold: 'text-body font-bold',
+  small: 'text-small',
+  label: 'text-small font-medium',
+  caption: 'text-caption',
+  captionStrong: 'text-caption font-medium',
+  overline: 'text-caption font-bold uppercase tracking-overline',
+};
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof VARIANT_CLASSES;
+  color?: ColorToken;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  className = '',
+  ...props
+}: TextProps) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      className={`${VARIANT_CLASSES[variant]} text-${color} ${className}`}
+      {...props}
+    />
+  );
+}

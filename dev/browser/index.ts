@@ -1,0 +1,37 @@
+import { nativePhotoPicker } from '@/lib/services/native/photoPicker';
+import type { Services } from '@/lib/services/types';
+import { BrowserDatePicker } from './DatePicker';
+import { browserFiles } from './files';
+import { isPermissionDenied } from './permissions';
+import { getBrowserPosition } from './position';
+
+/** Stand-ins for what only a phone has. */
+export const browserServices: Partial<Services> = {
+  files: browserFiles,
+  DatePicker: BrowserDatePicker,
+  getPosition: getBrowserPosition,
+  tokenStorage: {
+    read: async () => localStorage.getItem('sessionToken'),
+    write: async (token) => localStorage.setItem('sessionToken', token),
+    remove: async () => localStorage.removeItem('sessionToken'),
+  },
+  photoPicker: {
+    ...nativePhotoPicker,
+    takePhoto: async () =>
+      isPermissionDenied('camera')
+        ? { status: 'denied' }
+        : nativePhotoPicker.choosePhotos(1),
+  },
+  openSettings: async () => console.info('A phone opens its settings here.'),
+  prefetchImage: ({ uri = '', headers }) =>
+    void fetch(uri, { headers }).catch(() => undefined),
+  subscribeToNetwork(listener) {
+    const notify = () => listener(navigator.onLine);
+    addEventListener('online', notify);
+    addEventListener('offline', notify);
+    return () => {
+      removeEventListener('online', notify);
+      removeEventListener('offline', notify);
+    };
+  },
+};

@@ -1,0 +1,4 @@
+import { registerApp } from '@/app/registerApp';
+import { createDevelopmentServices } from './services';
+
+registerApp(createDevelopmentServices());

@@ -1,0 +1,61 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import { LOCALE_TAGS } from '@/lib/format/numbers';
+import type { DatePickerProps } from '@/lib/services/types';
+
+/** iOS shows wheels inline. Android opens system dialogs: the date, then the time. */
+export function NativeDatePicker(props: DatePickerProps) {
+  return Platform.OS === 'ios' ? (
+    <WheelPicker {...props} />
+  ) : (
+    <DialogPicker {...props} />
+  );
+}
+
+function WheelPicker({
+  mode,
+  value,
+  maximumDate,
+  language,
+  onChange,
+}: DatePickerProps) {
+  return (
+    <DateTimePicker
+      display="spinner"
+      mode={mode}
+      value={value}
+      maximumDate={maximumDate}
+      locale={LOCALE_TAGS[language]}
+      onValueChange={(_event, date) => onChange(date)}
+    />
+  );
+}
+
+function DialogPicker({
+  mode,
+  value,
+  maximumDate,
+  onChange,
+  onClose,
+}: DatePickerProps) {
+  const [chosenDay, setChosenDay] = useState<Date>();
+  const step = mode === 'time' || chosenDay ? 'time' : 'date';
+
+  function finishStep(date: Date) {
+    if (mode === 'datetime' && step === 'date') return setChosenDay(date);
+    onChange(date);
+    onClose();
+  }
+
+  return (
+    <DateTimePicker
+      key={step}
+      mode={step}
+      value={chosenDay ?? value}
+      maximumDate={maximumDate}
+      onValueChange={(_event, date) => finishStep(date)}
+      onDismiss={onClose}
+    />
+  );
+}

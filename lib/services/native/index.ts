@@ -1,0 +1,26 @@
+import { Image } from 'expo-image';
+import { Linking } from 'react-native';
+import type { Services } from '@/lib/services/types';
+import { startCrashReports } from './crashReports';
+import { NativeDatePicker } from './DatePicker';
+import { nativeFiles } from './files';
+import { getPosition } from './location';
+import { subscribeToNetwork } from './network';
+import { nativePhotoPicker } from './photoPicker';
+import { secureTokenStorage } from './tokenStorage';
+
+export function createNativeServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    tokenStorage: secureTokenStorage,
+    files: nativeFiles,
+    photoPicker: nativePhotoPicker,
+    DatePicker: NativeDatePicker,
+    getPosition,
+    openSettings: () => Linking.openSettings(),
+    subscribeToNetwork,
+    prefetchImage: ({ uri = '', headers }) =>
+      void Image.prefetch(uri, { headers, cachePolicy: 'disk' }),
+    reportError: startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN),
+  };
+}

@@ -1,0 +1,68 @@
+import type { ImageSource } from 'expo-image';
+import type { ComponentType } from 'react';
+import type { Language } from '@/lib/api/types';
+
+export interface TokenStorage {
+  read(): Promise<string | null>;
+  write(token: string): Promise<void>;
+  remove(): Promise<void>;
+}
+
+/** Files under the app's document directory. Every `path` is relative to it. */
+export interface FileStorage {
+  readText(path: string): Promise<string | null>;
+  /** Replaces the file so that a reader never sees partial content. */
+  writeText(path: string, text: string): Promise<void>;
+  copyFrom(sourceUri: string, path: string): Promise<void>;
+  /** Returns the file as a value that `FormData` accepts. */
+  readBlob(path: string): Promise<Blob | null>;
+  getUri(path: string): Promise<string | null>;
+  removeFile(path: string): Promise<void>;
+  removeDirectory(path: string): Promise<void>;
+}
+
+/** An upright, resized JPEG in a temporary location. */
+export interface PickedPhoto {
+  uri: string;
+  width: number;
+  height: number;
+}
+
+export type PhotoPickResult =
+  | { status: 'picked'; photos: PickedPhoto[] }
+  | { status: 'cancelled' | 'denied' | 'unreadable' };
+
+export interface PhotoPicker {
+  takePhoto(): Promise<PhotoPickResult>;
+  choosePhotos(maxCount: number): Promise<PhotoPickResult>;
+}
+
+export type PositionResult =
+  | { status: 'found'; lat: number; lng: number }
+  | { status: 'denied' | 'unavailable' };
+
+export interface DatePickerProps {
+  mode: 'date' | 'time' | 'datetime';
+  value: Date;
+  maximumDate?: Date;
+  language: Language;
+  onChange(value: Date): void;
+  /** Called by a picker that has buttons of its own, when it has finished. */
+  onClose(): void;
+}
+
+/** Everything that differs between a phone, the browser preview and a test. */
+export interface Services {
+  apiUrl: string;
+  tokenStorage: TokenStorage;
+  files: FileStorage;
+  photoPicker: PhotoPicker;
+  DatePicker: ComponentType<DatePickerProps>;
+  getPosition(): Promise<PositionResult>;
+  openSettings(): Promise<void>;
+  /** Stores a remote image in the disk cache. */
+  prefetchImage(source: ImageSource): void;
+  /** Calls `listener` when the phone joins or leaves a network; returns the unsubscriber. */
+  subscribeToNetwork(listener: (isConnected: boolean) => void): () => void;
+  reportError(error: unknown): void;
+}

@@ -1,0 +1,31 @@
+import { create } from 'zustand';
+import type { IconName } from '@/lib/theme/icons';
+
+export interface DialogOptions {
+  icon: IconName;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+interface OpenDialog extends DialogOptions {
+  answer(isConfirmed: boolean): void;
+}
+
+export const useDialogStore = create<{ dialog: OpenDialog | null }>(() => ({
+  dialog: null,
+}));
+
+/** Shows the dialog and resolves to whether the keeper confirmed. */
+export function askConfirmation(options: DialogOptions): Promise<boolean> {
+  useDialogStore.getState().dialog?.answer(false);
+  return new Promise((resolve) => {
+    function answer(isConfirmed: boolean) {
+      useDialogStore.setState({ dialog: null });
+      resolve(isConfirmed);
+    }
+    useDialogStore.setState({ dialog: { ...options, answer } });
+  });
+}

@@ -1,0 +1,261 @@
+import type { FileStorage } from '@/lib/services/types';
+import { OperationQueue, type KeyValueStorage } from './operationQueue';
+import {
+  findWaitingOperations,
+  type Operation,
+  type OperationFailure,
+  type Write,
+} from './operations';
+import { RecordCache, type SyncPosition } from './recordCache';
+import type { RecordChange } from './recordTypes';
+import { RecordView } from './recordView';
+
+export interface LocalStoreOptions {
+  accountId: string;
+  keyValueStorage: KeyValueStorage;
+  files: FileStorage;
+  createId(): string;
+  /** Called after the view or the queue has changed, with the records that the server sent. */
+  onChange(serverChanges: readonly RecordChange[]): void;
+}
+
+export type OperationOutcome = { operation: Operation } & (
+  { record: RecordChange['record'] } | { failure: OperationFailure }
+);
+
+/** One account's records and unsent writes on this phone. Every method is durable on return. */
+export class LocalStore {
+  readonly view = new RecordView();
+  readonly queue: OperationQueue;
+  readonly cache: RecordCache;
+  private lastTask: Promise<unknown> = Promise.resolve();
+
+  constructor(private readonly options: LocalStoreOptions) {
+    this.queue = new OperationQueue(options.keyValueStorage, options.accountId);
+    this.cache = new RecordCache(options.files, this.getDirectory('records'));
+  }
+
+  async load(): Promise<void> {
+    await Promise.all([this.queue.load(), this.cache.load()]);
+    this.view.loadCache(this.cache);
+    this.publishChanges([]);
+  }
+
+  getPhotoPath(photoId: string): string {
+    return `${this.getDirectory('photos')}/${photoId}.jpg`;
+  }
+
+  readPhoto(photoId: string): Promise<Blob | null> {
+    return this.options.files.readBlob(this.getPhotoPath(photoId));
+  }
+
+  /** Queues `writes` in one storage transaction. */
+  saveWrites(writes: readonly Write[]): Promise<void> {
+    return this.runTask(async () => {
+      const operations = this.buildOperations(
+        writes,
+        this.queue.operations.at(-1)?.sequence ?? 0
+      );
+      await this.queue.save(operations);
+      for (const operation of operations) {
+        if (operation.action === 'update')
+          await this.correctRefusedOperations(operation);
+        if (operation.action === 'delete')
+          await this.cancelUnsentCreate(operation);
+      }
+    });
+  }
+
+  /** Queues `writes` ahead of everything else, and retries what failed for lack of them. */
+  saveWritesFirst(writes: readonly Write[]): Promise<void> {
+    return this.runTask(async () => {
+      const firstSequence = this.queue.operations[0]?.sequence ?? 0;
+      const retries = this.queue.operations
+        .filter(({ failure }) => failure?.status === 404)
+        .map(clearFailure);
+      await this.queue.save([
+        ...this.buildOperations(writes, firstSequence - writes.length - 1),
+        ...retries,
+      ]);
+    });
+  }
+
+  retryOperations(operationIds: readonly string[]): Promise<void> {
+    return this.runTask(() => {
+      const operations = this.queue.operations.filter(({ id }) =>
+        operationIds.includes(id)
+      );
+      return this.queue.save(operations.map(clearFailure));
+    });
+  }
+
+  /** Discarding a create deletes its record, with the unsent records that belong to it. */
+  async discardOperation(operation: Operation): Promise<void> {
+    const { action, recordType, recordId } = operation;
+    if (action === 'create' || action === 'upload') {
+      await this.saveWrites([
+        { action: 'delete', recordType, recordId, fields: {} },
+      ]);
+    }
+    await this.runTask(() => this.removeOperations([operation]));
+  }
+
+  /** Saves each stored record before removing its operation, so that a crash only replays. */
+  async saveOutcomes(outcomes: readonly OperationOutcome[]): Promise<void> {
+    const changes: RecordChange[] = [];
+    const finished: Operation[] = [];
+    for (const outcome of outcomes) {
+      if ('failure' in outcome) continue;
+      const { operation, record } = outcome;
+      const deletions = this.view.listDeletions(operation);
+      changes.push(
+        {
+          recordType: operation.recordType,
+          recordId: operation.recordId,
+          record,
+        },
+        ...deletions
+      );
+      finished.push(
+        operation,
+        ...this.listOperationsBefore(operation, deletions)
+      );
+    }
+    await this.cache.save(changes);
+    await this.runTask(async () => {
+      await this.removeOperations(finished);
+      await this.saveFailures(outcomes);
+    }, changes);
+  }
+
+  async saveChanges(
+    changes: readonly RecordChange[],
+    position: SyncPosition
+  ): Promise<void> {
+    await this.cache.save(changes, position);
+    await this.runTask(async () => undefined, changes);
+  }
+
+  /** Removes what the server can send again. The queue and unsent photos stay. */
+  removeCache(): Promise<void> {
+    return this.options.files.removeDirectory(this.getDirectory('records'));
+  }
+
+  async removeEverything(): Promise<void> {
+    await this.queue.remove(this.queue.operations);
+    await this.options.files.removeDirectory(this.getDirectory(''));
+  }
+
+  private getDirectory(name: string): string {
+    return ['accounts', this.options.accountId, name].filter(Boolean).join('/');
+  }
+
+  /** Runs queue changes one at a time, and publishes the result of each. */
+  private runTask(
+    task: () => Promise<void>,
+    serverChanges: readonly RecordChange[] = []
+  ): Promise<void> {
+    const result = this.lastTask
+      .then(task)
+      .finally(() => this.publishChanges(serverChanges));
+    this.lastTask = result.catch(() => undefined);
+    return result;
+  }
+
+  private publishChanges(serverChanges: readonly RecordChange[]): void {
+    this.view.refresh(this.cache, this.queue.operations, serverChanges);
+    this.options.onChange(serverChanges);
+  }
+
+  private buildOperations(
+    writes: readonly Write[],
+    previousSequence: number
+  ): Operation[] {
+    const queuedAt = new Date().toISOString();
+    return writes.map((write, index) => ({
+      ...write,
+      id: this.options.createId(),
+      sequence: previousSequence + index + 1,
+      queuedAt,
+    }));
+  }
+
+  /** An operation that failed only because an earlier create did is left waiting instead. */
+  private async saveFailures(
+    outcomes: readonly OperationOutcome[]
+  ): Promise<void> {
+    for (const outcome of outcomes) {
+      if (!('failure' in outcome)) continue;
+      const operation = this.queue.operations.find(
+        ({ id }) => id === outcome.operation.id
+      );
+      if (
+        !operation ||
+        findWaitingOperations(this.queue.operations).has(operation)
+      )
+        continue;
+      await this.queue.save([{ ...operation, failure: outcome.failure }]);
+    }
+  }
+
+  /** Puts the values of `update` into the record's failed operations, and retries them. */
+  private async correctRefusedOperations(update: Operation): Promise<void> {
+    const waitingOperations = findWaitingOperations(this.queue.operations);
+    const corrections = this.queue.operations.flatMap((operation) => {
+      const isHeldBack = operation.failure ?? waitingOperations.has(operation);
+      if (
+        !isHeldBack ||
+        operation.recordId !== update.recordId ||
+        operation === update
+      )
+        return [];
+      const fields = Object.entries(update.fields).filter(
+        ([field]) =>
+          field in operation.fields ||
+          (operation.action === 'create' && operation.failure)
+      );
+      if (fields.length === 0) return [];
+      return {
+        ...clearFailure(operation),
+        fields: { ...operation.fields, ...Object.fromEntries(fields) },
+      };
+    });
+    await this.queue.save(corrections);
+  }
+
+  /** Deleting a record that the server refused needs no request. */
+  private async cancelUnsentCreate(deletion: Operation): Promise<void> {
+    if (!findWaitingOperations(this.queue.operations).has(deletion)) return;
+    this.view.refresh(this.cache, this.queue.operations, []);
+    await this.removeOperations([
+      ...this.listOperationsBefore(deletion, this.view.listDeletions(deletion)),
+      deletion,
+    ]);
+  }
+
+  private listOperationsBefore(
+    deletion: Operation,
+    deletions: RecordChange[]
+  ): Operation[] {
+    if (deletions.length === 0) return [];
+    const deletedIds = new Set(deletions.map(({ recordId }) => recordId));
+    return this.queue.operations.filter(
+      ({ recordId, sequence }) =>
+        deletedIds.has(recordId) && sequence < deletion.sequence
+    );
+  }
+
+  private async removeOperations(
+    operations: readonly Operation[]
+  ): Promise<void> {
+    await this.queue.remove(operations);
+    for (const { action, recordId } of operations) {
+      if (action === 'upload')
+        await this.options.files.removeFile(this.getPhotoPath(recordId));
+    }
+  }
+}
+
+function clearFailure(operation: Operation): Operation {
+  return { ...operation, failure: undefined };
+}

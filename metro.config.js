@@ -1,0 +1,7 @@
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
+const { withNativeWind } = require('nativewind/metro');
+
+module.exports = withNativeWind(
+  getSentryExpoConfig(__dirname, { includeWebReplay: false }),
+  { input: './global.css', inlineRem: 16, disableTypeScriptGeneration: true }
+);
