@@ -1,3 +1,4 @@
 from ikemori.core.feature import Feature
+from ikemori.studio import pages, routes
 
-FEATURE = Feature()
+FEATURE = Feature(blueprints=[routes.blueprint, pages.blueprint])

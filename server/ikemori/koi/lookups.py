@@ -1,0 +1,36 @@
+"""Reads of koi and their measurements that several features share."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+
+from ikemori.core.database import db_session
+from ikemori.core.errors import NotFoundError
+from ikemori.koi.models import Koi, Measurement
+
+# Newest first. An AI estimate never outranks another measurement of the same day.
+LATEST_MEASUREMENT_ORDER = (
+    Measurement.date.desc(),
+    Measurement.method == "ai",
+    Measurement.created_at.desc(),
+)
+
+
+def get_own_koi(koi_id: UUID, owner_id: UUID) -> Koi:
+    """Return the current row of the koi, or raise a 404."""
+    statement = select(Koi).where(Koi.id == koi_id, Koi.owner_id == owner_id)
+    koi = db_session.scalar(statement.execution_options(populate_existing=True))
+    if koi is None:
+        raise NotFoundError("Koi", koi_id)
+    return koi
+
+
+def build_latest_length_column() -> ColumnElement[float | None]:
+    """Return the latest `length_cm` of each row of a statement that selects from `Koi`."""
+    return (
+        select(Measurement.length_cm)
+        .where(Measurement.koi_id == Koi.id)
+        .order_by(*LATEST_MEASUREMENT_ORDER)
+        .limit(1)
+        .label("length_cm")
+    )
