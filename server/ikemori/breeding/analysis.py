@@ -53,7 +53,9 @@ def analyze_pair(stock: Stock, female: Breeder, male: Breeder) -> PairingAnalysi
         inbreeding_coefficient=coefficient,
         notes=[
             _build_relation_note(coefficient, all(map(stock.pedigree.has_both_parents, keys))),
-            PairingNote(code=variety_code, level="info" if variety_code == "mixedCross" else "good"),
+            PairingNote(
+                code=variety_code, level="info" if variety_code == "mixedCross" else "good"
+            ),
             *(maturity_notes or [PairingNote(code="bothMature", level="good")]),
         ],
     )
