@@ -1,0 +1,91 @@
+"""Stores, downsamples and reads the sensor history."""
+
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import delete, func, select, union_all
+from sqlalchemy.dialects.postgresql import insert
+
+from ikemori.core.database import db_session, get_current_time
+from ikemori.devices.models import DeviceRun, Gateway, HourlyReading, Reading
+from ikemori.devices.pond_state import describe_reading
+from ikemori.devices.schemas import HistoryRange, ReadingHistoryResponse, ReadingPoint
+
+RAW_RETENTION = timedelta(hours=24)
+HOURLY_RETENTION = timedelta(days=366)
+RUN_RETENTION = timedelta(days=7)
+VALUE_COLUMNS = ("temp_c", "level_pct", "power_w")
+BIN_ORIGIN = datetime(2000, 1, 1, tzinfo=UTC)
+# Range -> its length, and the interval of one point.
+HISTORY_RANGES: dict[HistoryRange, tuple[timedelta, timedelta]] = {
+    "day": (timedelta(days=1), timedelta(minutes=15)),
+    "week": (timedelta(days=7), timedelta(hours=1)),
+    "month": (timedelta(days=30), timedelta(hours=6)),
+    "year": (timedelta(days=365), timedelta(days=2)),
+}
+
+
+def add_reading(gateway: Gateway, at: datetime) -> None:
+    """Append the current values of `gateway` to its history, at most once per second."""
+    powers = describe_reading(gateway).power_by_channel.values()
+    row = {
+        "gateway_id": gateway.id,
+        "at": at.replace(microsecond=0),
+        "temp_c": gateway.temp_c,
+        "level_pct": gateway.level_pct,
+        "power_w": sum(powers) if powers else None,
+    }
+    db_session.connection().execute(insert(Reading).on_conflict_do_nothing(), row)
+
+
+def downsample_readings() -> None:
+    """Replace the readings of whole hours past `RAW_RETENTION` with their means."""
+    now = get_current_time()
+    cutoff = (now - RAW_RETENTION).replace(minute=0, second=0, microsecond=0)
+    removed = delete(Reading).where(Reading.at < cutoff).returning(*Reading.__table__.c).cte()
+    hour = func.date_trunc("hour", removed.c.at).label("hour")
+    means = select(
+        removed.c.gateway_id, hour, *(func.avg(removed.c[name]) for name in VALUE_COLUMNS)
+    ).group_by(removed.c.gateway_id, hour)
+    statement = insert(HourlyReading).from_select(["gateway_id", "at", *VALUE_COLUMNS], means)
+    db_session.execute(statement.on_conflict_do_nothing())
+    db_session.execute(delete(HourlyReading).where(HourlyReading.at < now - HOURLY_RETENTION))
+    db_session.execute(delete(DeviceRun).where(DeviceRun.ends_at < now - RUN_RETENTION))
+    db_session.commit()
+
+
+def get_reading_history(pond_id: UUID, history_range: HistoryRange) -> ReadingHistoryResponse:
+    """Return the mean temperature and level of the pond's gateways, and their total power."""
+    length, interval = HISTORY_RANGES[history_range]
+    end = get_current_time()
+    gateway_ids = select(Gateway.id).where(Gateway.pond_id == pond_id)
+    rows = union_all(
+        *(
+            select(model.__table__).where(
+                model.gateway_id.in_(gateway_ids), model.at >= end - length
+            )
+            for model in (Reading, HourlyReading)
+        )
+    ).subquery()
+    bin_start = func.date_bin(interval, rows.c.at, BIN_ORIGIN).label("bin_start")
+    by_gateway = (
+        select(bin_start, *(func.avg(rows.c[name]).label(name) for name in VALUE_COLUMNS))
+        .group_by(bin_start, rows.c.gateway_id)
+        .subquery()
+    )
+    statement = (
+        select(
+            by_gateway.c.bin_start.label("at"),
+            func.avg(by_gateway.c.temp_c).label("temp_c"),
+            func.avg(by_gateway.c.level_pct).label("level_pct"),
+            func.sum(by_gateway.c.power_w).label("power_w"),
+        )
+        .group_by(by_gateway.c.bin_start)
+        .order_by(by_gateway.c.bin_start)
+    )
+    return ReadingHistoryResponse(
+        start=end - length,
+        end=end,
+        points=[ReadingPoint.model_validate(row) for row in db_session.execute(statement)],
+        interval_seconds=int(interval.total_seconds()),
+    )
