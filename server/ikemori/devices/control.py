@@ -5,8 +5,6 @@ from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import select
-
 from ikemori.alerts.service import update_alerts
 from ikemori.core.database import db_session
 from ikemori.core.realtime import emit_event_after_commit
@@ -20,11 +18,8 @@ from ikemori.devices.relay import send_after_commit
 from ikemori.devices.schemas import EquipmentChangedEvent, PondEquipment
 from ikemori.energy.models import EnergySettings
 from ikemori.energy.prices import load_price_curve
-from ikemori.ponds.models import WaterTest
+from ikemori.ponds.readings import load_recent_readings
 from ikemori.ponds.water_rules import (
-    RECENT_PERIOD,
-    WaterReadings,
-    get_recent_readings,
     is_feeding_suspended,
 )
 
@@ -77,7 +72,7 @@ def _load_conditions(state: PondState) -> PondConditions:
     time_zone = ZoneInfo(state.pond.time_zone)
     energy_settings = db_session.get(EnergySettings, state.pond.id, populate_existing=True)
     has_feeder = any(device.grams_per_second for device in state.devices)
-    readings = _load_water_readings(state) if has_feeder else {}
+    readings = load_recent_readings(state.pond.id, state.now) if has_feeder else {}
     test_temp = readings.get("tempC")
     is_test_recent = test_temp and state.now - test_temp.taken_at < MAX_FEEDING_TEST_AGE
     return PondConditions(
@@ -91,15 +86,6 @@ def _load_conditions(state: PondState) -> PondConditions:
         topup_remaining_l=0,
         prices=load_price_curve(energy_settings, time_zone, state.now) if energy_settings else None,
     )
-
-
-def _load_water_readings(state: PondState) -> WaterReadings:
-    statement = (
-        select(WaterTest)
-        .where(WaterTest.pond_id == state.pond.id, WaterTest.taken_at >= state.now - RECENT_PERIOD)
-        .order_by(WaterTest.taken_at.desc(), WaterTest.created_at.desc())
-    )
-    return get_recent_readings(db_session.scalars(statement), state.now)
 
 
 def _get_topup_remaining_l(state: PondState) -> float:

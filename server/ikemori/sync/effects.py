@@ -3,6 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
+from ikemori.devices.pairing import release_pond_devices
 from ikemori.transfers.closing import close_koi_offers
 
 
@@ -16,3 +17,4 @@ def apply_push_effects(
     """
     if removed_koi_ids:
         close_koi_offers(removed_koi_ids)
+    release_pond_devices(deleted_pond_ids)
