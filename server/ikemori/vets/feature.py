@@ -1,3 +1,4 @@
 from ikemori.core.feature import Feature
+from ikemori.vets import commands, routes
 
-FEATURE = Feature()
+FEATURE = Feature(blueprints=[routes.blueprint], commands=[commands.vets_group])
