@@ -45,7 +45,13 @@ const URGENT_PATTERNS = {
       'benauwd',
       'adem(t|en) (\\w+ )?(snel|zwaar|moeilijk)',
     ],
-    ja: ['鼻(上|あ)げ', 'ぱくぱく', '(呼吸|息)が?(荒|速|早|苦|困難)', '苦しそう', '酸欠'],
+    ja: [
+      '鼻(上|あ)げ',
+      'ぱくぱく',
+      '(呼吸|息)が?(荒|速|早|苦|困難)',
+      '苦しそう',
+      '酸欠',
+    ],
   },
   onBottom: {
     en: [
@@ -71,7 +77,12 @@ const URGENT_PATTERNS = {
       '(beweegt|bewegen) (zich )?(niet|nauwelijks|amper)',
       '(roer|bewegings|leven)loos',
     ],
-    ja: ['底(に|で|の方).{0,6}(沈|しず|じっと)', '沈ん(だまま|で)', '(動|うご)(かな|かず|きません)', 'ぐったり'],
+    ja: [
+      '底(に|で|の方).{0,6}(沈|しず|じっと)',
+      '沈ん(だまま|で)',
+      '(動|うご)(かな|かず|きません)',
+      'ぐったり',
+    ],
   },
   balance: {
     en: [
@@ -80,7 +91,11 @@ const URGENT_PATTERNS = {
       '(roll|keel|tipp?)(s|ed|ing) over',
       '(los\\w+|no|off) (\\w+ )?balance',
     ],
-    no: ['pa (siden|sida|ryggen|rygg)', 'opp ned', '(buken|magen) (opp|i vaeret)'],
+    no: [
+      'pa (siden|sida|ryggen|rygg)',
+      'opp ned',
+      '(buken|magen) (opp|i vaeret)',
+    ],
     de: [
       '(lieg|lag|schwimm|treib|kipp|leg)\\w* … (auf|zur) (der |die )?seite',
       'auf der seite (lieg|schwimm|treib)\\w+',
@@ -93,7 +108,13 @@ const URGENT_PATTERNS = {
       'ondersteboven',
       'buik (omhoog|naar boven)',
     ],
-    ja: ['横(たわ|倒し|にな|向き|転)', 'ひっくり(返|かえ)', '転覆', '(逆さ|さかさ)', '腹を上'],
+    ja: [
+      '横(たわ|倒し|にな|向き|転)',
+      'ひっくり(返|かえ)',
+      '転覆',
+      '(逆さ|さかさ)',
+      '腹を上',
+    ],
   },
   dropsy: {
     en: [
@@ -123,7 +144,11 @@ const URGENT_PATTERNS = {
       '(buik)?waterzucht',
       'dennen?appel\\w*',
     ],
-    ja: ['(松|まつ)(かさ|笠|毬|ぼっくり)', '(鱗|うろこ).{0,4}(逆立|立っ)', '立鱗'],
+    ja: [
+      '(松|まつ)(かさ|笠|毬|ぼっくり)',
+      '(鱗|うろこ).{0,4}(逆立|立っ)',
+      '立鱗',
+    ],
   },
   wound: {
     en: [
@@ -151,11 +176,21 @@ const URGENT_PATTERNS = {
       'wond(en|jes?)?',
       'gatenziekte',
     ],
-    ja: ['穴(あき|開き|空き|が(あ|開|空))', '出血', '血が(出|で|にじ|滲)', '潰瘍', '傷口'],
+    ja: [
+      '穴(あき|開き|空き|が(あ|開|空))',
+      '出血',
+      '血が(出|で|にじ|滲)',
+      '潰瘍',
+      '傷口',
+    ],
   },
   deaths: {
     en: ['dying|dieing|die[sd]|dead|deaths?', '(fish|koi|to|will|they) die'],
-    no: ['dode?|dodd?|doende|dodsfall', '(fiskedod|massedod)\\w*', '(fisk|koi)\\w* (\\w+ )?dor'],
+    no: [
+      'dode?|dodd?|doende|dodsfall',
+      '(fiskedod|massedod)\\w*',
+      '(fisk|koi)\\w* (\\w+ )?dor',
+    ],
     de: [
       '(fisch|koi|massen)?sterben\\w*',
       'stirbt|starb(en)?|(ge|ver)storben',
@@ -165,7 +200,11 @@ const URGENT_PATTERNS = {
       '(ist|sind|war|waren|lag|lagen|liegt|liegen|treibt) … tot',
       '(fische?|kois?|alle|mehrere) tot',
     ],
-    nl: ['dood\\w*|dode', 'sterf(t|te\\w*)|sterven\\w*|stierf|stierven|gestorven', 'overleden|vissterfte'],
+    nl: [
+      'dood\\w*|dode',
+      'sterf(t|te\\w*)|sterven\\w*|stierf|stierven|gestorven',
+      'overleden|vissterfte',
+    ],
     ja: ['死(ん|に|ぬ|亡|骸|体)', '(大量|突然|瀕|斃|へい)死', '全滅', '亡くな'],
   },
   poison: {

@@ -27,7 +27,9 @@ from ikemori.ponds.models import Pond, WaterTest
 
 def list_threads(owner_id: UUID) -> AdvisorThreadList:
     rows = db_session.execute(
-        select(AdvisorThread.id, AdvisorThread.title, AdvisorThread.preview, AdvisorThread.updated_at)
+        select(
+            AdvisorThread.id, AdvisorThread.title, AdvisorThread.preview, AdvisorThread.updated_at
+        )
         .where(AdvisorThread.owner_id == owner_id)
         .order_by(AdvisorThread.updated_at.desc())
     )
@@ -64,7 +66,9 @@ def answer_question(profile: Profile, question: AdvisorQuestion) -> AdvisorExcha
     # The lock serializes this with a retry of the same question and with deletions through sync.
     if not lock_profiles(profile.id):
         raise NotFoundError("Profile", profile.id)
-    exchange = _find_exchange(profile.id, question.id) or store_exchange(profile.id, question, reply)
+    exchange = _find_exchange(profile.id, question.id) or store_exchange(
+        profile.id, question, reply
+    )
     db_session.commit()
     return exchange
 
