@@ -1,7 +1,5 @@
 from uuid import UUID
 
-import pytest
-
 from ikemori.accounts.models import Profile
 from ikemori.core.database import db_session
 from ikemori.core.errors import ApiError
@@ -54,7 +52,9 @@ def test_koi_limit_matches_vector(create_keeper, vector):
     keeper = create_keeper(plan=vector["plan"])
     for record in vector["records"]:
         values = {"created_at": record["createdAt"], "status": record["status"]}
-        keeper.add_record(Koi(id=convert_to_uuid(record["id"]), name="A", variety="showa", **values))
+        keeper.add_record(
+            Koi(id=convert_to_uuid(record["id"]), name="A", variety="showa", **values)
+        )
 
     outcome = get_limit_outcome(keeper, vector, check_koi_limit, check_koi_editable)
 

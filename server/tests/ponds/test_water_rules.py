@@ -1,6 +1,4 @@
-import json
 from datetime import UTC, datetime, timedelta
-from pathlib import Path
 
 import pytest
 
@@ -8,11 +6,7 @@ from ikemori.ponds import water_rules
 from ikemori.ponds.models import WaterTest
 
 NOW = datetime(2026, 6, 15, 9, tzinfo=UTC)
-
-
-def parametrize_with_vectors(file_stem):
-    vectors = json.loads((Path(__file__).parents[1] / "vectors" / f"{file_stem}.json").read_bytes())
-    return pytest.mark.parametrize("vector", vectors, ids=lambda vector: vector.get("name"))
+from tests.support.vectors import parametrize_with_vectors
 
 
 def get_readings(vector):

@@ -87,7 +87,8 @@ def test_deleting_koi_deletes_its_records(keeper, koi_id):
 
 
 @pytest.mark.parametrize(
-    ("own_field", "external_field"), [("motherId", "externalMother"), ("fatherId", "externalFather")]
+    ("own_field", "external_field"),
+    [("motherId", "externalMother"), ("fatherId", "externalFather")],
 )
 def test_deleted_parent_becomes_external(keeper, koi_id, own_field, external_field):
     child_id = create_record(keeper, "koi", name="Fry", **{own_field: koi_id})
