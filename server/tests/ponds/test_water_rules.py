@@ -4,9 +4,9 @@ import pytest
 
 from ikemori.ponds import water_rules
 from ikemori.ponds.models import WaterTest
+from tests.support.vectors import parametrize_with_vectors
 
 NOW = datetime(2026, 6, 15, 9, tzinfo=UTC)
-from tests.support.vectors import parametrize_with_vectors
 
 
 def get_readings(vector):
