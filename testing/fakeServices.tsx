@@ -1,4 +1,5 @@
 import { Pressable } from 'react-native';
+import { createFakeDocuments } from './fakeDocuments';
 import { createMemoryFiles } from './memoryStorage';
 
 export const PICKED_PHOTO = {
@@ -23,6 +24,7 @@ export function createFakeServices() {
       remove: async () => void (token = null),
     },
     files: createMemoryFiles(),
+    documents: createFakeDocuments(),
     photoPicker: {
       takePhoto: jest.fn(pickPhoto),
       choosePhotos: jest.fn(pickPhoto),

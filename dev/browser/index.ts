@@ -1,6 +1,7 @@
 import { nativePhotoPicker } from '@/lib/services/native/photoPicker';
 import type { Services } from '@/lib/services/types';
 import { BrowserDatePicker } from './DatePicker';
+import { browserDocuments } from './documents';
 import { browserFiles } from './files';
 import { isPermissionDenied } from './permissions';
 import { getBrowserPosition } from './position';
@@ -8,6 +9,7 @@ import { getBrowserPosition } from './position';
 /** Stand-ins for what only a phone has. */
 export const browserServices: Partial<Services> = {
   files: browserFiles,
+  documents: browserDocuments,
   DatePicker: BrowserDatePicker,
   getPosition: getBrowserPosition,
   tokenStorage: {

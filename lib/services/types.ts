@@ -37,6 +37,34 @@ export interface PhotoPicker {
   choosePhotos(maxCount: number): Promise<PhotoPickResult>;
 }
 
+export interface PickedDocument {
+  name: string;
+  content: Blob;
+}
+
+export interface ShareableFile {
+  uri: string;
+  name: string;
+  mimeType: string;
+}
+
+export interface FileWriter {
+  write(bytes: Uint8Array): void;
+  close(): void;
+  getUri(): string;
+}
+
+/** Files that come from, or go to, other apps. */
+export interface Documents {
+  /** Resolves to null if the keeper cancels. */
+  pickDocument(): Promise<PickedDocument | null>;
+  /** Creates a temporary file, which lasts until `removeExportFiles`. */
+  createExportFile(name: string): FileWriter;
+  removeExportFiles(): void;
+  /** Opens the share sheet. */
+  shareFile(file: ShareableFile): Promise<void>;
+}
+
 export type PositionResult =
   | { status: 'found'; lat: number; lng: number }
   | { status: 'denied' | 'unavailable' };
@@ -56,6 +84,7 @@ export interface Services {
   apiUrl: string;
   tokenStorage: TokenStorage;
   files: FileStorage;
+  documents: Documents;
   photoPicker: PhotoPicker;
   DatePicker: ComponentType<DatePickerProps>;
   getPosition(): Promise<PositionResult>;

@@ -76,4 +76,5 @@ async function leaveAccount(
   await getServices().tokenStorage.remove();
   await storeProfile(null);
   await clearImageCache();
+  getServices().documents.removeExportFiles();
 }

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 import type { Services } from '@/lib/services/types';
 import { startCrashReports } from './crashReports';
 import { NativeDatePicker } from './DatePicker';
+import { nativeDocuments } from './documents';
 import { nativeFiles } from './files';
 import { getPosition } from './location';
 import { subscribeToNetwork } from './network';
@@ -14,6 +15,7 @@ export function createNativeServices(apiUrl: string): Services {
     apiUrl,
     tokenStorage: secureTokenStorage,
     files: nativeFiles,
+    documents: nativeDocuments,
     photoPicker: nativePhotoPicker,
     DatePicker: NativeDatePicker,
     getPosition,
