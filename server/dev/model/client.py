@@ -4,7 +4,7 @@ from collections import deque
 from importlib import import_module
 
 from dev.model.behavior import ModelBehavior, get_model_behavior
-from dev.model.images import draw_koi_fry, draw_on_backdrop
+from dev.model.images import draw_koi, draw_on_backdrop
 from ikemori.accounts.authentication import get_current_profile
 from ikemori.core.blocking import run_blocking
 from ikemori.integrations.model import ModelError, ModelReply
@@ -32,7 +32,7 @@ class FakeModelClient:
         self.image_instructions.append(instructions)
         if _apply_behavior().outcome == "nonsense":
             return NONSENSE_REPLY.encode()
-        return run_blocking(lambda: draw_koi_fry(instructions))
+        return run_blocking(lambda: draw_koi(instructions))
 
     def edit_image(self, instructions: str, jpeg_image: bytes) -> bytes:
         self.image_instructions.append(instructions)

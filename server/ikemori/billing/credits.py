@@ -20,7 +20,7 @@ def check_credit_balance(profile: Profile) -> None:
     """Raise a 402 if `profile` has no studio credit."""
     if profile.studio_credits < 1:
         message = f"studioCredits must be at least 1, got {profile.studio_credits}"
-        raise ApiError(402, "noStudioCredits", message)
+        raise ApiError(402, "noStudioCredits", message, {"limit": "studioCredits"})
 
 
 def deduct_credit(locked_profile: Profile) -> None:

@@ -12,7 +12,7 @@ from ikemori.breeding.pedigree import Pedigree
 from ikemori.breeding.schemas import PairingParent
 from ikemori.core.database import db_session, get_current_time
 from ikemori.koi.limits import is_counted_koi
-from ikemori.koi.lookups import build_latest_length_column
+from ikemori.koi.lookups import LATEST_LENGTH
 from ikemori.koi.models import Koi, Sex
 
 
@@ -32,7 +32,7 @@ class Stock:
 
 
 def load_stock(owner_id: UUID) -> Stock:
-    statement = select(Koi, build_latest_length_column()).where(Koi.owner_id == owner_id)
+    statement = select(Koi, LATEST_LENGTH).where(Koi.owner_id == owner_id)
     rows = db_session.execute(statement.order_by(Koi.created_at, Koi.id)).all()
     breeders = {
         koi.id: _build_breeder(koi, length_cm) for koi, length_cm in rows if is_counted_koi(koi)

@@ -105,7 +105,7 @@ class SignedTransactionVerifier:
         public_key = leaf.public_key()
         if not isinstance(public_key, EllipticCurvePublicKey):
             raise ValueError(f"leaf key must be an EC key, got {type(public_key).__name__}")
-        payload = jwt.decode(token, public_key, algorithms=["ES256"])
+        payload = jwt.decode(token, jwt.Key.load(public_key, "ES256"), algorithms=["ES256"])
         self._check_chain(leaf, intermediate, SignedPayload.model_validate(payload).signed_date)
         return payload
 

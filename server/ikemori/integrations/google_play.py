@@ -141,9 +141,10 @@ class PlayDeveloperApiVerifier:
             "iat": now,
             "exp": now + ASSERTION_LIFETIME,
         }
+        key = jwt.Key.load(account.private_key.get_secret_value(), "RS256")
         form = {
             "grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer",
-            "assertion": jwt.encode(claims, account.private_key.get_secret_value(), "RS256"),
+            "assertion": jwt.encode(claims, key, "RS256"),
         }
         response = self._client.post(account.token_uri, data=form).raise_for_status()
         return AccessToken.model_validate_json(response.content)

@@ -14,6 +14,14 @@ LATEST_MEASUREMENT_ORDER = (
     Measurement.method == "ai",
     Measurement.created_at.desc(),
 )
+# A column for a statement that selects from `Koi`. Null for a koi without a measurement.
+LATEST_LENGTH: ColumnElement[float] = (
+    select(Measurement.length_cm)
+    .where(Measurement.koi_id == Koi.id)
+    .order_by(*LATEST_MEASUREMENT_ORDER)
+    .limit(1)
+    .scalar_subquery()
+)
 
 
 def get_own_koi(koi_id: UUID, owner_id: UUID) -> Koi:
@@ -25,12 +33,5 @@ def get_own_koi(koi_id: UUID, owner_id: UUID) -> Koi:
     return koi
 
 
-def build_latest_length_column() -> ColumnElement[float | None]:
-    """Return the latest `length_cm` of each row of a statement that selects from `Koi`."""
-    return (
-        select(Measurement.length_cm)
-        .where(Measurement.koi_id == Koi.id)
-        .order_by(*LATEST_MEASUREMENT_ORDER)
-        .limit(1)
-        .label("length_cm")
-    )
+def load_latest_length(koi_id: UUID) -> float | None:
+    return db_session.scalar(select(LATEST_LENGTH).select_from(Koi).where(Koi.id == koi_id))

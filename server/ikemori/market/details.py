@@ -9,11 +9,12 @@ from ikemori.accounts.models import Profile
 from ikemori.core.database import db_session
 from ikemori.core.errors import NotFoundError
 from ikemori.core.settings import get_settings
+from ikemori.koi.lookups import LATEST_MEASUREMENT_ORDER
 from ikemori.koi.models import Koi, Measurement
 from ikemori.market.models import Listing
 from ikemori.market.schemas import ListingDetail, ListingMeasurement, ListingParent
 from ikemori.market.search import build_photo_url, build_summary_values
-from ikemori.market.service import LATEST_MEASUREMENT_ORDER, get_active_listing
+from ikemori.market.service import get_active_listing
 from ikemori.market.storefronts import describe_storefront
 
 

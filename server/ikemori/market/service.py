@@ -10,32 +10,12 @@ from ikemori.accounts.revisions import lock_profiles, save_records
 from ikemori.core.database import db_session, get_current_time
 from ikemori.core.errors import ApiError, NotFoundError
 from ikemori.koi.limits import check_koi_editable
-from ikemori.koi.models import Koi, Measurement
+from ikemori.koi.lookups import LATEST_LENGTH, get_own_koi, load_latest_length
+from ikemori.koi.models import Koi
 from ikemori.market.models import Listing, ListingStatus
 from ikemori.market.schemas import KoiListingResponse, ListingFields
 from ikemori.market.search import build_search_text
 from ikemori.media.models import Photo
-
-# Newest first. An AI estimate never outranks a measurement of the same day.
-LATEST_MEASUREMENT_ORDER = (
-    Measurement.date.desc(),
-    Measurement.method == "ai",
-    Measurement.created_at.desc(),
-)
-LATEST_LENGTH: ColumnElement[float] = (
-    select(Measurement.length_cm)
-    .where(Measurement.koi_id == Koi.id)
-    .order_by(*LATEST_MEASUREMENT_ORDER)
-    .limit(1)
-    .scalar_subquery()
-)
-
-
-def get_own_koi(koi_id: UUID, owner_id: UUID) -> Koi:
-    koi = db_session.scalar(select(Koi).where(Koi.id == koi_id, Koi.owner_id == owner_id))
-    if koi is None:
-        raise NotFoundError("Koi", koi_id)
-    return koi
 
 
 def get_active_listing(listing_id: UUID) -> Listing:
@@ -89,10 +69,6 @@ def _check_photos(koi_id: UUID, photo_ids: Sequence[UUID]) -> None:
     if unknown_ids := set(photo_ids) - set(db_session.scalars(uploaded)):
         message = f"Photo {unknown_ids.pop()} is not an uploaded photo of koi {koi_id}"
         raise ApiError(422, "photoUnavailable", message)
-
-
-def load_latest_length(koi_id: UUID) -> float | None:
-    return db_session.scalar(select(LATEST_LENGTH).select_from(Koi).where(Koi.id == koi_id))
 
 
 def _copy_koi_values(listing: Listing, koi: Koi, length_cm: float | None) -> None:

@@ -9,7 +9,7 @@ from ikemori.accounts.revisions import lock_profiles
 from ikemori.billing.credits import check_credit_balance, deduct_credit
 from ikemori.core.database import db_session, run_after_commit
 from ikemori.core.errors import ApiError, NotFoundError
-from ikemori.koi.lookups import build_latest_length_column, get_own_koi
+from ikemori.koi.lookups import get_own_koi, load_latest_length
 from ikemori.koi.models import Koi
 from ikemori.media.images import DecodedImage
 from ikemori.media.storage import copy_image, delete_images, has_image, store_image
@@ -53,7 +53,7 @@ def add_card(
         variety=koi.variety,
         sex=koi.sex,
         birth_year=koi.birth_year,
-        length_cm=db_session.scalar(select(build_latest_length_column()).where(Koi.id == koi.id)),
+        length_cm=load_latest_length(koi.id),
         is_illustration=is_illustration,
     )
     store_image(koi.owner_id, card.id, portrait)

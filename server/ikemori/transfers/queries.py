@@ -8,8 +8,8 @@ from ikemori.accounts.models import Profile
 from ikemori.core.database import db_session
 from ikemori.core.errors import NotFoundError
 from ikemori.inbox.threads import has_blocked
+from ikemori.koi.lookups import get_own_koi, load_latest_length
 from ikemori.koi.models import Koi
-from ikemori.market.service import get_own_koi, load_latest_length
 from ikemori.media.models import Photo
 from ikemori.transfers.copying import count_contents
 from ikemori.transfers.models import Transfer

@@ -16,6 +16,7 @@ from tests.support.plans import get_plan
 NOW = datetime.now(UTC)
 PURCHASES_PATH = "/androidpublisher/v3/applications/test.ikemori/purchases"
 PRIVATE_KEY = rsa.generate_private_key(public_exponent=65537, key_size=2048)
+PUBLIC_KEY = jwt.Key.load(PRIVATE_KEY.public_key(), "RS256")
 AUTHORIZATION = {"Authorization": "Bearer access-token"}
 
 
@@ -50,7 +51,7 @@ class MockGooglePlay:
     def _issue_access_token(self, request):
         assert request.form["grant_type"] == "urn:ietf:params:oauth:grant-type:jwt-bearer"
         assertion = request.form["assertion"]
-        claims = jwt.decode(assertion, PRIVATE_KEY.public_key(), ["RS256"], audience=request.url)
+        claims = jwt.decode(assertion, PUBLIC_KEY, ["RS256"], audience=request.url)
         assert claims["scope"] == "https://www.googleapis.com/auth/androidpublisher"
         return Response(json.dumps({"access_token": "access-token", "expires_in": 3600}))
 

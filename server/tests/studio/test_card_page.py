@@ -5,10 +5,17 @@ import pytest
 from ikemori.accounts.models import Profile
 from ikemori.core.database import db_session
 from ikemori.koi.models import Koi
+from tests.support.market import transfer_koi
 
 
 def switch_page_off(keeper, card):
     return keeper.client.patch(f"/studio-cards/{card['id']}", json={"isPublic": False})
+
+
+def mark_account_deleted(keeper):
+    with keeper.app.app_context():
+        db_session.get(Profile, keeper.id).deleted_at = datetime.now(UTC)
+        db_session.commit()
 
 
 def look_up_card(keeper, card):
@@ -48,10 +55,8 @@ def test_owner_can_switch_page_off(client, keeper, card, suffix):
     assert (status_before, client.get(card["qrPayload"] + suffix).status_code) == (200, 404)
 
 
-def test_page_of_deleted_account_is_gone(app, client, keeper, card):
-    with app.app_context():
-        db_session.get(Profile, keeper.id).deleted_at = datetime.now(UTC)
-        db_session.commit()
+def test_page_of_deleted_account_is_gone(client, keeper, card):
+    mark_account_deleted(keeper)
 
     assert client.get(card["qrPayload"]).status_code == 404
 
@@ -79,3 +84,31 @@ def test_other_keeper_finds_nothing_while_page_is_off(keeper, other_keeper, card
     switch_page_off(keeper, card)
 
     assert look_up_card(other_keeper, card).status_code == 404
+
+
+@pytest.fixture
+def received_koi_id(keeper, other_keeper, koi, card, eager_tasks):
+    return transfer_koi(keeper, koi.id, other_keeper)
+
+
+def test_code_finds_koi_of_recipient_after_transfer(other_keeper, card, received_koi_id):
+    assert look_up_card(other_keeper, card).json["koiId"] == received_koi_id
+
+
+def test_page_outlives_account_of_sender(client, keeper, card, received_koi_id):
+    mark_account_deleted(keeper)
+
+    with client.get(f"{card['qrPayload']}/image.jpg") as response:
+        assert response.status_code == 200
+
+
+def test_recipient_controls_page_after_transfer(client, other_keeper, card, received_koi_id):
+    [received_card] = other_keeper.client.get("/studio-cards").json["cards"]
+
+    switch_page_off(other_keeper, received_card)
+
+    assert client.get(card["qrPayload"]).status_code == 404
+
+
+def test_sender_no_longer_controls_page_after_transfer(keeper, card, received_koi_id):
+    assert switch_page_off(keeper, card).json["code"] == "koiTransferred"

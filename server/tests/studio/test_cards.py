@@ -1,25 +1,15 @@
 from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, date, datetime
-from io import BytesIO
 from threading import Barrier
 from uuid import uuid4
 
 import pytest
-from PIL import Image
 
 from ikemori.koi.models import Koi, Measurement
 from ikemori.media.models import Photo
+from tests.support.market import add_photo
 from tests.support.model import configure_fake_model
 from tests.support.plans import get_credits
-
-
-def add_uploaded_photo(keeper, koi):
-    photo = keeper.add_record(Photo(koi_id=koi.id, taken_at=datetime.now(UTC)))
-    file = BytesIO()
-    Image.new("RGB", (600, 400), "orange").save(file, "JPEG")
-    file.seek(0)
-    keeper.client.post("/media", data={"photoId": str(photo.id), "file": (file, "koi.jpg")})
-    return photo
 
 
 def list_cards(keeper, **query):
@@ -56,7 +46,7 @@ def test_card_without_credit_is_refused_before_model_call(services, card, reques
 
 
 def test_card_from_photo_asks_for_backdrop_only(services, keeper, koi, request_card):
-    card = request_card(photoId=add_uploaded_photo(keeper, koi).id).json
+    card = request_card(photoId=add_photo(keeper, koi)).json
 
     assert card["isIllustration"] is False
     assert "Replace only the background" in services.model_client.image_instructions[-1]
@@ -123,13 +113,13 @@ def test_koi_of_other_keeper_is_refused(other_keeper, request_card):
 def test_photo_of_other_keeper_is_refused(other_keeper, request_card):
     other_koi = other_keeper.add_record(Koi(name="Hana", variety="kohaku"))
 
-    assert request_card(photoId=add_uploaded_photo(other_keeper, other_koi).id).status_code == 404
+    assert request_card(photoId=add_photo(other_keeper, other_koi)).status_code == 404
 
 
 def test_photo_of_other_koi_is_refused(keeper, request_card):
-    photo = add_uploaded_photo(keeper, keeper.add_record(Koi(name="Hana", variety="kohaku")))
+    photo_id = add_photo(keeper, keeper.add_record(Koi(name="Hana", variety="kohaku")))
 
-    assert request_card(photoId=photo.id).json["code"] == "photoOfOtherKoi"
+    assert request_card(photoId=photo_id).json["code"] == "photoOfOtherKoi"
 
 
 def test_photo_awaiting_upload_is_refused(keeper, koi, request_card):

@@ -41,7 +41,8 @@ class CertificateChain:
         x5c = [b64encode(item.public_bytes(Encoding.DER)).decode() for item in certificates]
         signed_date = convert_to_milliseconds(datetime.now(UTC))
         claims = {"signedDate": signed_date, **payload}
-        return jwt.encode(claims, self._keys["leaf"], "ES256", headers={"x5c": x5c})
+        key = jwt.Key.load(self._keys["leaf"], "ES256")
+        return jwt.encode(claims, key, "ES256", headers={"x5c": x5c})
 
     def _issue_certificate(self, subject, issuer, is_ca, oid=None):
         valid_from = datetime.now(UTC) - timedelta(days=10)
