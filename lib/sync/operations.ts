@@ -1,3 +1,4 @@
+import type { Schemas } from '@/lib/api/types';
 import { listReferences } from './recordDefinitions';
 import type { Fields, RecordFields, WritableRecordType } from './recordTypes';
 
@@ -44,6 +45,22 @@ export function buildDelete(
   recordId: string
 ): Write {
   return { action: 'delete', recordType, recordId, fields: {} };
+}
+
+export function buildPushRequest(
+  operations: readonly Operation[]
+): Schemas['PushRequest'] {
+  return {
+    operations: operations.map(
+      ({ id, action, recordType, recordId, fields }) => ({
+        id,
+        action,
+        recordType,
+        recordId,
+        ...(action !== 'delete' && { fields }),
+      })
+    ),
+  } as Schemas['PushRequest'];
 }
 
 export function listNamedRecordIds(operation: Write): unknown[] {

@@ -1,26 +1,9 @@
 import { LONG_TIMEOUT_MS, sendRequest } from '@/lib/api/client';
 import { ApiError } from '@/lib/api/errors';
 import { buildMultipartBody } from '@/lib/api/responses';
-import type { Schemas } from '@/lib/api/types';
 import { useSessionStore } from '@/lib/store/session';
-import type { Operation } from '@/lib/sync/operations';
+import { buildPushRequest } from '@/lib/sync/operations';
 import type { SyncTransport } from '@/lib/sync/synchronize';
-
-export function buildPushRequest(
-  operations: readonly Operation[]
-): Schemas['PushRequest'] {
-  return {
-    operations: operations.map(
-      ({ id, action, recordType, recordId, fields }) => ({
-        id,
-        action,
-        recordType,
-        recordId,
-        ...(action !== 'delete' && { fields }),
-      })
-    ),
-  } as Schemas['PushRequest'];
-}
 
 /** Returns a transport that sends nothing once `accountId` is no longer signed in. */
 export function createSyncTransport(accountId: string): SyncTransport {
