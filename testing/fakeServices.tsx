@@ -1,5 +1,6 @@
 import { Pressable } from 'react-native';
 import { createFakeDocuments } from './fakeDocuments';
+import { createFakeNotifications } from './fakeNotifications';
 import { createMemoryFiles } from './memoryStorage';
 
 export const PICKED_PHOTO = {
@@ -30,6 +31,7 @@ export function createFakeServices() {
       choosePhotos: jest.fn(pickPhoto),
     },
     DatePicker: FakeDatePicker,
+    notifications: createFakeNotifications(),
     getPosition: jest.fn(async () => ({
       status: 'found',
       lat: 52.52,

@@ -1,4 +1,6 @@
 import type { Routes } from '@/lib/navigation/routes';
+import { FeedingCalculatorScreen } from './FeedingCalculatorScreen';
+import { FeedingPlanScreen } from './FeedingPlanScreen';
 
 declare module '@/lib/navigation/routes' {
   interface RouteParams {
@@ -7,4 +9,10 @@ declare module '@/lib/navigation/routes' {
   }
 }
 
-export const FEEDING_ROUTES: Routes = {};
+export const FEEDING_ROUTES: Routes = {
+  FeedingCalculator: {
+    component: FeedingCalculatorScreen,
+    path: 'feeding-calculator',
+  },
+  FeedingPlan: { component: FeedingPlanScreen, path: 'ponds/:pondId/feeding' },
+};

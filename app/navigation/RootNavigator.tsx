@@ -60,7 +60,7 @@ export function RootNavigator({ initialState, children }: RootNavigatorProps) {
   return (
     <NavigationContainer
       ref={navigationRef}
-      linking={initialState ? undefined : LINKING}
+      linking={{ ...LINKING, enabled: !initialState }}
       initialState={initialState}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}
       documentTitle={{ enabled: false }}

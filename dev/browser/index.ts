@@ -3,12 +3,14 @@ import type { Services } from '@/lib/services/types';
 import { BrowserDatePicker } from './DatePicker';
 import { browserDocuments } from './documents';
 import { browserFiles } from './files';
+import { browserNotifications } from './notifications';
 import { isPermissionDenied } from './permissions';
 import { getBrowserPosition } from './position';
 
 /** Stand-ins for what only a phone has. */
 export const browserServices: Partial<Services> = {
   files: browserFiles,
+  notifications: browserNotifications,
   documents: browserDocuments,
   DatePicker: BrowserDatePicker,
   getPosition: getBrowserPosition,

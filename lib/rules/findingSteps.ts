@@ -16,8 +16,8 @@ import {
   type WaterValues,
 } from './waterStatus';
 
-export type Calculator =
-  'volume' | 'bakingSoda' | 'salt' | 'waterChange' | 'freeAmmonia';
+export type StepCalculator =
+  'bakingSoda' | 'salt' | 'waterChange' | 'freeAmmonia';
 
 type PlainStepType =
   | 'aerate'
@@ -58,7 +58,7 @@ export type FindingStep =
   | { type: 'addSalt'; grams: number; saltPct: number };
 
 export const STEP_CALCULATORS: Partial<
-  Record<FindingStep['type'], Calculator>
+  Record<FindingStep['type'], StepCalculator>
 > = {
   changeWater: 'waterChange',
   changeWaterGradually: 'waterChange',
@@ -68,9 +68,9 @@ export const STEP_CALCULATORS: Partial<
   measurePhAndTemp: 'freeAmmonia',
 };
 
-const SMALL_CHANGE_PCT = 10;
+export const SMALL_CHANGE_PCT = 10;
 const MEDIUM_CHANGE_PCT = 20;
-const LARGE_CHANGE_PCT = 30;
+export const LARGE_CHANGE_PCT = 30;
 const NITRITE_SALT_PCT = 0.1;
 /** Below this pH, a large change with ordinary tap water lifts the pH noticeably. */
 const TAP_WATER_MIN_PH = 7.5;
@@ -80,7 +80,7 @@ const WORST_CASE_TEMP_C = WATER_BANDS.bands.tempC.amberMax;
 const MAX_AMMONIA_AGE_MS = 2 * millisecondsInDay;
 
 /** True if the ammonia would be high risk once the pH has risen. */
-export function isPhRiseDangerous({ ammoniaMgL, tempC }: WaterValues): boolean {
+function isPhRiseDangerous({ ammoniaMgL, tempC }: WaterValues): boolean {
   return isFreeAmmoniaHighRisk({
     ammoniaMgL,
     pH: BAKING_SODA_PH,

@@ -100,6 +100,13 @@ export function getChartBands(
   });
 }
 
+/** False for a test that holds only a temperature. */
+export function hasChemistryValue(test: WaterValues): boolean {
+  return WATER_PARAMETERS.some(
+    (parameter) => parameter !== 'tempC' && test[parameter] != null
+  );
+}
+
 /** Returns the colour of the worst value, or grey if there is none. */
 export function getWorstStatus(values: WaterValues): PondStatus {
   const colors = WATER_PARAMETERS.flatMap((parameter) => {

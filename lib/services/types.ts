@@ -1,6 +1,7 @@
 import type { ImageSource } from 'expo-image';
 import type { ComponentType } from 'react';
 import type { Language } from '@/lib/api/types';
+import type { NotificationService } from './notifications';
 
 export interface TokenStorage {
   read(): Promise<string | null>;
@@ -86,6 +87,7 @@ export interface Services {
   files: FileStorage;
   documents: Documents;
   photoPicker: PhotoPicker;
+  notifications: NotificationService;
   DatePicker: ComponentType<DatePickerProps>;
   getPosition(): Promise<PositionResult>;
   openSettings(): Promise<void>;

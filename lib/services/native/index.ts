@@ -7,6 +7,7 @@ import { nativeDocuments } from './documents';
 import { nativeFiles } from './files';
 import { getPosition } from './location';
 import { subscribeToNetwork } from './network';
+import { createNativeNotifications } from './notifications';
 import { nativePhotoPicker } from './photoPicker';
 import { secureTokenStorage } from './tokenStorage';
 
@@ -17,6 +18,7 @@ export function createNativeServices(apiUrl: string): Services {
     files: nativeFiles,
     documents: nativeDocuments,
     photoPicker: nativePhotoPicker,
+    notifications: createNativeNotifications(),
     DatePicker: NativeDatePicker,
     getPosition,
     openSettings: () => Linking.openSettings(),
