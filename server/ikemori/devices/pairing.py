@@ -182,7 +182,8 @@ def _commit_gateway_change(pond_id: UUID) -> PondEquipment:
 
 def release_pond_devices(pond_ids: Collection[UUID]) -> None:
     """Unpair the gateways of `pond_ids`, and set their fallback states once the caller commits."""
-    for pond_id in sorted(pond_ids):
+    paired_pond_ids = select(Gateway.pond_id).where(Gateway.pond_id.in_(pond_ids))
+    for pond_id in sorted(set(db_session.scalars(paired_pond_ids))):
         for gateway in lock_pond_state(pond_id).gateways:
             _disconnect_safely(gateway)
             db_session.delete(gateway)

@@ -14,6 +14,7 @@ def apply_push_effects(
 
     Runs in the transaction of the push, under the owner's profile lock, before the push writes or
     deletes any row. It must not commit, and must leave network calls to `run_after_commit`.
+    An id can name a record that has no row, because a phone deleted it before it was stored.
     """
     if removed_koi_ids:
         close_koi_offers(removed_koi_ids)
