@@ -8,7 +8,7 @@ from flask.cli import AppGroup
 
 from ikemori.core.database import db_session
 from ikemori.devices.models import Channel
-from ikemori.devices.pairing import CONTROLLER_CHANNELS, QR_PREFIX, provision_controller
+from ikemori.devices.pairing import CONTROLLER_CHANNELS, QR_PREFIX, generate_credentials, provision_controller
 
 devices_group = AppGroup("devices", help="Manage pond controllers.")
 
@@ -31,7 +31,8 @@ devices_group = AppGroup("devices", help="Manage pond controllers.")
 )
 def provision(channels: tuple[Channel, ...], output_directory: Path) -> None:
     """Create a controller's secret and pairing QR code. The secret is printed only once."""
-    credentials = provision_controller(channels)
+    credentials = generate_credentials()
+    provision_controller(credentials, channels)
     qr_path = output_directory / f"controller-{credentials.id}.png"
     segno.make_qr(QR_PREFIX + credentials.pairing_code, error="q").save(str(qr_path), scale=10)
     db_session.commit()

@@ -36,7 +36,7 @@ class GatewaySession:
         self.connection_id = uuid4()
         self.gateway_id = gateway.id
         self._pond_id = gateway.pond_id
-        self.adapter: GatewayAdapter = (
+        self._adapter: GatewayAdapter = (
             ShellyAdapter(send_frame, gateway.channels[0])
             if gateway.kind == "plug"
             else ControllerAdapter(send_frame)
@@ -61,8 +61,13 @@ class GatewaySession:
         control_pond(state)
         db_session.commit()
 
+    def poll_plug(self) -> None:
+        """A plug is quiet while nothing changes. A controller reports by itself."""
+        if isinstance(self._adapter, ShellyAdapter):
+            self._adapter.request_status()
+
     def handle_frame(self, frame: str | bytes) -> None:
-        event = self.adapter.parse_frame(frame)
+        event = self._adapter.parse_frame(frame)
         if isinstance(event, Report):
             self._store_report(event)
         elif isinstance(event, ConfigReadback):
@@ -74,14 +79,14 @@ class GatewaySession:
 
     def handle_message(self, message: Configure | Command | relay.Ping) -> None:
         if isinstance(message, Configure):
-            self.adapter.send_configuration(message)
+            self._adapter.send_configuration(message)
         elif isinstance(message, relay.Ping):
             self._pending_pings.append(message)
-            self.adapter.request_status()
+            self._adapter.request_status()
         elif message.expires_at is None:
-            self.adapter.send_command(message, None)
+            self._adapter.send_command(message, None)
         elif (seconds := round((message.expires_at - get_current_time()).total_seconds(), 2)) > 0:
-            self.adapter.send_command(message, seconds)
+            self._adapter.send_command(message, seconds)
 
     def _store_report(self, report: Report) -> None:
         now = get_current_time()

@@ -64,20 +64,33 @@ def _hash_pairing_code(code: str) -> str:
     return hash_secret(re.sub(r"[^0-9A-Z]", "", code).translate(MISREAD_CHARACTERS))
 
 
-def provision_controller(
-    channels: Sequence[Channel] = CONTROLLER_CHANNELS,
-) -> ControllerCredentials:
-    """Register a new controller. The caller commits."""
+def generate_credentials() -> ControllerCredentials:
     code = "-".join("".join(secrets.choice(CODE_ALPHABET) for _ in range(4)) for _ in range(3))
-    credentials = ControllerCredentials(uuid4(), secrets.token_urlsafe(32), code)
+    return ControllerCredentials(uuid4(), secrets.token_urlsafe(32), code)
+
+
+def provision_controller(
+    credentials: ControllerCredentials, channels: Sequence[Channel] = CONTROLLER_CHANNELS
+) -> ProvisionedController:
+    """Register a new controller. The caller commits."""
     controller = ProvisionedController(
         id=credentials.id,
         secret_hash=hash_secret(credentials.secret),
-        pairing_code_hash=_hash_pairing_code(code),
+        pairing_code_hash=_hash_pairing_code(credentials.pairing_code),
         channels=list(dict.fromkeys(channels)),
     )
     db_session.add(controller)
-    return credentials
+    return controller
+
+
+def create_controller_gateway(controller: ProvisionedController) -> Gateway:
+    return Gateway(
+        id=controller.id,
+        kind="controller",
+        secret_hash=controller.secret_hash,
+        channels=controller.channels,
+        devices=[create_device(channel) for channel in controller.channels],
+    )
 
 
 def authenticate_gateway(kind: GatewayKind, secret: str) -> Gateway:
@@ -107,14 +120,7 @@ def pair_controller(owner_id: UUID, pond_id: UUID, code: str) -> PondEquipment:
     if paired := db_session.get(Gateway, controller.id):
         error_code = "controllerAlreadyYours" if paired.owner_id == owner_id else "controllerTaken"
         raise ApiError(409, error_code, "The controller is paired until it is removed")
-    gateway = Gateway(
-        id=controller.id,
-        kind="controller",
-        secret_hash=controller.secret_hash,
-        channels=controller.channels,
-        devices=[create_device(channel) for channel in controller.channels],
-    )
-    return _add_gateway(state, gateway)
+    return _add_gateway(state, create_controller_gateway(controller))
 
 
 def add_plug(owner_id: UUID, pond_id: UUID, request: PlugRequest) -> PlugAddressResponse:

@@ -147,7 +147,7 @@ def _process_inbox(session: GatewaySession, inbox: Inbox) -> None:
     while True:
         if time.monotonic() >= next_poll_at:
             next_poll_at = time.monotonic() + POLL_INTERVAL_SECONDS
-            session.adapter.request_status()
+            session.poll_plug()
         try:
             item = inbox.get(timeout=max(next_poll_at - time.monotonic(), 0))
         except Empty:

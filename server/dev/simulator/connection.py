@@ -1,0 +1,75 @@
+"""Connects one simulated device to the server, and reconnects until it is stopped."""
+
+import json
+import threading
+import time
+from contextlib import closing, suppress
+
+from websocket import WebSocket, WebSocketException, WebSocketTimeoutException, create_connection
+
+from dev.simulator.controller import ControllerFirmware
+from dev.simulator.hardware import Firmware
+
+CONNECT_TIMEOUT_SECONDS = 30
+RETRY_DELAY_SECONDS = 2
+FLOOD_FRAME_COUNT = 1000
+
+
+class SimulatedConnection(threading.Thread):
+    def __init__(
+        self, firmware: Firmware, base_url: str, secret: str, tick_seconds: float = 0.2
+    ) -> None:
+        super().__init__(daemon=True)
+        self.firmware = firmware
+        self._socket_url = base_url.replace("http", "ws", 1)
+        self._secret = secret
+        self._tick_seconds = tick_seconds
+        self._is_stopping = threading.Event()
+
+    def stop(self) -> None:
+        self._is_stopping.set()
+
+    def run(self) -> None:
+        while not self._is_stopping.is_set():
+            if "offline" not in self.firmware.faults:
+                with suppress(WebSocketException, OSError), closing(self._connect()) as socket:
+                    self._exchange_frames(socket)
+            retry_at = time.monotonic() + RETRY_DELAY_SECONDS
+            self.firmware.handle_disconnect()
+            while time.monotonic() < retry_at and not self._is_stopping.wait(self._tick_seconds):
+                self.firmware.run_timers()
+                self.firmware.outbox.clear()
+
+    def send_message(self, socket: WebSocket, message: dict[str, object]) -> None:
+        socket.send(json.dumps(message))
+
+    def _connect(self) -> WebSocket:
+        if isinstance(self.firmware, ControllerFirmware):
+            header = {"Authorization": f"Bearer {self._secret}"}
+            url = f"{self._socket_url}/controller"
+            return create_connection(url, CONNECT_TIMEOUT_SECONDS, header=header)
+        url = f"{self._socket_url}/plug/{self._secret}"
+        return create_connection(url, CONNECT_TIMEOUT_SECONDS, subprotocols=["json-rpc"])
+
+    def _exchange_frames(self, socket: WebSocket) -> None:
+        socket.settimeout(self._tick_seconds)
+        self.firmware.handle_connect()
+        while not self._is_stopping.is_set() and "offline" not in self.firmware.faults:
+            self._send_outbox(socket)
+            with suppress(WebSocketTimeoutException):
+                if not (frame := socket.recv()):
+                    return
+                if "silent" not in self.firmware.faults:
+                    self.firmware.handle_frame(str(frame))
+            self.firmware.run_timers()
+
+    def _send_outbox(self, socket: WebSocket) -> None:
+        messages, self.firmware.outbox = self.firmware.outbox, []
+        faults = self.firmware.faults
+        if "malformed" in faults:
+            socket.send('{"type": "report", "channels"')
+        if "flooding" in faults:
+            messages *= FLOOD_FRAME_COUNT
+        if "silent" not in faults:
+            for message in messages:
+                self.send_message(socket, message)

@@ -1,0 +1,115 @@
+from datetime import timedelta
+from uuid import uuid4
+
+import pytest
+
+from ikemori.devices import tasks
+
+
+@pytest.mark.parametrize(
+    ("water", "expected"),
+    [
+        ({"temp_c": 27.9}, []),
+        ({"temp_c": 28.1}, ["tempHigh"]),
+        ({"temp_c": 4.1}, []),
+        ({"temp_c": 3.9}, ["tempLow"]),
+        ({"level_pct": 80.1}, []),
+        ({"level_pct": 79.9}, ["levelLow"]),
+    ],
+)
+def test_default_thresholds(rig, controller, water, expected):
+    rig.set_water(**water)
+
+    assert rig.list_alert_causes() == expected
+
+
+def test_threshold_is_adjustable_per_pond(rig, controller):
+    rig.pond.alert_temp_high_c = 24
+    rig.keeper.add_record(rig.pond)
+
+    rig.set_water(temp_c=25)
+
+    assert rig.list_alert_causes() == ["tempHigh"]
+
+
+def test_hovering_at_threshold_is_one_episode(rig, controller):
+    for temp_c in (28.2, 27.8, 28.2):
+        rig.set_water(temp_c=temp_c)
+
+    assert rig.list_alert_causes() == ["tempHigh"]
+
+
+def test_recovery_past_hysteresis_allows_new_episode(rig, controller):
+    for temp_c in (28.2, 26.9, 28.2):
+        rig.set_water(temp_c=temp_c)
+
+    assert [alert["resolvedAt"] is None for alert in rig.list_alerts()] == [True, False]
+
+
+def test_pump_without_power_alerts_after_2_minutes(rig, controller):
+    controller.firmware.faults.add("pumpStalled")
+    rig.advance(minutes=2)
+    assert rig.list_alerts() == []
+
+    rig.advance(seconds=30)
+
+    assert rig.list_alert_causes() == ["pumpFault"]
+
+
+def test_silent_controller_raises_one_alert_after_5_minutes(rig, controller):
+    rig.set_mode("heater", "auto")
+    rig.update_device("topup", litresPerMinute=10)
+    rig.set_mode("topup", "auto")
+    controller.firmware.faults.add("silent")
+    rig.advance(minutes=5, step_seconds=300)
+    assert rig.list_alerts() == []
+
+    rig.advance(minutes=20, step_seconds=300)
+
+    assert rig.list_alert_causes() == ["deviceOffline"]
+
+
+def test_reconnect_resolves_offline_alert(rig, controller):
+    rig.disconnect(controller)
+    rig.advance(minutes=6, step_seconds=360)
+
+    rig.connect(controller)
+
+    assert [alert["resolvedAt"] is not None for alert in rig.list_alerts()] == [True]
+
+
+@pytest.mark.parametrize("kind", ["controller", "plug"])
+def test_85_degrees_is_a_fault_not_a_temperature(rig, kind):
+    link = rig.add_controller() if kind == "controller" else rig.add_plug("uv", has_probe=True)
+    link.firmware.faults.add("probeFault")
+
+    rig.advance(seconds=10)
+
+    reading = rig.get_equipment()["gateways"][0]["reading"]
+    assert (reading["tempC"], reading["hasTempFault"]) == (None, True)
+    assert rig.list_alert_causes() == ["tempProbeFault"]
+
+
+def test_stopped_checks_are_reported(rig, controller):
+    rig.advance(seconds=30)
+    assert rig.get_equipment()["areChecksRunning"]
+
+    rig.clock.shift(timedelta(minutes=3))
+
+    assert not rig.get_equipment()["areChecksRunning"]
+
+
+def test_check_runs_every_30_seconds(app):
+    schedule = app.extensions["celery"].conf.beat_schedule
+
+    assert schedule[tasks.check_equipment.name]["schedule"] == timedelta(seconds=30)
+
+
+def test_deleted_pond_does_not_stop_check_of_next_pond(rig, controller):
+    rig.disconnect(controller)
+    rig.clock.shift(timedelta(minutes=6))
+
+    with rig.app.app_context():
+        tasks.check_ponds.run([str(uuid4()), str(rig.pond.id)])
+
+    assert rig.list_alert_causes() == ["deviceOffline"]

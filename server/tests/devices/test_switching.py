@@ -1,0 +1,142 @@
+from datetime import UTC, datetime
+
+import pytest
+
+from ikemori.devices import relay
+
+
+def test_command_switches_and_confirms(rig, controller):
+    rig.set_mode("light", "on")
+
+    assert rig.get_device("light")["isOn"] is True
+
+
+def test_response_shows_confirmed_state_not_requested_state(rig, controller):
+    devices = rig.set_mode("light", "on").json["devices"]
+
+    assert [item["isOn"] for item in devices if item["channel"] == "light"] == [False]
+
+
+def test_command_to_offline_device_is_refused_and_not_queued(rig, controller):
+    rig.disconnect(controller)
+
+    response = rig.set_mode("light", "on")
+    rig.connect(controller)
+
+    assert (response.status_code, response.json["code"]) == (409, "deviceOffline")
+    assert not controller.is_on("light")
+
+
+def test_command_to_device_that_lost_power_is_refused(rig, controller, monkeypatch):
+    monkeypatch.setattr(relay, "PING_TIMEOUT_SECONDS", 1)
+    controller.firmware.faults.add("silent")
+
+    assert rig.set_mode("light", "on").json["code"] == "deviceOffline"
+
+
+def test_pump_off_is_timed_pause_by_default(rig, controller):
+    rig.set_mode("pump", "off")
+    rig.advance(minutes=29, step_seconds=40)
+    assert not controller.is_on("pump")
+
+    rig.advance(minutes=1)
+
+    assert controller.is_on("pump")
+
+
+@pytest.mark.parametrize("channel", ["uv", "heater"])
+def test_equipment_switches_off_while_pump_is_off(rig, controller, channel):
+    rig.set_water(temp_c=10)
+    rig.set_mode(channel, "on")
+    assert controller.is_on(channel)
+
+    rig.set_mode("pump", "off")
+
+    assert not controller.is_on(channel)
+    assert rig.get_device(channel)["reason"] == "pumpOff"
+
+
+def test_uv_resumes_with_pump(rig, controller):
+    rig.set_mode("pump", "off")
+
+    rig.set_mode("pump", "on")
+
+    assert controller.is_on("uv")
+
+
+def test_stalled_pump_switches_uv_off(rig, controller):
+    controller.firmware.faults.add("pumpStalled")
+
+    rig.advance(minutes=3)
+
+    assert not controller.is_on("uv")
+
+
+def test_heater_without_thermostat_stops_at_target(rig):
+    rig.water.temp_c = 10
+    plug = rig.add_plug("heater", has_probe=True, hasThermostat=False)
+    rig.set_mode("heater", "on")
+
+    rig.set_water(temp_c=15.1)
+
+    assert not plug.is_on("heater")
+
+
+@pytest.mark.parametrize("has_thermostat", [True, False])
+def test_heater_takes_fallback_state_when_probe_reading_is_stale(rig, has_thermostat):
+    rig.water.temp_c = 10
+    probe_controller = rig.add_controller("light")
+    plug = rig.add_plug("heater", hasThermostat=has_thermostat)
+    rig.set_mode("heater", "auto")
+
+    rig.disconnect(probe_controller)
+    rig.advance(minutes=15, step_seconds=100)
+
+    assert plug.is_on("heater") == has_thermostat
+    assert "heaterTempUnknown" in rig.list_alert_causes()
+
+
+def test_schedule_runs_in_pond_time_zone(rig, controller):
+    rig.add_schedule("light", "12:01", "on")
+    rig.add_schedule("light", "23:00", "off")
+    rig.set_mode("light", "auto")
+    assert not controller.is_on("light")
+
+    rig.advance(minutes=1)
+
+    assert controller.is_on("light")
+
+
+def test_schedule_shows_next_run_on_its_weekday(rig, controller):
+    rig.add_schedule("light", "07:30", weekdays=[7, 1])
+
+    [schedule] = rig.get_device("light")["schedules"]
+
+    assert (schedule["time"], schedule["weekdays"]) == ("07:30", [1, 7])
+    assert datetime.fromisoformat(schedule["nextRunAt"]) == datetime(2027, 6, 6, 5, 30, tzinfo=UTC)
+
+
+def test_off_schedule_without_on_schedule_never_stops_pump(rig, controller):
+    rig.add_schedule("pump", "11:00", "off")
+
+    rig.set_mode("pump", "auto")
+
+    assert controller.is_on("pump")
+
+
+def test_schedule_can_be_replaced(rig, controller):
+    rig.add_schedule("light", "07:30")
+    [schedule] = rig.get_device("light")["schedules"]
+
+    rig.send("PUT", f"/schedules/{schedule['id']}", time="08:15", weekdays=[2], action="off")
+
+    assert [item["time"] for item in rig.get_device("light")["schedules"]] == ["08:15"]
+
+
+def test_schedule_can_be_deleted(rig, controller):
+    rig.add_schedule("light", "07:30")
+    [schedule] = rig.get_device("light")["schedules"]
+
+    rig.send("DELETE", f"/schedules/{schedule['id']}")
+
+    assert rig.get_device("light")["schedules"] == []
