@@ -1,4 +1,4 @@
-"""A simulated controller and plug on "Garden", with a month of readings and a time-of-use tariff."""
+"""A simulated controller and plug on "Garden", with a month of readings and a tariff."""
 
 import math
 from datetime import datetime, timedelta
@@ -38,7 +38,9 @@ def build_controller() -> Gateway:
     heater.mode = feeder.mode = topup.mode = "auto"
     heater.target_temp_c = 19
     feeder.grams_per_second = 12
-    feeder.schedules = [build_daily_schedule(time, "on", 120) for time in ("08:00", "13:00", "18:00")]
+    feeder.schedules = [
+        build_daily_schedule(time, "on", 120) for time in ("08:00", "13:00", "18:00")
+    ]
     topup.litres_per_minute = 10
     # Automation waits for a level reading that is under 15 minutes old.
     gateway.last_seen, gateway.temp_c, gateway.level_pct = get_current_time(), 19.4, 96

@@ -8,7 +8,12 @@ from flask.cli import AppGroup
 
 from ikemori.core.database import db_session
 from ikemori.devices.models import Channel
-from ikemori.devices.pairing import CONTROLLER_CHANNELS, QR_PREFIX, generate_credentials, provision_controller
+from ikemori.devices.pairing import (
+    CONTROLLER_CHANNELS,
+    QR_PREFIX,
+    generate_credentials,
+    provision_controller,
+)
 
 devices_group = AppGroup("devices", help="Manage pond controllers.")
 

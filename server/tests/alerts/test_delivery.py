@@ -53,7 +53,7 @@ def test_every_cause_has_a_message(keeper, cause):
 def test_delivered_alert_is_not_sent_again(keeper, time_machine):
     raise_alert(keeper)
     deliver_alerts(keeper)
-    time_machine.shift(timedelta(minutes=2))
+    time_machine.move_to(get_current_time() + timedelta(minutes=2))
 
     assert len(deliver_alerts(keeper)) == 1
 
@@ -66,7 +66,7 @@ def test_failed_delivery_is_retried(keeper, services, monkeypatch, time_machine)
     with monkeypatch.context() as patch:
         patch.setattr(services.push_sender, "send", refuse_message)
         assert deliver_alerts(keeper) == []
-    time_machine.shift(timedelta(minutes=2))
+    time_machine.move_to(get_current_time() + timedelta(minutes=2))
 
     assert len(deliver_alerts(keeper)) == 1
 

@@ -6,7 +6,11 @@ from datetime import timedelta
 import httpx
 import pytest
 import time_machine
-from websocket import WebSocketBadStatusException, WebSocketConnectionClosedException, create_connection
+from websocket import (
+    WebSocketBadStatusException,
+    WebSocketConnectionClosedException,
+    create_connection,
+)
 
 from dev.simulator.connection import SimulatedConnection
 from dev.simulator.controller import ControllerFirmware

@@ -47,6 +47,21 @@ def test_closing_command_of_plug_carries_no_timer(rig):
     assert switched[-2:] == [{"id": 0, "on": True, "toggle_after": 900}, {"id": 0, "on": False}]
 
 
+def test_valve_on_plug_closes_at_expiry_after_server_is_killed(rig):
+    rig.add_controller("light")
+    plug = rig.add_plug("topup")
+    rig.update_device("topup", litresPerMinute=100)
+    rig.set_mode("topup", "auto")
+    rig.set_water(level_pct=85)
+    rig.kill_server(plug)
+    rig.advance(minutes=5, step_seconds=300)
+    assert plug.is_on("topup")
+
+    rig.advance(minutes=1)
+
+    assert not plug.is_on("topup")
+
+
 def test_run_is_committed_before_command_is_published(rig, controller, app, monkeypatch):
     redis, run_counts = app.extensions["redis"], []
     publish = redis.publish

@@ -121,7 +121,9 @@ class PondRig:
         return next(item for item in self.get_equipment()["devices"] if item["channel"] == channel)
 
     def set_mode(self, channel, mode, **body):
-        return self.send("PUT", f"/devices/{self.get_device(channel)['id']}/mode", mode=mode, **body)
+        return self.send(
+            "PUT", f"/devices/{self.get_device(channel)['id']}/mode", mode=mode, **body
+        )
 
     def update_device(self, channel, **body):
         return self.send("PATCH", f"/devices/{self.get_device(channel)['id']}", **body)
