@@ -50,6 +50,7 @@ def build_commands(settings: DevelopmentSettings) -> list[list[str]]:
     return [
         ["gunicorn", "dev.wsgi:app", f"--bind={settings.host}:{settings.port}"],
         ["celery", "--quiet", "--app=dev.wsgi:celery", "worker", *celery_options],
+        ["dev.simulator"],
     ]
 
 
