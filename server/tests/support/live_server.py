@@ -1,18 +1,20 @@
 import os
 import subprocess
 import sys
+from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
 
 import httpx
 import socketio
 
+from ikemori.core.settings import Settings
 from tests.support.network import find_free_port, wait_until
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
 
 
-def build_environment(settings):
+def build_environment(settings: Settings) -> dict[str, str]:
     """Return the environment under which a child process uses `settings`."""
     return os.environ | {
         "DATABASE_URL": settings.database_url,
@@ -28,7 +30,7 @@ def build_environment(settings):
     }
 
 
-def is_healthy(base_url):
+def is_healthy(base_url: str) -> bool:
     try:
         return httpx.get(f"{base_url}/health").status_code == 204
     except httpx.TransportError:
@@ -36,7 +38,9 @@ def is_healthy(base_url):
 
 
 @contextmanager
-def run_gunicorn(settings, entry_point="dev.wsgi:app", worker_count=1):
+def run_gunicorn(
+    settings: Settings, entry_point: str = "dev.wsgi:app", worker_count: int = 1
+) -> Iterator[str]:
     """Run gunicorn on a free loopback port and yield its base URL."""
     address = f"127.0.0.1:{find_free_port()}"
     options = [f"--bind={address}", f"--workers={worker_count}", "--graceful-timeout=1"]
@@ -54,7 +58,7 @@ def run_gunicorn(settings, entry_point="dev.wsgi:app", worker_count=1):
 
 
 @contextmanager
-def connect_socket(base_url, token):
+def connect_socket(base_url: str, token: str) -> Iterator[socketio.Client]:
     """Yield a Socket.IO client whose `events` list collects `(name, payload)` pairs."""
     client = socketio.Client(reconnection=False)
     client.events = []
