@@ -10,6 +10,7 @@ from ikemori.accounts.models import AccountSession, DeletedAccount, Profile, Sig
 from ikemori.accounts.revisions import lock_profiles
 from ikemori.accounts.sessions import revoke_sessions
 from ikemori.core.database import db_session, get_current_time
+from ikemori.devices.pairing import release_account_devices
 from ikemori.media.storage import delete_owner_images
 
 # Longer than any request, so none that began before the deletion can write after the purge.
@@ -21,6 +22,7 @@ def close_account(profile: Profile) -> None:
     # This waits for a concurrent sign-in, which locks the code, so its session is revoked below.
     db_session.execute(delete(SignInCode).where(SignInCode.email == profile.email))
     lock_profiles(profile.id)
+    release_account_devices(profile.id)
     profile.deleted_at = get_current_time()
     profile.email = f"{profile.id}@deleted.invalid"
     profile.display_name = None
