@@ -32,7 +32,7 @@ export function usePickPhotos(): (
 
 /** The local file until its upload, then the server's image. Null while neither is there. */
 export function usePhotoSource(
-  photo: Photo | undefined,
+  photo: (Pick<Photo, 'id'> & Partial<Photo>) | undefined,
   size: 'thumbnail' | 'full'
 ): ImageSource | null {
   const path = size === 'thumbnail' ? photo?.thumbnailUrl : photo?.url;

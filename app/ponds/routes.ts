@@ -1,4 +1,6 @@
 import type { Routes } from '@/lib/navigation/routes';
+import { PondFormScreen } from './PondFormScreen';
+import { PondOverviewScreen } from './PondOverviewScreen';
 
 declare module '@/lib/navigation/routes' {
   interface RouteParams {
@@ -7,4 +9,7 @@ declare module '@/lib/navigation/routes' {
   }
 }
 
-export const POND_ROUTES: Routes = {};
+export const POND_ROUTES: Routes = {
+  PondOverview: { component: PondOverviewScreen, path: 'ponds/:pondId' },
+  PondForm: { component: PondFormScreen, path: 'pond-form', isForm: true },
+};

@@ -1,4 +1,8 @@
 import type { Routes } from '@/lib/navigation/routes';
+import { WaterChartsScreen } from './WaterChartsScreen';
+import { WaterTestDetailScreen } from './WaterTestDetailScreen';
+import { WaterTestFormScreen } from './WaterTestFormScreen';
+import { WaterTestHistoryScreen } from './WaterTestHistoryScreen';
 
 declare module '@/lib/navigation/routes' {
   interface RouteParams {
@@ -9,4 +13,16 @@ declare module '@/lib/navigation/routes' {
   }
 }
 
-export const WATER_ROUTES: Routes = {};
+export const WATER_ROUTES: Routes = {
+  WaterTestForm: {
+    component: WaterTestFormScreen,
+    path: 'ponds/:pondId/log-test',
+    isForm: true,
+  },
+  WaterTestDetail: { component: WaterTestDetailScreen, path: 'tests/:testId' },
+  WaterTestHistory: {
+    component: WaterTestHistoryScreen,
+    path: 'ponds/:pondId/tests',
+  },
+  WaterCharts: { component: WaterChartsScreen, path: 'ponds/:pondId/charts' },
+};

@@ -23,7 +23,7 @@ interface SegmentedControlProps<Value> {
   label: string;
   options: readonly { value: Value; label: string; icon?: IconName }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   variant?: keyof typeof VARIANTS;
 }
 

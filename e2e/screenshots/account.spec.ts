@@ -13,3 +13,23 @@ defineScreenshots('sign-in', async ({ t, capture, openPhone }) => {
   await getButton(page, t('common:actions.close')).click();
   await capture(page, 'ponds-guest');
 });
+
+defineScreenshots(
+  'more',
+  async ({ t, capture, openPhone, openDemoAccount }) => {
+    const page = await openPhone({
+      account: await openDemoAccount(),
+      path: '/more',
+    });
+    await expect(getButton(page, t('account:signOut.action'))).toBeVisible();
+    await capture(page, 'account-more');
+    await getButton(page, 'demo@').click();
+    await capture(page, 'account-profile');
+    await getButton(page, t('common:actions.close')).click();
+    await getButton(page, t('account:units.title')).click();
+    await capture(page, 'account-units');
+    await getButton(page, t('common:actions.back')).click();
+    await getButton(page, t('account:more.language')).click();
+    await capture(page, 'account-language');
+  }
+);

@@ -7,7 +7,7 @@ export const API_URL = `http://127.0.0.1:${API_PORT}`;
 export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 
 export function getDatabaseUrl() {
-  const url = new URL(process.env.DATABASE_URL ?? 'postgresql://127.0.0.1');
+  const url = new URL(process.env.DATABASE_URL ?? 'postgresql:///');
   url.pathname = `ikemori_e2e_${API_PORT}`;
   return url.href;
 }

@@ -38,5 +38,5 @@ export function buildMultipartBody<Body>(
   for (const [name, value] of Object.entries(parts))
     formData.append(name, value);
   // OpenAPI types a file as a string. openapi-fetch sends a FormData body unchanged.
-  return formData as NonNullable<Body>;
+  return formData as unknown as NonNullable<Body>;
 }

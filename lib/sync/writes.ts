@@ -74,6 +74,11 @@ export async function preparePhoto(
   return { photoId, writes };
 }
 
+/** Removes the file of a prepared photo whose writes will not be saved. */
+export function discardPreparedPhoto(photoId: string): Promise<void> {
+  return getServices().files.removeFile(getLocalStore().getPhotoPath(photoId));
+}
+
 export async function retryOperations(
   operations: readonly Operation[]
 ): Promise<void> {

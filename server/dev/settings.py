@@ -16,7 +16,7 @@ class DevelopmentSettings(Settings):
     # Phones on the same network must reach the API, so the default is every interface.
     host: str = "0.0.0.0"
     port: int = PORT
-    database_url: str = "postgresql://127.0.0.1/ikemori_dev"
+    database_url: str = "postgresql:///ikemori_dev"
     redis_url: str = "redis://127.0.0.1:6379/0"
     redis_key_prefix: str = "ikemori-dev"
     secret_key: SecretStr = SecretStr("development-only-secret-key-000000")

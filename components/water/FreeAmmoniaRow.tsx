@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { QuantityText } from '@/components/ui/QuantityText';
+import { StatusPill } from '@/components/ui/StatusPill';
+import { Text } from '@/components/ui/Text';
+import { classifyFreeAmmonia } from '@/lib/rules/ammonia';
+
+const RISK_STATUSES = {
+  safe: 'green',
+  caution: 'amber',
+  highRisk: 'red',
+} as const;
+
+/** The toxic share of the total ammonia above it. Null when pH or temperature is unknown. */
+export function FreeAmmoniaRow({
+  freeAmmoniaMgL,
+}: {
+  freeAmmoniaMgL: number | null;
+}) {
+  const { t } = useTranslation('water');
+  const risk =
+    freeAmmoniaMgL === null ? null : classifyFreeAmmonia(freeAmmoniaMgL);
+  return (
+    <View
+      accessible
+      className="min-h-[52px] flex-row items-center gap-2.5 bg-surfaceMuted py-1.5 pl-[58px] pr-3"
+    >
+      <View className="flex-1">
+        <Text variant="strong">{t('freeAmmonia.title')}</Text>
+        {risk ? (
+          <StatusPill
+            variant="plain"
+            status={RISK_STATUSES[risk]}
+            label={t(`freeAmmonia.${risk}`)}
+          />
+        ) : (
+          <Text variant="small" color="textSecondary">
+            {t('freeAmmonia.unknown')}
+          </Text>
+        )}
+      </View>
+      {freeAmmoniaMgL !== null && (
+        <QuantityText quantity="concentration" value={freeAmmoniaMgL} />
+      )}
+    </View>
+  );
+}

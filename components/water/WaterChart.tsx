@@ -1,0 +1,162 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LineChart } from 'react-native-chart-kit/v2';
+import { Circle } from 'react-native-svg';
+import { ChartTooltip } from '@/components/ui/ChartTooltip';
+import { useColors } from '@/hooks/useColors';
+import { useFormatter } from '@/hooks/useFormatter';
+import { convertFromMetric, getUnit } from '@/lib/format/units';
+import {
+  classifyWaterValue,
+  getChartBands,
+  type WaterParameter,
+} from '@/lib/rules/waterStatus';
+import {
+  getChartDomain,
+  type ChartPoint,
+  type TimeRange,
+} from '@/lib/water/chartData';
+import { PARAMETER_STYLES } from '@/lib/water/parameters';
+
+const HEIGHT = 176;
+/** The fractions of the range at which the time axis has a label. */
+const TICK_FRACTIONS = [0, 1 / 3, 2 / 3, 1];
+
+/** A reading, or a label of the time axis when `point` is absent. */
+type Row = { date: Date; value: number | null; point?: ChartPoint };
+
+interface WaterChartProps {
+  parameter: WaterParameter;
+  points: readonly ChartPoint[];
+  range: TimeRange;
+  width: number;
+}
+
+export function WaterChart({
+  parameter,
+  points,
+  range,
+  width,
+}: WaterChartProps) {
+  const { t } = useTranslation(['water', 'common']);
+  const colors = useColors();
+  const formatter = useFormatter();
+  const [selectedPoint, setSelectedPoint] = useState<ChartPoint>();
+  const { quantity } = PARAMETER_STYLES[parameter];
+  const convertValue = (value: number) =>
+    convertFromMetric(value, getUnit(quantity, formatter.preferences));
+  const [min, max] = getChartDomain(parameter, points);
+
+  const rows: Row[] = [
+    ...TICK_FRACTIONS.map((fraction) => ({
+      date: new Date(range.start + fraction * (range.end - range.start)),
+      value: null,
+    })),
+    ...points.map((point) => ({
+      date: new Date(point.time),
+      value: convertValue(point.value),
+      point,
+    })),
+  ].sort((a, b) => a.date.getTime() - b.date.getTime());
+
+  function selectNearestPoint(rowIndex: number) {
+    const getDistance = ({ time }: ChartPoint) =>
+      Math.abs(time - (rows[rowIndex]?.date.getTime() ?? 0));
+    setSelectedPoint(
+      [...points].sort((a, b) => getDistance(a) - getDistance(b))[0]
+    );
+  }
+
+  function renderDot({
+    x,
+    y,
+    dataIndex,
+  }: {
+    x: number;
+    y: number;
+    dataIndex: number;
+  }) {
+    const point = rows[dataIndex]?.point;
+    if (!point) return null;
+    const status = classifyWaterValue(parameter, point.value);
+    if (status === 'green')
+      return (
+        <Circle
+          testID="chart-point-green"
+          cx={x}
+          cy={y}
+          r={3}
+          fill={colors.primary}
+        />
+      );
+    return (
+      <Circle
+        testID={`chart-point-${status}`}
+        cx={x}
+        cy={y}
+        r={4.5}
+        fill={colors[status]}
+        stroke={colors.surface}
+        strokeWidth={1.5}
+      />
+    );
+  }
+
+  const selectedIndex = rows.findIndex(
+    ({ point }) => point && point === selectedPoint
+  );
+  const tooltipText = selectedPoint
+    ? `${formatter.formatQuantity(quantity, selectedPoint.value)} · ${formatter.formatDate(new Date(selectedPoint.time))}`
+    : '';
+
+  return (
+    <LineChart
+      testID={`${parameter}-chart`}
+      accessibilityLabel={t('charts.description', {
+        name: t(`parameters.${parameter}`),
+        count: points.length,
+      })}
+      data={rows}
+      xKey="date"
+      series={[{ yKey: 'value', color: colors.primary, strokeWidth: 2 }]}
+      width={width}
+      height={HEIGHT}
+      connectNulls
+      decimation={false}
+      legend={false}
+      yDomain={[convertValue(min), convertValue(max)]}
+      referenceBands={getChartBands(parameter, min, max).map(
+        ({ from, to, color }) => ({
+          y1: convertValue(from),
+          y2: convertValue(to),
+          color: colors[`${color}Tint`],
+          opacity: 0.8,
+        })
+      )}
+      labelStrategy="show"
+      formatXLabel={(date, index) =>
+        rows[index]?.point
+          ? ''
+          : formatter.formatDate(new Date(date), 'shortDay')
+      }
+      formatYLabel={(value) => formatter.formatNumber(value, { maxDigits: 3 })}
+      renderDot={renderDot}
+      interaction={{
+        mode: 'tap',
+        onSelect: ({ index }) => selectNearestPoint(index),
+      }}
+      selectedIndex={selectedIndex === -1 ? undefined : selectedIndex}
+      tooltip
+      renderTooltip={({ series: [item] }) =>
+        item && (
+          <ChartTooltip
+            text={tooltipText}
+            x={item.point.x}
+            y={item.point.y}
+            chartWidth={width}
+          />
+        )
+      }
+    />
+  );
+}

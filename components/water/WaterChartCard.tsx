@@ -1,0 +1,74 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { ChartFrame } from '@/components/ui/ChartFrame';
+import { IconCircle } from '@/components/ui/Icon';
+import { QuantityText } from '@/components/ui/QuantityText';
+import { Text } from '@/components/ui/Text';
+import type { WaterParameter } from '@/lib/rules/waterStatus';
+import type { WaterTest } from '@/lib/sync/recordTypes';
+import { listChartPoints, type TimeRange } from '@/lib/water/chartData';
+import { PARAMETER_STYLES } from '@/lib/water/parameters';
+import { LevelLabel } from './LevelLabel';
+import { WaterChart } from './WaterChart';
+
+interface WaterChartCardProps {
+  parameter: WaterParameter;
+  tests: readonly WaterTest[];
+  range: TimeRange;
+}
+
+export function WaterChartCard({
+  parameter,
+  tests,
+  range,
+}: WaterChartCardProps) {
+  const { t } = useTranslation('water');
+  const points = useMemo(
+    () => listChartPoints(tests, parameter),
+    [tests, parameter]
+  );
+  const { icon, hue, quantity } = PARAMETER_STYLES[parameter];
+  const latestPoint = points.at(-1);
+
+  return (
+    <Card>
+      <View
+        className={`flex-row flex-wrap items-center gap-2 px-3 pt-3 ${latestPoint ? '' : 'pb-3'}`}
+      >
+        <IconCircle name={icon} hue={hue} size={32} />
+        <Text role="heading" variant="heading" className="grow">
+          {t(`parameters.${parameter}`)}
+        </Text>
+        {latestPoint ? (
+          <View className="flex-row items-center gap-2">
+            <QuantityText quantity={quantity} value={latestPoint.value} />
+            <LevelLabel
+              variant="filled"
+              parameter={parameter}
+              value={latestPoint.value}
+              isShort
+            />
+          </View>
+        ) : (
+          <Text variant="small" color="textSecondary">
+            {t('notMeasured')}
+          </Text>
+        )}
+      </View>
+      {latestPoint && (
+        <ChartFrame>
+          {(width) => (
+            <WaterChart
+              parameter={parameter}
+              points={points}
+              range={range}
+              width={width}
+            />
+          )}
+        </ChartFrame>
+      )}
+    </Card>
+  );
+}

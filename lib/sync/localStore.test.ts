@@ -1,0 +1,174 @@
+import { randomUUID } from 'node:crypto';
+import {
+  createMemoryFiles,
+  createMemoryKeyValueStorage,
+} from '@/testing/memoryStorage';
+import { buildPond } from '@/testing/records';
+import { LocalStore } from './localStore';
+import {
+  buildCreate,
+  buildDelete,
+  buildUpdate,
+  listSendableOperations,
+} from './operations';
+
+const pond = buildPond();
+const POSITION = { cursor: 7, epoch: 'epoch' };
+const REFUSAL = { status: 422, code: 'invalidInput', details: {} };
+const createPond = buildCreate('pond', pond.id, {
+  name: 'Garden',
+  volumeL: 12000,
+});
+const createTest = buildCreate('waterTest', randomUUID(), {
+  pondId: pond.id,
+  takenAt: pond.createdAt,
+  pH: 7,
+});
+
+let disk;
+
+beforeEach(() => {
+  disk = {
+    files: createMemoryFiles(),
+    keyValueStorage: createMemoryKeyValueStorage(),
+  };
+});
+
+async function openStore(accountId = 'account') {
+  const store = new LocalStore({
+    ...disk,
+    accountId,
+    createId: randomUUID,
+    onChange: () => undefined,
+  });
+  await store.load();
+  return store;
+}
+
+async function openStoreWithPond() {
+  const store = await openStore();
+  await store.saveChanges(
+    [{ recordType: 'pond', recordId: pond.id, record: pond }],
+    POSITION
+  );
+  return store;
+}
+
+function refuseAll(store) {
+  return store.saveOutcomes(
+    store.queue.operations.map((operation) => ({ operation, failure: REFUSAL }))
+  );
+}
+
+const listSendableTypes = (store) =>
+  listSendableOperations(store.queue.operations).map(
+    ({ recordType }) => recordType
+  );
+
+test('a write is visible after a restart', async () => {
+  await (await openStore()).saveWrites([createPond]);
+
+  expect((await openStore()).view.listRecords('pond')).toMatchObject([
+    { name: 'Garden' },
+  ]);
+});
+
+test('another account does not see the queue', async () => {
+  await (await openStore()).saveWrites([createPond]);
+
+  expect((await openStore('other')).queue.operations).toEqual([]);
+});
+
+test('an unsent edit stays on top of a pulled change to another field', async () => {
+  const store = await openStoreWithPond();
+  await store.saveWrites([buildUpdate('pond', pond.id, { name: 'Courtyard' })]);
+
+  await store.saveChanges(
+    [
+      {
+        recordType: 'pond',
+        recordId: pond.id,
+        record: { ...pond, volumeL: 500 },
+      },
+    ],
+    POSITION
+  );
+
+  expect(store.view.getRecord('pond', pond.id)).toMatchObject({
+    name: 'Courtyard',
+    volumeL: 500,
+  });
+});
+
+test('an unreadable cache restarts the pull and keeps the queue', async () => {
+  await (await openStoreWithPond()).saveWrites([createTest]);
+  const shardPath = [...disk.files.contents.keys()].find((path) =>
+    path.includes('pond-')
+  );
+  disk.files.contents.set(shardPath, '[{"id":');
+
+  const store = await openStore();
+
+  expect([store.cache.position.cursor, store.queue.operations.length]).toEqual([
+    0, 1,
+  ]);
+});
+
+test('an unsent deletion hides the records that belong to it', async () => {
+  const store = await openStoreWithPond();
+
+  await store.saveWrites([createTest, buildDelete('pond', pond.id)]);
+
+  expect(store.view.listRecords('waterTest')).toEqual([]);
+});
+
+test('a refused edit is no longer shown as applied', async () => {
+  const store = await openStoreWithPond();
+  await store.saveWrites([buildUpdate('pond', pond.id, { name: 'Courtyard' })]);
+
+  await refuseAll(store);
+
+  expect(store.view.getRecord('pond', pond.id).name).toBe('Garden');
+});
+
+describe('after a refused create', () => {
+  let store;
+
+  beforeEach(async () => {
+    store = await openStore();
+    await store.saveWrites([createPond, createTest]);
+    await refuseAll(store);
+  });
+
+  test('an operation that names its record waits instead of failing', () => {
+    expect(store.queue.operations.map(({ failure }) => failure)).toEqual([
+      REFUSAL,
+      undefined,
+    ]);
+    expect(listSendableTypes(store)).toEqual([]);
+  });
+
+  test('an unrelated operation is still sent', async () => {
+    await store.saveWrites([
+      buildCreate('koi', randomUUID(), { name: 'Hana', variety: 'kohaku' }),
+    ]);
+
+    expect(listSendableTypes(store)).toEqual(['koi']);
+  });
+
+  test('an edit corrects the create and releases what waited', async () => {
+    await store.saveWrites([buildUpdate('pond', pond.id, { volumeL: 500 })]);
+
+    expect(store.queue.operations[0].fields).toEqual({
+      name: 'Garden',
+      volumeL: 500,
+    });
+    expect(listSendableTypes(store)).toEqual(['pond', 'waterTest', 'pond']);
+  });
+
+  test('deleting the record empties the queue', async () => {
+    await store.saveWrites([buildDelete('pond', pond.id)]);
+
+    expect(store.queue.operations).toEqual([]);
+  });
+});
