@@ -32,6 +32,7 @@ export function createFakeServices() {
     },
     DatePicker: FakeDatePicker,
     notifications: createFakeNotifications(),
+    MapView: null,
     getPosition: jest.fn(async () => ({
       status: 'found',
       lat: 52.52,

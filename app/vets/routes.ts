@@ -1,4 +1,5 @@
 import type { Routes } from '@/lib/navigation/routes';
+import { VetFinderScreen } from './VetFinderScreen';
 
 declare module '@/lib/navigation/routes' {
   interface RouteParams {
@@ -6,4 +7,6 @@ declare module '@/lib/navigation/routes' {
   }
 }
 
-export const VET_ROUTES: Routes = {};
+export const VET_ROUTES: Routes = {
+  VetFinder: { component: VetFinderScreen, path: 'vets' },
+};

@@ -4,6 +4,7 @@ import { BrowserDatePicker } from './DatePicker';
 import { browserDocuments } from './documents';
 import { browserFiles } from './files';
 import { browserNotifications } from './notifications';
+import { BrowserMapView } from './MapView';
 import { isPermissionDenied } from './permissions';
 import { getBrowserPosition } from './position';
 
@@ -13,6 +14,7 @@ export const browserServices: Partial<Services> = {
   notifications: browserNotifications,
   documents: browserDocuments,
   DatePicker: BrowserDatePicker,
+  MapView: BrowserMapView,
   getPosition: getBrowserPosition,
   tokenStorage: {
     read: async () => localStorage.getItem('sessionToken'),

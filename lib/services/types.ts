@@ -70,6 +70,20 @@ export type PositionResult =
   | { status: 'found'; lat: number; lng: number }
   | { status: 'denied' | 'unavailable' };
 
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+export interface MapViewProps {
+  center: Coordinates;
+  /** The distance from `center` that is visible at first. */
+  radiusKm: number;
+  markers: readonly (Coordinates & { id: string; name: string })[];
+  selectedId?: string;
+  onSelect(markerId: string): void;
+}
+
 export interface DatePickerProps {
   mode: 'date' | 'time' | 'datetime';
   value: Date;
@@ -89,6 +103,8 @@ export interface Services {
   photoPicker: PhotoPicker;
   notifications: NotificationService;
   DatePicker: ComponentType<DatePickerProps>;
+  /** Null on a phone that cannot show a map. */
+  MapView: ComponentType<MapViewProps> | null;
   getPosition(): Promise<PositionResult>;
   openSettings(): Promise<void>;
   /** Stores a remote image in the disk cache. */

@@ -6,6 +6,7 @@ import { NativeDatePicker } from './DatePicker';
 import { nativeDocuments } from './documents';
 import { nativeFiles } from './files';
 import { getPosition } from './location';
+import { findNativeMapView } from './map';
 import { subscribeToNetwork } from './network';
 import { createNativeNotifications } from './notifications';
 import { nativePhotoPicker } from './photoPicker';
@@ -20,6 +21,7 @@ export function createNativeServices(apiUrl: string): Services {
     photoPicker: nativePhotoPicker,
     notifications: createNativeNotifications(),
     DatePicker: NativeDatePicker,
+    MapView: findNativeMapView(),
     getPosition,
     openSettings: () => Linking.openSettings(),
     subscribeToNetwork,

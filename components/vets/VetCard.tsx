@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { Linking, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconCircle } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { Vet } from '@/lib/api/services/vets';
+import { buildCallUrl, buildDirectionsUrl } from '@/lib/maps/links';
+
+export function VetCard({ vet }: { vet: Vet }) {
+  const { t } = useTranslation('vets');
+  const { formatNumber } = useFormatter();
+  const { name, address, phone, website, distanceKm } = vet;
+  const km = formatNumber(distanceKm, { maxDigits: distanceKm < 10 ? 1 : 0 });
+
+  return (
+    <Card className="gap-3 p-3">
+      <View className="flex-row items-start gap-3">
+        <IconCircle name="stethoscope" hue="teal" />
+        <View className="flex-1">
+          <Text variant="bold">{name}</Text>
+          {address && (
+            <Text variant="small" color="textSecondary">{address}</Text>
+          )}
+          <Text variant="small" color="textSecondary" selectable>
+            {phone ?? t('card.noPhone')}
+          </Text>
+        </View>
+        <Text variant="strong" color="primary">{t('card.distance', { km })}</Text>
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        {phone && (
+          <Button
+            label={t('card.call')}
+            accessibilityLabel={`${t('card.call')}: ${name}`}
+            icon="phone"
+            isCompact
+            className="grow"
+            onPress={() => Linking.openURL(buildCallUrl(phone))}
+          />
+        )}
+        <Button
+          label={t('card.directions')}
+          accessibilityLabel={`${t('card.directions')}: ${name}`}
+          icon="directions"
+          variant="tinted"
+          isCompact
+          className="grow"
+          onPress={() => Linking.openURL(buildDirectionsUrl(vet))}
+        />
+        {website && (
+          <IconButton
+            label={`${t('card.website')}: ${name}`}
+            icon="web"
+            variant="tinted"
+            onPress={() => Linking.openURL(website)}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
