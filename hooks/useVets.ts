@@ -39,7 +39,8 @@ export function useSearchCenter() {
     center,
     city,
     positionStatus: position?.status,
-    isChoosingCity: isCitySearchRequested || (position !== undefined && !center),
+    isChoosingCity:
+      isCitySearchRequested || (position !== undefined && !center),
     openCitySearch: () => setIsCitySearchRequested(true),
     chooseCity,
 

@@ -13,8 +13,20 @@ const VET = {
   lng: -0.1,
   distanceKm: 2.74,
 };
-const FAR_VET = { ...VET, id: 'node/2', name: 'Millpond Hospital', phone: null, distanceKm: 31.2 };
-const TOKYO = { id: 1, name: 'Tokyo', region: 'Japan', lat: 35.6895, lng: 139.69171 };
+const FAR_VET = {
+  ...VET,
+  id: 'node/2',
+  name: 'Millpond Hospital',
+  phone: null,
+  distanceKm: 31.2,
+};
+const TOKYO = {
+  id: 1,
+  name: 'Tokyo',
+  region: 'Japan',
+  lat: 35.6895,
+  lng: 139.69171,
+};
 const DENIED_LOCATION = { getPosition: async () => ({ status: 'denied' }) };
 
 function buildResult(values = {}) {
@@ -31,7 +43,11 @@ function renderVetFinder({ api = {}, ...options } = {}) {
   return renderApp({
     route: 'VetFinder',
     profile: null,
-    api: { 'GET /vets': buildResult(), 'GET /cities': { cities: [TOKYO] }, ...api },
+    api: {
+      'GET /vets': buildResult(),
+      'GET /cities': { cities: [TOKYO] },
+      ...api,
+    },
     ...options,
   });
 }
@@ -40,7 +56,9 @@ function getLatestSearch(requests) {
   return requests.findLast(({ route }) => route === 'GET /vets').query;
 }
 
-beforeEach(() => jest.spyOn(Linking, 'openURL').mockReset().mockResolvedValue(true));
+beforeEach(() =>
+  jest.spyOn(Linking, 'openURL').mockReset().mockResolvedValue(true)
+);
 
 test('lists vets with their distance', async () => {
   await renderVetFinder();
@@ -53,7 +71,9 @@ test('lists vets with their distance', async () => {
 test('credits the data and gives its date', async () => {
   await renderVetFinder();
 
-  expect(await screen.findByText(/OpenStreetMap.*Data from 3 Nov 2026/s)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/OpenStreetMap.*Data from 3 Nov 2026/s)
+  ).toBeOnTheScreen();
 });
 
 test('calls a vet', async () => {
@@ -69,11 +89,15 @@ test('opens directions to a vet', async () => {
 
   await pressButton('Directions: Lily Pond Vets');
 
-  expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining('51.5,-0.1'));
+  expect(Linking.openURL).toHaveBeenCalledWith(
+    expect.stringContaining('51.5,-0.1')
+  );
 });
 
 test('widens the search far enough to reach the nearest vet', async () => {
-  const api = { 'GET /vets': buildResult({ vets: [], nearestDistanceKm: 130 }) };
+  const api = {
+    'GET /vets': buildResult({ vets: [], nearestDistanceKm: 130 }),
+  };
   const { requests } = await renderVetFinder({ api });
   await screen.findByText('No vet within 50 km');
 
@@ -83,10 +107,14 @@ test('widens the search far enough to reach the nearest vet', async () => {
 });
 
 test('says so when the area has no data', async () => {
-  const api = { 'GET /vets': buildResult({ vets: [], nearestDistanceKm: null }) };
+  const api = {
+    'GET /vets': buildResult({ vets: [], nearestDistanceKm: null }),
+  };
   await renderVetFinder({ api });
 
-  expect(await screen.findByText('No vet data for this area')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('No vet data for this area')
+  ).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Search within/ })).toBeNull();
 });
 
@@ -97,11 +125,18 @@ test('searches around a chosen city when location is denied', async () => {
   await pressButton(/Tokyo/);
 
   expect(await screen.findByText('Near Tokyo')).toBeOnTheScreen();
-  expect(getLatestSearch(requests)).toEqual({ lat: '35.69', lng: '139.692', km: '50' });
+  expect(getLatestSearch(requests)).toEqual({
+    lat: '35.69',
+    lng: '139.692',
+    km: '50',
+  });
 });
 
 test('says so when no city matches', async () => {
-  await renderVetFinder({ services: DENIED_LOCATION, api: { 'GET /cities': { cities: [] } } });
+  await renderVetFinder({
+    services: DENIED_LOCATION,
+    api: { 'GET /cities': { cities: [] } },
+  });
 
   await typeInto('Search for a city', 'zzz');
 
@@ -123,7 +158,9 @@ test('offers the maps app when offline', async () => {
 
   await pressButton('Search in your maps app');
 
-  expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining('q=fish%20vet'));
+  expect(Linking.openURL).toHaveBeenCalledWith(
+    expect.stringContaining('q=fish%20vet')
+  );
 });
 
 test('retries a failed search', async () => {
@@ -148,7 +185,9 @@ test('has no map switch on a phone without a map', async () => {
 test('shows the card of the marker that was tapped', async () => {
   const MapView = ({ markers, onSelect }) =>
     markers.map(({ id }) => (
-      <Text key={id} role="button" onPress={() => onSelect(id)}>{id}</Text>
+      <Text key={id} role="button" onPress={() => onSelect(id)}>
+        {id}
+      </Text>
     ));
   await renderVetFinder({ services: { MapView } });
 

@@ -19,7 +19,11 @@ interface StepProps {
 
 export function VetFinderScreen() {
   const search = useSearchCenter();
-  return search.isChoosingCity ? <CityStep search={search} /> : <ResultStep search={search} />;
+  return search.isChoosingCity ? (
+    <CityStep search={search} />
+  ) : (
+    <ResultStep search={search} />
+  );
 }
 
 function CityStep({ search }: StepProps) {
@@ -31,7 +35,11 @@ function CityStep({ search }: StepProps) {
       overline={t('overline.chooseCity')}
       title={t('title')}
       headerContent={
-        <SearchField placeholder={t('city.search')} value={text} onChangeText={setText} />
+        <SearchField
+          placeholder={t('city.search')}
+          value={text}
+          onChangeText={setText}
+        />
       }
       footer={<MapsAppButton />}
     >
@@ -39,7 +47,10 @@ function CityStep({ search }: StepProps) {
         {name ? (
           <CityResults name={name} onChoose={search.chooseCity} />
         ) : (
-          <PositionPrompt status={search.positionStatus} onChoosePosition={search.choosePosition} />
+          <PositionPrompt
+            status={search.positionStatus}
+            onChoosePosition={search.choosePosition}
+          />
         )}
       </ScreenScroll>
     </Screen>
@@ -51,18 +62,32 @@ function ResultStep({ search: { center, city, openCitySearch } }: StepProps) {
   const [view, setView] = useState<'list' | 'map'>('list');
   return (
     <Screen
-      overline={city ? t('overline.nearCity', { city: city.name }) : t('overline.nearYou')}
+      overline={
+        city
+          ? t('overline.nearCity', { city: city.name })
+          : t('overline.nearYou')
+      }
       title={t('title')}
-      actions={<IconButton icon="magnify" label={t('city.search')} onPress={openCitySearch} />}
+      actions={
+        <IconButton
+          icon="magnify"
+          label={t('city.search')}
+          onPress={openCitySearch}
+        />
+      }
       headerContent={
         getServices().MapView && (
           <SegmentedControl
             variant="header"
             label={t('view.label')}
             value={view}
-            onChange={setView}
+            onChange={(value) => setView(value)}
             options={[
-              { value: 'list', label: t('view.list'), icon: 'format-list-bulleted' },
+              {
+                value: 'list',
+                label: t('view.list'),
+                icon: 'format-list-bulleted',
+              },
               { value: 'map', label: t('view.map'), icon: 'map-outline' },
             ]}
           />

@@ -14,7 +14,9 @@ export function MapsAppButton({ center }: { center?: Coordinates }) {
       variant="outline"
       isCompact
       className="flex-1"
-      onPress={() => Linking.openURL(buildMapSearchUrl(t('mapsApp.query'), center))}
+      onPress={() =>
+        Linking.openURL(buildMapSearchUrl(t('mapsApp.query'), center))
+      }
     />
   );
 }

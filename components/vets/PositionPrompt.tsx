@@ -12,19 +12,25 @@ interface PositionPromptProps {
 }
 
 /** Explains the empty city search, and offers the phone's position in its place. */
-export function PositionPrompt({ status = 'found', onChoosePosition }: PositionPromptProps) {
+export function PositionPrompt({
+  status = 'found',
+  onChoosePosition,
+}: PositionPromptProps) {
   const { t } = useTranslation('vets');
   const showPermissionPrompt = usePermissionPrompt();
 
   async function choosePosition() {
     const newStatus = await onChoosePosition();
     if (newStatus === 'denied') await showPermissionPrompt('location');
-    if (newStatus === 'unavailable') showToast(t('position.unavailable'), 'error');
+    if (newStatus === 'unavailable')
+      showToast(t('position.unavailable'), 'error');
   }
 
   return (
     <EmptyState
-      icon={status === 'found' ? 'city-variant-outline' : 'map-marker-off-outline'}
+      icon={
+        status === 'found' ? 'city-variant-outline' : 'map-marker-off-outline'
+      }
       hue="teal"
       title={t(`position.${status}`)}
       message={t('position.message')}

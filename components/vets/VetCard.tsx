@@ -22,13 +22,17 @@ export function VetCard({ vet }: { vet: Vet }) {
         <View className="flex-1">
           <Text variant="bold">{name}</Text>
           {address && (
-            <Text variant="small" color="textSecondary">{address}</Text>
+            <Text variant="small" color="textSecondary">
+              {address}
+            </Text>
           )}
           <Text variant="small" color="textSecondary" selectable>
             {phone ?? t('card.noPhone')}
           </Text>
         </View>
-        <Text variant="strong" color="primary">{t('card.distance', { km })}</Text>
+        <Text variant="strong" color="primary">
+          {t('card.distance', { km })}
+        </Text>
       </View>
       <View className="flex-row flex-wrap gap-2">
         {phone && (

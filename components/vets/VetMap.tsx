@@ -25,7 +25,10 @@ export function VetMap({ MapView, center, vets }: VetMapProps) {
         <Suspense>
           <MapView
             center={center}
-            radiusKm={Math.max(MIN_RADIUS_KM, ...vets.map((vet) => vet.distanceKm))}
+            radiusKm={Math.max(
+              MIN_RADIUS_KM,
+              ...vets.map((vet) => vet.distanceKm)
+            )}
             markers={vets}
             selectedId={selectedVet?.id}
             onSelect={setSelectedId}

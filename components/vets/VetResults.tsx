@@ -21,7 +21,13 @@ interface ResultProps {
   widenAction: ButtonProps | undefined;
 }
 
-export function VetResults({ center, isMapShown }: { center: Coordinates; isMapShown: boolean }) {
+export function VetResults({
+  center,
+  isMapShown,
+}: {
+  center: Coordinates;
+  isMapShown: boolean;
+}) {
   const { t } = useTranslation('vets');
   const { query, radiusKm, widerRadiusKm, setRadiusKm } = useVetSearch(center);
   const { MapView } = getServices();
@@ -36,7 +42,13 @@ export function VetResults({ center, isMapShown }: { center: Coordinates; isMapS
     return (
       <ScreenScroll>
         <QueryContent query={query}>
-          {(result) => <NoVets result={result} radiusKm={radiusKm} widenAction={widenAction} />}
+          {(result) => (
+            <NoVets
+              result={result}
+              radiusKm={radiusKm}
+              widenAction={widenAction}
+            />
+          )}
         </QueryContent>
       </ScreenScroll>
     );
@@ -44,7 +56,11 @@ export function VetResults({ center, isMapShown }: { center: Coordinates; isMapS
   return isMapShown && MapView ? (
     <VetMap MapView={MapView} center={center} vets={query.data.vets} />
   ) : (
-    <VetList result={query.data} radiusKm={radiusKm} widenAction={widenAction} />
+    <VetList
+      result={query.data}
+      radiusKm={radiusKm}
+      widenAction={widenAction}
+    />
   );
 }
 
@@ -70,7 +86,8 @@ function VetList({ result, radiusKm, widenAction }: ResultProps) {
           {widenAction && <Button {...widenAction} />}
           <Text variant="caption" color="textSecondary" className="text-center">
             {t('attribution.vets')}
-            {dataDate && `\n${t('attribution.date', { date: formatDate(dataDate, 'dayWithYear') })}`}
+            {dataDate &&
+              `\n${t('attribution.date', { date: formatDate(dataDate, 'dayWithYear') })}`}
           </Text>
         </View>
       }
@@ -95,7 +112,9 @@ function NoVets({ result, radiusKm, widenAction }: ResultProps) {
       icon="map-marker-distance"
       hue="teal"
       title={t('noneNearby.title', { km: radiusKm })}
-      message={t('noneNearby.message', { km: Math.ceil(result.nearestDistanceKm) })}
+      message={t('noneNearby.message', {
+        km: Math.ceil(result.nearestDistanceKm),
+      })}
       action={widenAction}
     />
   );

@@ -7,7 +7,13 @@ const RADIUS_PX = 140;
 const RING_FRACTIONS = [0.33, 0.66, 1];
 
 /** Plots the markers around the centre, on rings in place of map tiles. */
-export function BrowserMapView({ center, radiusKm, markers, selectedId, onSelect }: MapViewProps) {
+export function BrowserMapView({
+  center,
+  radiusKm,
+  markers,
+  selectedId,
+  onSelect,
+}: MapViewProps) {
   const pxPerLat = (RADIUS_PX / radiusKm) * KM_PER_DEGREE;
   const pxPerLng = pxPerLat * Math.cos((center.lat * Math.PI) / 180);
   return (
@@ -34,7 +40,11 @@ export function BrowserMapView({ center, radiusKm, markers, selectedId, onSelect
             ],
           }}
         >
-          <Icon name="map-marker" size={36} color={id === selectedId ? 'accent' : 'primary'} />
+          <Icon
+            name="map-marker"
+            size={36}
+            color={id === selectedId ? 'accent' : 'primary'}
+          />
         </Pressable>
       ))}
     </View>

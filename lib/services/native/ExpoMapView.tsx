@@ -6,8 +6,14 @@ const EQUATOR_LENGTH_KM = 40_075;
 /** The width of the map as a multiple of its radius, which leaves a margin around the markers. */
 const WIDTH_PER_RADIUS = 2.4;
 
-export function ExpoMapView({ center, radiusKm, markers, onSelect }: MapViewProps) {
-  const parallelLengthKm = EQUATOR_LENGTH_KM * Math.cos((center.lat * Math.PI) / 180);
+export function ExpoMapView({
+  center,
+  radiusKm,
+  markers,
+  onSelect,
+}: MapViewProps) {
+  const parallelLengthKm =
+    EQUATOR_LENGTH_KM * Math.cos((center.lat * Math.PI) / 180);
   const mapProps = {
     style: StyleSheet.absoluteFill,
     cameraPosition: {
@@ -25,6 +31,9 @@ export function ExpoMapView({ center, radiusKm, markers, onSelect }: MapViewProp
   return Platform.OS === 'ios' ? (
     <AppleMaps.View {...mapProps} />
   ) : (
-    <GoogleMaps.View {...mapProps} colorScheme={GoogleMaps.MapColorScheme.FOLLOW_SYSTEM} />
+    <GoogleMaps.View
+      {...mapProps}
+      colorScheme={GoogleMaps.MapColorScheme.FOLLOW_SYSTEM}
+    />
   );
 }
