@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   act,
-  cleanup,
+  cleanupAsync,
   fireEvent,
   render,
   screen,
@@ -40,15 +40,15 @@ queryClient.setDefaultOptions({
   mutations: { ...mutations, gcTime: Infinity },
 });
 
-function stopApp() {
-  cleanup();
+async function stopApp() {
+  await cleanupAsync();
   closeAccount();
   queryClient.clear();
   STORES.forEach((store) => store.setState(store.getInitialState(), true));
 }
 
 afterEach(async () => {
-  stopApp();
+  await stopApp();
   await AsyncStorage.clear();
 });
 
@@ -107,7 +107,7 @@ export async function renderApp({
   await startApp(route, params);
 
   async function restartApp() {
-    stopApp();
+    await stopApp();
     await startApp(route, params);
   }
   return { services, profile, requests, restartApp };
