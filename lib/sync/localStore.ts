@@ -1,4 +1,5 @@
 import type { FileStorage } from '@/lib/services/types';
+import { correctHeldOperations, correctOperation } from './corrections';
 import { OperationQueue, type KeyValueStorage } from './operationQueue';
 import {
   findWaitingOperations,
@@ -56,10 +57,12 @@ export class LocalStore {
         writes,
         this.queue.operations.at(-1)?.sequence ?? 0
       );
-      await this.queue.save(operations);
+      const corrections = correctHeldOperations(
+        this.queue.operations,
+        operations
+      );
+      await this.queue.save([...corrections, ...operations]);
       for (const operation of operations) {
-        if (operation.action === 'update')
-          await this.correctRefusedOperations(operation);
         if (operation.action === 'delete')
           await this.cancelUnsentCreate(operation);
       }
@@ -123,8 +126,8 @@ export class LocalStore {
     }
     await this.cache.save(changes);
     await this.runTask(async () => {
-      await this.removeOperations(finished);
       await this.saveFailures(outcomes);
+      await this.removeOperations(finished);
     }, changes);
   }
 
@@ -194,33 +197,10 @@ export class LocalStore {
         findWaitingOperations(this.queue.operations).has(operation)
       )
         continue;
-      await this.queue.save([{ ...operation, failure: outcome.failure }]);
+      const failed = { ...operation, failure: outcome.failure };
+      const { operations } = this.queue;
+      await this.queue.save([correctOperation(failed, operations) ?? failed]);
     }
-  }
-
-  /** Puts the values of `update` into the record's failed operations, and retries them. */
-  private async correctRefusedOperations(update: Operation): Promise<void> {
-    const waitingOperations = findWaitingOperations(this.queue.operations);
-    const corrections = this.queue.operations.flatMap((operation) => {
-      const isHeldBack = operation.failure ?? waitingOperations.has(operation);
-      if (
-        !isHeldBack ||
-        operation.recordId !== update.recordId ||
-        operation === update
-      )
-        return [];
-      const fields = Object.entries(update.fields).filter(
-        ([field]) =>
-          field in operation.fields ||
-          (operation.action === 'create' && operation.failure)
-      );
-      if (fields.length === 0) return [];
-      return {
-        ...clearFailure(operation),
-        fields: { ...operation.fields, ...Object.fromEntries(fields) },
-      };
-    });
-    await this.queue.save(corrections);
   }
 
   /** Deleting a record that the server refused needs no request. */

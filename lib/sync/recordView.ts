@@ -161,16 +161,22 @@ function mergeFields(
   record: StoredRecord,
   fields: Fields
 ): StoredRecord {
-  const merged = { ...record, ...fields };
+  const merged = { ...record, ...addReplacedParents(fields) };
   if (recordType !== 'koi') return merged;
   if (fields.diedOn) merged.status = 'deceased';
   else if (fields.diedOn === null && record.status === 'deceased')
     merged.status = 'active';
-  if (fields.motherId) merged.externalMother = null;
-  if (fields.fatherId) merged.externalFather = null;
-  if (fields.externalMother) merged.motherId = null;
-  if (fields.externalFather) merged.fatherId = null;
   return merged;
+}
+
+/** An own parent replaces the external one in the same role, and the reverse. */
+export function addReplacedParents(fields: Fields): Fields {
+  const result = { ...fields };
+  if (fields.motherId) result.externalMother = null;
+  if (fields.fatherId) result.externalFather = null;
+  if (fields.externalMother) result.motherId = null;
+  if (fields.externalFather) result.fatherId = null;
+  return result;
 }
 
 /** A deleted parent leaves its name on its offspring; any other reference becomes null. */
