@@ -38,6 +38,8 @@ export function installFakeApi(handlers) {
 export function createSyncHandlers(getProfile, getRecord) {
   return {
     'GET /profile': getProfile,
+    'GET /inbox/unread': { unreadCount: 0 },
+    'GET /transfers': { transfers: [] },
     'GET /sync': { changes: [], cursor: 1, hasMore: false, epoch: 'epoch' },
     'POST /sync': ({ body }) => ({
       results: body.operations.map(({ id, recordType, recordId }) => ({

@@ -39,6 +39,7 @@ export function createFakeServices() {
       lng: 13.405,
     })),
     openSettings: jest.fn(async () => undefined),
+    shareLink: jest.fn(async () => undefined),
     prefetchImage: jest.fn(),
     subscribeToNetwork: () => () => undefined,
     reportError: jest.fn(),

@@ -1,3 +1,15 @@
 import type { Routes } from '@/lib/navigation/routes';
+import { InboxScreen } from './InboxScreen';
+import { InboxThreadScreen } from './InboxThreadScreen';
 
-export const INBOX_ROUTES: Routes = {};
+declare module '@/lib/navigation/routes' {
+  interface RouteParams {
+    Inbox: undefined;
+    InboxThread: { threadId: string };
+  }
+}
+
+export const INBOX_ROUTES: Routes = {
+  Inbox: { component: InboxScreen, path: 'inbox' },
+  InboxThread: { component: InboxThreadScreen, path: 'inbox/:threadId' },
+};

@@ -29,6 +29,7 @@ export const browserServices: Partial<Services> = {
         : nativePhotoPicker.choosePhotos(1),
   },
   openSettings: async () => console.info('A phone opens its settings here.'),
+  shareLink: async (url) => void window.open(url),
   prefetchImage: ({ uri = '', headers }) =>
     void fetch(uri, { headers }).catch(() => undefined),
   subscribeToNetwork(listener) {

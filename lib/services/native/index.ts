@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { Linking } from 'react-native';
+import { Linking, Share } from 'react-native';
 import type { Services } from '@/lib/services/types';
 import { startCrashReports } from './crashReports';
 import { NativeDatePicker } from './DatePicker';
@@ -24,6 +24,7 @@ export function createNativeServices(apiUrl: string): Services {
     MapView: findNativeMapView(),
     getPosition,
     openSettings: () => Linking.openSettings(),
+    shareLink: async (url) => void (await Share.share({ message: url })),
     subscribeToNetwork,
     prefetchImage: ({ uri = '', headers }) =>
       void Image.prefetch(uri, { headers, cachePolicy: 'disk' }),

@@ -81,7 +81,7 @@ def add_koi(seller: Profile, demo_koi: DemoKoi) -> Koi:
     return koi
 
 
-def add_thread(listing: Listing, buyer: Profile, texts: list[str], hours_ago: int) -> None:
+def add_thread(listing: Listing, buyer: Profile, texts: list[str], hours_ago: int) -> InboxThread:
     """Add messages that alternate between buyer and seller. The last one is unread."""
     sender_ids = [buyer.id, listing.seller_id]
     thread = InboxThread(listing_id=listing.id, buyer_id=buyer.id, seller_id=listing.seller_id)
@@ -100,6 +100,7 @@ def add_thread(listing: Listing, buyer: Profile, texts: list[str], hours_ago: in
             created_at=thread.last_message_at,
         )
         db_session.add(message)
+    return thread
 
 
 def seed_demo_data(profile: Profile) -> None:
@@ -125,6 +126,6 @@ def seed_demo_data(profile: Profile) -> None:
         "I will take Sora. Can I collect her on Saturday?",
         "Saturday suits us. I have sent you her records.",
     ]
-    add_thread(listings["Sora"], profile, texts, hours_ago=26)
-    request = TransferRequest(koiId=listings["Sora"].koi_id, toEmail=profile.email)
+    thread = add_thread(listings["Sora"], profile, texts, hours_ago=26)
+    request = TransferRequest(koiId=listings["Sora"].koi_id, threadId=thread.id)
     start_transfer(sellers["canal-side-koi"], request)

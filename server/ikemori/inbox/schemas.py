@@ -70,6 +70,7 @@ class InboxMessagePage(ResponseSchema):
 class InboxThreadResponse(ResponseSchema):
     id: UUID
     listing: ListingSummary
+    is_seller: bool
     own_koi_id: UUID | None = Field(description="The listed koi, if the caller is the seller.")
     other_name: str | None
     is_blocked: bool = Field(description="The caller has blocked the other keeper.")

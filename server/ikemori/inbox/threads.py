@@ -129,10 +129,12 @@ def _load_thread_rows(
 
 def _describe_row(row: Row[*tuple[Any, ...]], profile_id: UUID) -> InboxThreadResponse:
     thread, listing, last_message, other_name, is_blocked = row
+    is_seller = thread.seller_id == profile_id
     return InboxThreadResponse(
         id=thread.id,
         listing=ListingSummary(**build_summary_values(listing)),
-        own_koi_id=listing.koi_id if listing.seller_id == profile_id else None,
+        is_seller=is_seller,
+        own_koi_id=listing.koi_id if is_seller else None,
         other_name=other_name,
         is_blocked=is_blocked,
         unread_count=thread.message_count - thread.get_read_count(profile_id),

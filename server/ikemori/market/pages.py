@@ -11,7 +11,7 @@ from pydantic import ValidationError
 
 from ikemori.core.errors import ApiError
 from ikemori.core.pages import get_page_language, render_missing_page, render_page
-from ikemori.koi.varieties import VARIETY_NAMES
+from ikemori.koi.varieties import get_variety_name
 from ikemori.market.countries import get_country_name
 from ikemori.market.details import describe_listing
 from ikemori.market.growth_chart import build_growth_chart
@@ -26,8 +26,7 @@ blueprint = Blueprint("market_pages", __name__)
 @blueprint.get("/l/<listing_id>")
 def show_listing(listing_id: str) -> Response:
     try:
-        parsed_id = UUID(listing_id)
-        listing = describe_listing(parsed_id)
+        listing = describe_listing(UUID(listing_id))
     except (ApiError, ValueError):
         return render_missing_page("market:listingGoneTitle", "market:listingGoneText")
     chart = build_growth_chart(listing.measurements)
@@ -49,7 +48,7 @@ def _render_market_page(template_name: str, **context: Any) -> Response:
     language = get_page_language()
     return render_page(
         template_name,
-        variety_names=VARIETY_NAMES,
+        get_variety_name=partial(get_variety_name, language=language),
         format_price=partial(format_price, language=language),
         format_length=lambda length_cm: f"{format_decimal(length_cm, '0.#', language)} cm",
         format_month=partial(format_skeleton, "yMMM", locale=language),

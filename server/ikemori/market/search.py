@@ -20,7 +20,7 @@ from ikemori.reference_data import load_table
 
 PAGE_SIZE = 24
 VARIETY_SEARCH_TERMS = {
-    row["id"]: [row["name"], row["japaneseName"], *row["aliases"]]
+    row["id"]: [row["name"], row["japaneseName"], row["japaneseReading"], *row["aliases"]]
     for row in load_table("varieties")
 }
 SUMMARY_COLUMNS = [

@@ -33,8 +33,10 @@ class Transfer(Base):
     to_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("profiles.id", ondelete="SET NULL"), index=True
     )
-    # Set when the transfer starts from a thread: the sender does not know the buyer's address.
-    is_email_hidden: Mapped[bool] = mapped_column(default=False)
+    # The thread that the transfer started from. Its sender must not learn `to_email`.
+    thread_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("inbox_threads.id", ondelete="SET NULL"), index=True
+    )
     status: Mapped[TransferStatus] = mapped_column(default="pending")
     # These two outlive the koi.
     koi_name: Mapped[str]

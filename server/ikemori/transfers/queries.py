@@ -57,7 +57,8 @@ def _summarize_transfer(
         variety=transfer.variety,
         own_koi_id=transfer.received_koi_id if is_incoming else transfer.koi_id,
         other_name=other_name,
-        to_email=None if is_incoming or transfer.is_email_hidden else transfer.to_email,
+        to_email=None if is_incoming or transfer.thread_id else transfer.to_email,
+        thread_id=transfer.thread_id,
         created_at=transfer.created_at,
         expires_at=transfer.expires_at,
     )

@@ -45,6 +45,7 @@ class TransferResponse(ResponseSchema):
     own_koi_id: UUID | None = Field(description="The sender's original or the recipient's copy.")
     other_name: str | None
     to_email: str | None = Field(description="Only for a sender who entered it.")
+    thread_id: UUID | None
     created_at: datetime
     expires_at: datetime
 

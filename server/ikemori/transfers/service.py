@@ -37,8 +37,8 @@ def start_transfer(sender: Profile, request: TransferRequest) -> Transfer:
     to_email = buyer.email if buyer else request.to_email
     if to_email == sender.email:
         raise ApiError(422, "transferToSelf", "toEmail is the address of the caller")
-    # The id also matches, so that a guessed address cannot be confirmed as the buyer's.
-    offer = {"koi_id": koi.id, "to_email": to_email, "to_id": buyer.id if buyer else None}
+    # thread_id must match too, so that a guessed address cannot be confirmed as the buyer's.
+    offer = {"koi_id": koi.id, "to_email": to_email, "thread_id": request.thread_id}
     if repeated := db_session.scalar(select(Transfer).filter_by(**offer, status="pending")):
         return repeated
     if koi.status not in ("active", "listed"):
@@ -49,7 +49,7 @@ def start_transfer(sender: Profile, request: TransferRequest) -> Transfer:
     transfer = Transfer(
         **offer,
         from_id=sender.id,
-        is_email_hidden=buyer is not None,
+        to_id=buyer.id if buyer else None,
         koi_name=koi.name,
         variety=koi.variety,
         created_at=created_at,

@@ -9,7 +9,7 @@ from ikemori.core.mail import send_email
 from ikemori.core.settings import get_settings
 from ikemori.core.translations import translate_text
 from ikemori.inbox.threads import has_blocked
-from ikemori.koi.varieties import VARIETY_NAMES
+from ikemori.koi.varieties import get_variety_name
 from ikemori.market.storefronts import get_public_name
 from ikemori.transfers import closing
 from ikemori.transfers.models import Transfer
@@ -30,7 +30,7 @@ def notify_recipient(transfer_id: UUID) -> None:
     values = {
         "sender": get_public_name(sender, language),
         "koi": transfer.koi_name,
-        "variety": VARIETY_NAMES[transfer.variety],
+        "variety": get_variety_name(transfer.variety, language),
         "days": (transfer.expires_at - transfer.created_at).days,
         "url": f"{get_settings().public_url}/t",
     }

@@ -123,51 +123,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
-        "transfers",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("koi_id", sa.Uuid(), nullable=True),
-        sa.Column("from_id", sa.Uuid(), nullable=False),
-        sa.Column("to_email", sa.Text(), nullable=False),
-        sa.Column("to_id", sa.Uuid(), nullable=True),
-        sa.Column("is_email_hidden", sa.Boolean(), nullable=False),
-        sa.Column("status", sa.Text(), nullable=False),
-        sa.Column("koi_name", sa.Text(), nullable=False),
-        sa.Column("variety", sa.Text(), nullable=False),
-        sa.Column("received_koi_id", sa.Uuid(), nullable=True),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["from_id"], ["profiles.id"], name=op.f("fk_transfers_from_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
-            ["koi_id"], ["koi.id"], name=op.f("fk_transfers_koi_id"), ondelete="SET NULL"
-        ),
-        sa.ForeignKeyConstraint(
-            ["received_koi_id"],
-            ["koi.id"],
-            name=op.f("fk_transfers_received_koi_id"),
-            ondelete="SET NULL",
-        ),
-        sa.ForeignKeyConstraint(
-            ["to_id"], ["profiles.id"], name=op.f("fk_transfers_to_id"), ondelete="SET NULL"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_transfers")),
-    )
-    op.create_index(op.f("ix_transfers_from_id"), "transfers", ["from_id"], unique=False)
-    op.create_index(op.f("ix_transfers_koi_id"), "transfers", ["koi_id"], unique=False)
-    op.create_index(
-        "ix_transfers_pending_koi",
-        "transfers",
-        ["koi_id"],
-        unique=True,
-        postgresql_where=sa.text("status = 'pending'"),
-    )
-    op.create_index(
-        op.f("ix_transfers_received_koi_id"), "transfers", ["received_koi_id"], unique=False
-    )
-    op.create_index(op.f("ix_transfers_to_email"), "transfers", ["to_email"], unique=False)
-    op.create_index(op.f("ix_transfers_to_id"), "transfers", ["to_id"], unique=False)
-    op.create_table(
         "inbox_threads",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("listing_id", sa.Uuid(), nullable=False),
@@ -278,9 +233,73 @@ def upgrade() -> None:
     op.create_index(op.f("ix_reports_reported_id"), "reports", ["reported_id"], unique=False)
     op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
     op.create_index(op.f("ix_reports_thread_id"), "reports", ["thread_id"], unique=False)
+    op.create_table(
+        "transfers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("koi_id", sa.Uuid(), nullable=True),
+        sa.Column("from_id", sa.Uuid(), nullable=False),
+        sa.Column("to_email", sa.Text(), nullable=False),
+        sa.Column("to_id", sa.Uuid(), nullable=True),
+        sa.Column("thread_id", sa.Uuid(), nullable=True),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("koi_name", sa.Text(), nullable=False),
+        sa.Column("variety", sa.Text(), nullable=False),
+        sa.Column("received_koi_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["from_id"], ["profiles.id"], name=op.f("fk_transfers_from_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["koi_id"], ["koi.id"], name=op.f("fk_transfers_koi_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["received_koi_id"],
+            ["koi.id"],
+            name=op.f("fk_transfers_received_koi_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["inbox_threads.id"],
+            name=op.f("fk_transfers_thread_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["to_id"], ["profiles.id"], name=op.f("fk_transfers_to_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_transfers")),
+    )
+    op.create_index(op.f("ix_transfers_from_id"), "transfers", ["from_id"], unique=False)
+    op.create_index(op.f("ix_transfers_koi_id"), "transfers", ["koi_id"], unique=False)
+    op.create_index(
+        "ix_transfers_pending_koi",
+        "transfers",
+        ["koi_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        op.f("ix_transfers_received_koi_id"), "transfers", ["received_koi_id"], unique=False
+    )
+    op.create_index(op.f("ix_transfers_thread_id"), "transfers", ["thread_id"], unique=False)
+    op.create_index(op.f("ix_transfers_to_email"), "transfers", ["to_email"], unique=False)
+    op.create_index(op.f("ix_transfers_to_id"), "transfers", ["to_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_transfers_to_id"), table_name="transfers")
+    op.drop_index(op.f("ix_transfers_to_email"), table_name="transfers")
+    op.drop_index(op.f("ix_transfers_thread_id"), table_name="transfers")
+    op.drop_index(op.f("ix_transfers_received_koi_id"), table_name="transfers")
+    op.drop_index(
+        "ix_transfers_pending_koi",
+        table_name="transfers",
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.drop_index(op.f("ix_transfers_koi_id"), table_name="transfers")
+    op.drop_index(op.f("ix_transfers_from_id"), table_name="transfers")
+    op.drop_table("transfers")
     op.drop_index(op.f("ix_reports_thread_id"), table_name="reports")
     op.drop_index(op.f("ix_reports_reporter_id"), table_name="reports")
     op.drop_index(op.f("ix_reports_reported_id"), table_name="reports")
@@ -291,17 +310,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_inbox_threads_seller_id_last_message_at"), table_name="inbox_threads")
     op.drop_index(op.f("ix_inbox_threads_buyer_id_last_message_at"), table_name="inbox_threads")
     op.drop_table("inbox_threads")
-    op.drop_index(op.f("ix_transfers_to_id"), table_name="transfers")
-    op.drop_index(op.f("ix_transfers_to_email"), table_name="transfers")
-    op.drop_index(op.f("ix_transfers_received_koi_id"), table_name="transfers")
-    op.drop_index(
-        "ix_transfers_pending_koi",
-        table_name="transfers",
-        postgresql_where=sa.text("status = 'pending'"),
-    )
-    op.drop_index(op.f("ix_transfers_koi_id"), table_name="transfers")
-    op.drop_index(op.f("ix_transfers_from_id"), table_name="transfers")
-    op.drop_table("transfers")
     op.drop_index(op.f("ix_listings_seller_id_created_at_id"), table_name="listings")
     op.drop_index(op.f("ix_listings_koi_id"), table_name="listings")
     op.drop_index(

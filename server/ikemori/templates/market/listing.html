@@ -1,5 +1,5 @@
 {% extends "base.html" %}
-{% set variety = variety_names[listing.variety] %}
+{% set variety = get_variety_name(listing.variety) %}
 {% set price = format_price(listing.price, listing.currency) %}
 {% set location = listing.town ~ ", " ~ get_country_name(listing.country) %}
 {% set image_paths = listing.photo_urls or [get_artwork_path(listing.variety)] %}

@@ -26,7 +26,7 @@
                 <strong>{{ format_price(listing.price, listing.currency) }}</strong>
                 {% if listing.length_cm %}<span>{{ format_length(listing.length_cm) }}</span>{% endif %}
               </p>
-              <p>{{ variety_names[listing.variety] }}</p>
+              <p>{{ get_variety_name(listing.variety) }}</p>
               <p class="secondary">{{ listing.town }}, {{ listing.country }}</p>
             </div>
           </a>

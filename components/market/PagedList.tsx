@@ -1,0 +1,60 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, type FlatListProps } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { ScreenList } from '@/components/ui/Screen';
+import { useColors } from '@/hooks/useColors';
+import { usePressHandler } from '@/hooks/usePressHandler';
+
+interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data'> {
+  query: UseInfiniteQueryResult<Item[]>;
+  emptyState?: ReactNode;
+  skeleton?: ReactNode;
+}
+
+/** An endless list with pull-to-refresh, and the loading, failed and empty states of its query. */
+export function PagedList<Item>({
+  query,
+  emptyState,
+  skeleton,
+  ...list
+}: PagedListProps<Item>) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const refresh = usePressHandler(query.refetch);
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetchNextPageError)
+      void query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  const footer = query.isFetchNextPageError ? (
+    <Button
+      variant="tinted"
+      icon="refresh"
+      label={t('actions.retry')}
+      onPress={() => query.fetchNextPage()}
+    />
+  ) : (
+    <ActivityIndicator aria-label={t('states.loading')} color={colors.link} />
+  );
+
+  return (
+    <ScreenList
+      data={query.data}
+      refreshing={refresh.isPending}
+      onRefresh={refresh.handlePress}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1.5}
+      ListEmptyComponent={
+        <QueryContent query={query} skeleton={skeleton}>
+          {() => emptyState}
+        </QueryContent>
+      }
+      ListFooterComponent={query.hasNextPage ? footer : null}
+      {...list}
+    />
+  );
+}
