@@ -4,6 +4,8 @@ import type { Hue } from '@/lib/theme/tokens';
 
 const HEIGHT = 28;
 const PADDING = 4;
+/** The height spans at least this share of the largest value, so that a steady value looks steady. */
+const MIN_RELATIVE_SPAN = 0.25;
 
 interface SparklineProps {
   /** Oldest first, at least two. */
@@ -15,11 +17,12 @@ interface SparklineProps {
 export function Sparkline({ values, hue, width }: SparklineProps) {
   const color = useColors()[hue];
   const min = Math.min(...values);
-  const span = Math.max(...values) - min;
+  const max = Math.max(...values);
+  const span = Math.max(max - min, Math.abs(max) * MIN_RELATIVE_SPAN);
   const getY = (value: number) =>
     HEIGHT -
     2 * PADDING -
-    (span === 0 ? 0.5 : (value - min) / span) * (HEIGHT - 3 * PADDING);
+    (0.5 + (value - (min + max) / 2) / (span || 1)) * (HEIGHT - 3 * PADDING);
   const endX = width - PADDING;
   const line = values
     .map(

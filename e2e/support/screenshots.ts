@@ -8,9 +8,14 @@ const NARROW_VIEWPORT = { width: 320, height: 640 };
 async function saveScreenshot(page, fileName) {
   await page.evaluate(async () => {
     await document.fonts.ready;
-    await Promise.allSettled(
-      [...document.images].map((image) => image.decode())
+    // A lazy image that is hidden or far off screen never loads.
+    const images = [...document.images].filter((image) =>
+      image.checkVisibility()
     );
+    await Promise.race([
+      Promise.allSettled(images.map((image) => image.decode())),
+      new Promise((resolve) => setTimeout(resolve, 2000)),
+    ]);
   });
   // Lets layout callbacks and image transitions finish.
   await page.waitForTimeout(250);
