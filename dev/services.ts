@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { createNativeServices } from '@/lib/services/native';
 import type { Services } from '@/lib/services/types';
+import { fakeBilling } from './billing';
 import { browserServices } from './browser';
 
 const DEFAULT_API_PORT = '8000';
@@ -20,6 +21,7 @@ export function createDevelopmentServices(): Services {
   return {
     ...createNativeServices(process.env.EXPO_PUBLIC_API_URL ?? findApiUrl()),
     ...(Platform.OS === 'web' ? browserServices : {}),
+    billing: fakeBilling,
     reportError: (error) => console.error(error),
   };
 }

@@ -14,6 +14,19 @@ function FakeDatePicker({ onChange }) {
   return <Pressable testID="date-picker" onPick={onChange} />;
 }
 
+/** Scan with `fireEvent(await screen.findByTestId('qr-camera'), 'scan', text)`. */
+function FakeQrPreview({ onScan }) {
+  return <Pressable testID="qr-camera" onScan={onScan} />;
+}
+
+export function createFakeQrCamera(isGranted) {
+  return {
+    Preview: FakeQrPreview,
+    hasPermission: async () => isGranted,
+    requestPermission: async () => isGranted,
+  };
+}
+
 export function createFakeServices() {
   let token = null;
   const pickPhoto = async () => ({ status: 'picked', photos: [PICKED_PHOTO] });
@@ -31,6 +44,11 @@ export function createFakeServices() {
       choosePhotos: jest.fn(pickPhoto),
     },
     DatePicker: FakeDatePicker,
+    qrCamera: createFakeQrCamera(true),
+    snapshots: {
+      captureView: jest.fn(async () => 'file:///snapshot.png'),
+      saveToPhotos: jest.fn(async () => 'saved'),
+    },
     notifications: createFakeNotifications(),
     MapView: null,
     getPosition: jest.fn(async () => ({

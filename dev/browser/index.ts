@@ -7,6 +7,8 @@ import { browserNotifications } from './notifications';
 import { BrowserMapView } from './MapView';
 import { isPermissionDenied } from './permissions';
 import { getBrowserPosition } from './position';
+import { browserQrCamera } from './qrCamera';
+import { browserSnapshots } from './snapshots';
 
 /** Stand-ins for what only a phone has. */
 export const browserServices: Partial<Services> = {
@@ -16,6 +18,8 @@ export const browserServices: Partial<Services> = {
   DatePicker: BrowserDatePicker,
   MapView: BrowserMapView,
   getPosition: getBrowserPosition,
+  qrCamera: browserQrCamera,
+  snapshots: browserSnapshots,
   tokenStorage: {
     read: async () => localStorage.getItem('sessionToken'),
     write: async (token) => localStorage.setItem('sessionToken', token),

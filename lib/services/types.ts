@@ -1,6 +1,7 @@
 import type { ImageSource } from 'expo-image';
 import type { ComponentType } from 'react';
-import type { Language } from '@/lib/api/types';
+import type { View } from 'react-native';
+import type { Language, Schemas } from '@/lib/api/types';
 import type { NotificationService } from './notifications';
 
 export interface TokenStorage {
@@ -94,6 +95,36 @@ export interface DatePickerProps {
   onClose(): void;
 }
 
+export interface QrPreviewProps {
+  /** Called for every frame in which a code is visible. */
+  onScan(text: string): void;
+}
+
+export interface QrCamera {
+  /** Fills its parent. */
+  Preview: ComponentType<QrPreviewProps>;
+  hasPermission(): Promise<boolean>;
+  requestPermission(): Promise<boolean>;
+}
+
+export interface Snapshots {
+  /** Returns the URI of a temporary PNG file. */
+  captureView(view: View): Promise<string>;
+  saveToPhotos(uri: string): Promise<'saved' | 'denied'>;
+}
+
+export type PurchaseReceipt = Schemas['PurchaseReceipt'];
+
+/** The phone's app store. */
+export interface Billing {
+  /** Returns the price as the store formats it. */
+  getMonthlyPrice(): Promise<string>;
+  /** Shows the store's payment sheet. Resolves to null if the keeper cancels. */
+  purchase(accountId: string): Promise<PurchaseReceipt | null>;
+  /** Returns the store account's current subscription, without any prompt. */
+  findPurchase(): Promise<PurchaseReceipt | null>;
+}
+
 /** Everything that differs between a phone, the browser preview and a test. */
 export interface Services {
   apiUrl: string;
@@ -101,6 +132,10 @@ export interface Services {
   files: FileStorage;
   documents: Documents;
   photoPicker: PhotoPicker;
+  qrCamera: QrCamera;
+  snapshots: Snapshots;
+  /** Absent in a build that cannot sell Premium. */
+  billing?: Billing;
   notifications: NotificationService;
   DatePicker: ComponentType<DatePickerProps>;
   /** Null on a phone that cannot show a map. */

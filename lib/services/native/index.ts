@@ -10,6 +10,8 @@ import { findNativeMapView } from './map';
 import { subscribeToNetwork } from './network';
 import { createNativeNotifications } from './notifications';
 import { nativePhotoPicker } from './photoPicker';
+import { nativeQrCamera } from './qrCamera';
+import { nativeSnapshots } from './snapshots';
 import { secureTokenStorage } from './tokenStorage';
 
 export function createNativeServices(apiUrl: string): Services {
@@ -19,6 +21,8 @@ export function createNativeServices(apiUrl: string): Services {
     files: nativeFiles,
     documents: nativeDocuments,
     photoPicker: nativePhotoPicker,
+    qrCamera: nativeQrCamera,
+    snapshots: nativeSnapshots,
     notifications: createNativeNotifications(),
     DatePicker: NativeDatePicker,
     MapView: findNativeMapView(),
