@@ -12,6 +12,8 @@ import type { Koi, Measurement, Photo } from '@/lib/sync/recordTypes';
 import { useRecord, useRecords, useRecordsBy } from './useRecords';
 import { useProfile, useRequireSignIn } from './useSession';
 
+export const MAX_PHOTOS_PER_PICK = 10;
+
 export type KoiAccess = 'editable' | 'planLocked' | 'transferred';
 
 export function useKoi(koiId: string | null | undefined): Koi | undefined {

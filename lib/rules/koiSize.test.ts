@@ -1,4 +1,4 @@
-import { getLatestSize } from './koiSize';
+import { getAgeYears, getLatestSize } from './koiSize';
 
 const MEASUREMENT = {
   date: '2026-06-01',
@@ -48,4 +48,12 @@ test('an AI estimate does not replace a measurement of the same day', () => {
   };
 
   expect(getLatestSize([MEASUREMENT, estimate]).lengthCm).toBe(40);
+});
+
+test.each([
+  [{ birthYear: 2021, diedOn: null }, 6],
+  [{ birthYear: 2021, diedOn: '2025-03-01' }, 4],
+  [{ birthYear: null, diedOn: null }, null],
+])('the age of %j in 2027 is %s', (koi, expectedAge) => {
+  expect(getAgeYears(koi, new Date(2027, 5, 15))).toBe(expectedAge);
 });

@@ -1,4 +1,5 @@
 import type { Schemas } from '@/lib/api/types';
+import { parseDate } from '@/lib/format/dates';
 import { compareMeasurements, type RankedMeasurement } from './growth';
 import { estimateWeightG } from './stocking';
 
@@ -31,4 +32,16 @@ export function getLatestSize(
     isLengthEstimated: method === 'ai',
     isWeightEstimated: method === 'ai' || weightG === null,
   };
+}
+
+/** Counts calendar years, as breeders do, up to `now` or the year of death. */
+export function getAgeYears(
+  { birthYear, diedOn }: Pick<Schemas['KoiRecord'], 'birthYear' | 'diedOn'>,
+  now: Date
+): number | null {
+  if (birthYear === null) return null;
+  return Math.max(
+    0,
+    (diedOn ? parseDate(diedOn) : now).getFullYear() - birthYear
+  );
 }

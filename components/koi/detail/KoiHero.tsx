@@ -1,0 +1,126 @@
+import { useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KoiStatusLabel } from '@/components/koi/KoiStatusLabel';
+import { FullPhoto, PhotoPager } from '@/components/koi/photos/PhotoPager';
+import { Bowl, Ripples } from '@/components/ui/Bowl';
+import { ImageLabel } from '@/components/ui/ImageLabel';
+import { SwimmingKoi } from '@/components/ui/SwimmingKoi';
+import { Text } from '@/components/ui/Text';
+import { useColors } from '@/hooks/useColors';
+import { useKoiPhotos } from '@/hooks/useKoi';
+import { useRecord } from '@/hooks/useRecords';
+import { useRecordSyncState } from '@/hooks/useSyncStatus';
+import { useVarietyName } from '@/hooks/useVarietyName';
+import { isPastKoi } from '@/lib/rules/koiFilter';
+import type { Koi } from '@/lib/sync/recordTypes';
+
+const HEIGHT_BELOW_STATUS_BAR = 296;
+const MAX_ARTWORK_LENGTH = 380;
+
+/** The swipeable photos, or the variety's artwork, under the koi's name. */
+export function KoiHero({ koi }: { koi: Koi }) {
+  const { t } = useTranslation(['koi', 'common']);
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const { header } = useColors();
+  const photos = useKoiPhotos(koi);
+  const pond = useRecord('pond', isPastKoi(koi) ? null : koi.pondId);
+  const isPending = useRecordSyncState(koi.id) === 'pending';
+  const varietyName = useVarietyName()(koi.variety);
+  const [pageIndex, setPageIndex] = useState(0);
+  const formatPosition = (index: number) =>
+    t('photos.position', {
+      number: Math.min(index + 1, photos.length),
+      total: photos.length,
+    });
+
+  return (
+    <Bowl
+      className="justify-end"
+      style={{ minHeight: insets.top + HEIGHT_BELOW_STATUS_BAR }}
+    >
+      {photos.length === 0 ? (
+        <View
+          className="absolute inset-x-0 bottom-0"
+          style={{ top: insets.top }}
+        >
+          <Ripples left="90%" top="40%" />
+          <SwimmingKoi
+            variety={koi.variety}
+            length={Math.min(width * 0.96, MAX_ARTWORK_LENGTH)}
+            heading={80}
+            left="51%"
+            top="46%"
+          />
+        </View>
+      ) : (
+        <PhotoPager
+          photos={photos}
+          onChangeIndex={setPageIndex}
+          renderPage={(photo, index) => (
+            <Pressable
+              role="button"
+              aria-label={t('photos.open', { position: formatPosition(index) })}
+              onPress={() =>
+                navigation.navigate('KoiPhotos', {
+                  koiId: koi.id,
+                  photoId: photo.id,
+                })
+              }
+              className="flex-1 active:opacity-90"
+            >
+              <FullPhoto photo={photo} contentFit="cover" />
+            </Pressable>
+          )}
+        />
+      )}
+      <LinearGradient
+        colors={[
+          `${header}B3`,
+          `${header}00`,
+          `${header}00`,
+          `${header}CC`,
+          header,
+        ]}
+        locations={[0, 0.28, 0.54, 0.74, 1]}
+        style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}
+      />
+      <View className="pointer-events-none flex-row items-end gap-2 px-4 pb-10 pt-32">
+        <View className="flex-1">
+          <Text variant="overline" color="onHeader">
+            {[varietyName, pond?.name].filter(Boolean).join(' · ')}
+          </Text>
+          <Text
+            role="heading"
+            variant="display"
+            color="onHeader"
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.4}
+          >
+            {koi.name}
+          </Text>
+        </View>
+        <View className="max-w-[50%] items-end gap-1 pb-1">
+          {isPending && (
+            <ImageLabel
+              icon="cloud-upload-outline"
+              label={t('common:sync.pending')}
+            />
+          )}
+          <KoiStatusLabel status={koi.status} />
+          {photos.length > 0 && (
+            <ImageLabel
+              icon="image-multiple-outline"
+              label={formatPosition(pageIndex)}
+            />
+          )}
+        </View>
+      </View>
+    </Bowl>
+  );
+}

@@ -1,0 +1,142 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { SelectField } from '@/components/ui/PickerSheet';
+import { Field } from '@/components/ui/Field';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Sheet } from '@/components/ui/Sheet';
+import { DEFAULT_LIST_OPTIONS, type KoiList } from '@/hooks/useKoiList';
+import {
+  filterKoi,
+  KOI_SORT_ORDERS,
+  searchKoi,
+  SEXES,
+  type KoiFilter,
+} from '@/lib/rules/koiFilter';
+import { usePondFilterOptions, useVarietyFilterOptions } from './filterOptions';
+
+/** Open while it is mounted. Its choices are a draft until they are applied. */
+export function KoiFilterSheet({
+  list,
+  onClose,
+}: {
+  list: KoiList;
+  onClose(): void;
+}) {
+  const { t } = useTranslation(['koi', 'common']);
+  const [draft, setDraft] = useState(list.options);
+  const pondOptions = usePondFilterOptions(list);
+  const varietyOptions = useVarietyFilterOptions(list);
+  const listedKoi = draft.showsPastKoi ? list.pastKoi : list.currentKoi;
+  const matchCount = searchKoi(
+    filterKoi(listedKoi, draft.filter),
+    list.query
+  ).length;
+  const anyOption = { value: null, label: t('filter.all') };
+
+  function changeFilter(change: Partial<KoiFilter>) {
+    setDraft({ ...draft, filter: { ...draft.filter, ...change } });
+  }
+
+  function applyDraft() {
+    list.setOptions(draft);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      isOpen
+      title={t('filter.title')}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            variant="tinted"
+            label={t('common:actions.reset')}
+            onPress={() => setDraft(DEFAULT_LIST_OPTIONS)}
+          />
+          <Button
+            label={t('filter.apply', { count: matchCount })}
+            onPress={applyDraft}
+            className="flex-1"
+          />
+        </>
+      }
+    >
+      {list.pastKoi.length > 0 && (
+        <SegmentedControl
+          label={t('list.title')}
+          options={(['current', 'past'] as const).map((value) => ({
+            value,
+            label: t(`filter.${value}`),
+          }))}
+          value={draft.showsPastKoi ? 'past' : 'current'}
+          onChange={(value) =>
+            setDraft({ ...draft, showsPastKoi: value === 'past' })
+          }
+        />
+      )}
+      <ChipChoice
+        label={t('filter.sortBy')}
+        options={KOI_SORT_ORDERS.map((value) => ({
+          value,
+          label: t(`filter.orders.${value}`),
+        }))}
+        value={draft.sortOrder}
+        onChange={(sortOrder) => setDraft({ ...draft, sortOrder })}
+      />
+      <ChipChoice
+        label={t('fields.pond')}
+        options={[anyOption, ...pondOptions]}
+        value={draft.filter.pondId}
+        onChange={(pondId) => changeFilter({ pondId })}
+      />
+      <ChipChoice
+        label={t('fields.sex')}
+        options={[
+          anyOption,
+          ...SEXES.map((value) => ({ value, label: t(`sex.${value}`) })),
+        ]}
+        value={draft.filter.sex}
+        onChange={(sex) => changeFilter({ sex })}
+      />
+      <SelectField
+        label={t('fields.variety')}
+        options={varietyOptions}
+        value={draft.filter.variety}
+        onChange={(variety) => changeFilter({ variety })}
+      />
+    </Sheet>
+  );
+}
+
+interface ChipChoiceProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+function ChipChoice<Value extends string | null>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChipChoiceProps<Value>) {
+  return (
+    <Field label={label}>
+      <View className="flex-row flex-wrap gap-2">
+        {options.map((option) => (
+          <Chip
+            key={option.value}
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
+    </Field>
+  );
+}
