@@ -65,12 +65,16 @@ export function useLiveNumbers<Name extends string>(
   const values = Object.fromEntries(
     names.map((name) => [name, parseField(name).value])
   ) as Record<Name, number | null>;
+  const isComplete = names.every((name) => values[name] !== null);
   const isEdited = (name: Name) => texts[name] !== undefined;
   return {
     values,
+    /** Null until every field has a value. */
+    completeValues: isComplete ? (values as Record<Name, number>) : null,
+    hasEdits: names.some(isEdited),
+    isEdited,
     getFieldProps,
     showErrors,
-    isEdited,
-    hasEdits: names.some(isEdited),
+    resetFields: () => setTexts({}),
   };
 }

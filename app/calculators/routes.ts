@@ -1,5 +1,7 @@
 import type { Routes } from '@/lib/navigation/routes';
 import type { Calculator } from '@/lib/rules/calculators';
+import { CalculatorListScreen } from './CalculatorListScreen';
+import { CalculatorScreen } from './CalculatorScreen';
 
 declare module '@/lib/navigation/routes' {
   interface RouteParams {
@@ -8,4 +10,7 @@ declare module '@/lib/navigation/routes' {
   }
 }
 
-export const CALCULATOR_ROUTES: Routes = {};
+export const CALCULATOR_ROUTES: Routes = {
+  Calculators: { component: CalculatorListScreen, path: 'calculators' },
+  Calculator: { component: CalculatorScreen, path: 'calculators/:calculator' },
+};

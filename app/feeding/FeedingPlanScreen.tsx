@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { FeedingBasis } from '@/components/feeding/FeedingBasis';
 import { FeedingResult } from '@/components/feeding/FeedingResult';
@@ -11,6 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { NumberField } from '@/components/ui/TextField';
 import { useFeedingPlanForm } from '@/hooks/useFeedingPlanForm';
 import { usePondReadings } from '@/hooks/usePondReadings';
+import { useOpenWaterTestForm } from '@/hooks/usePonds';
 import { useRecord } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/lib/navigation/routes';
 import { isFeedingSuspended } from '@/lib/rules/feeding';
@@ -28,7 +28,7 @@ export function FeedingPlanScreen({ route }: ScreenProps<'FeedingPlan'>) {
 
 function FeedingPlanForm({ pond }: { pond: Pond }) {
   const { t } = useTranslation('feeding');
-  const navigation = useNavigation();
+  const openTestForm = useOpenWaterTestForm(pond.id);
   const isSuspended = isFeedingSuspended(usePondReadings(pond.id));
   const {
     inputs,
@@ -60,9 +60,7 @@ function FeedingPlanForm({ pond }: { pond: Pond }) {
             icon="test-tube"
             variant="outline"
             isCompact
-            onPress={() =>
-              navigation.navigate('WaterTestForm', { pondId: pond.id })
-            }
+            onPress={() => openTestForm()}
           />
         </Notice>
       ) : (

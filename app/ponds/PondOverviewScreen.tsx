@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FeedingTodayRow } from '@/components/feeding/FeedingTodayRow';
+import { PondCareSection } from '@/components/journal/PondCareSection';
+import { SeasonalAdvice } from '@/components/journal/SeasonalAdvice';
 import { PondActionTiles } from '@/components/ponds/PondActionTiles';
 import { PondHeaderReadings } from '@/components/ponds/PondHeaderReadings';
 import { PondLinks } from '@/components/ponds/PondLinks';
@@ -69,6 +71,8 @@ export function PondOverviewScreen({
         </PondStatusTile>
         <PondActionTiles pondId={pondId} />
         <LatestReadings pondId={pondId} />
+        <SeasonalAdvice pondId={pondId} />
+        <PondCareSection pondId={pondId} />
         <PondLinks pond={pond} />
       </ScreenScroll>
     </Screen>

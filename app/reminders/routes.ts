@@ -1,3 +1,20 @@
 import type { Routes } from '@/lib/navigation/routes';
+import type { ReminderType } from '@/lib/rules/reminders';
+import { ReminderFormScreen } from './ReminderFormScreen';
+import { ReminderListScreen } from './ReminderListScreen';
 
-export const REMINDER_ROUTES: Routes = {};
+declare module '@/lib/navigation/routes' {
+  interface RouteParams {
+    Reminders: { pondId?: string } | undefined;
+    ReminderForm: { pondId: string; reminderId?: string; type?: ReminderType };
+  }
+}
+
+export const REMINDER_ROUTES: Routes = {
+  Reminders: { component: ReminderListScreen, path: 'reminders' },
+  ReminderForm: {
+    component: ReminderFormScreen,
+    path: 'ponds/:pondId/reminder',
+    isForm: true,
+  },
+};

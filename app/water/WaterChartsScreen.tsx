@@ -1,6 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ChartMarkerLegend } from '@/components/journal/ChartMarkers';
 import { IconButton } from '@/components/ui/IconButton';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
 import { Screen, ScreenList } from '@/components/ui/Screen';
@@ -11,11 +13,12 @@ import { WaterChartCard } from '@/components/water/WaterChartCard';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
 import { useOpenWaterTestForm } from '@/hooks/usePonds';
-import { useRecord } from '@/hooks/useRecords';
+import { useRecord, useRecordsBy } from '@/hooks/useRecords';
 import { useWaterTests } from '@/hooks/useWaterTests';
 import type { ScreenProps } from '@/lib/navigation/routes';
 import { WATER_PARAMETERS } from '@/lib/rules/waterStatus';
 import { listTestsSince } from '@/lib/water/chartData';
+import { listChartMarkers } from '@/lib/water/chartMarkers';
 
 const DAY_COUNTS = [30, 90, 365];
 
@@ -32,6 +35,11 @@ export function WaterChartsScreen({ route }: ScreenProps<'WaterCharts'>) {
   const tests = useMemo(
     () => listTestsSince(allTests, start),
     [allTests, start]
+  );
+  const events = useRecordsBy('pondEvent', 'pondId', pondId);
+  const markers = useMemo(
+    () => listChartMarkers(events, { start, end }),
+    [events, start, end]
   );
   if (!pond) return <MissingRecordScreen title={t('charts.title')} />;
 
@@ -70,14 +78,18 @@ export function WaterChartsScreen({ route }: ScreenProps<'WaterCharts'>) {
           <WaterChartCard
             parameter={item}
             tests={tests}
+            markers={markers}
             range={{ start, end }}
           />
         )}
         ListHeaderComponent={
-          <Text
-            variant="small"
-            color="textSecondary"
-          >{`${period} · ${t('testCount', { count: tests.length })}`}</Text>
+          <View className="gap-1">
+            <Text
+              variant="small"
+              color="textSecondary"
+            >{`${period} · ${t('testCount', { count: tests.length })}`}</Text>
+            {tests.length > 0 && <ChartMarkerLegend markers={markers} />}
+          </View>
         }
         ListEmptyComponent={
           <NoTestsState pondId={pondId} title={t('charts.empty')} />

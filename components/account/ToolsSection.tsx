@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 
 export function ToolsSection() {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'calculators']);
   const navigation = useNavigation();
   return (
     <Section title={t('more.tools')}>
@@ -15,6 +15,13 @@ export function ToolsSection() {
           hue="orange"
           title={t('feedingCalculator')}
           onPress={() => navigation.navigate('FeedingCalculator')}
+        />
+        <ListRow
+          icon="calculator-variant-outline"
+          hue="teal"
+          title={t('calculators:title')}
+          subtitle={t('calculators:description')}
+          onPress={() => navigation.navigate('Calculators')}
         />
       </ListCard>
     </Section>

@@ -3,13 +3,7 @@ import { View } from 'react-native';
 import { QuantityText } from '@/components/ui/QuantityText';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
-import { classifyFreeAmmonia } from '@/lib/rules/ammonia';
-
-const RISK_STATUSES = {
-  safe: 'green',
-  caution: 'amber',
-  highRisk: 'red',
-} as const;
+import { classifyFreeAmmonia, FREE_AMMONIA_COLORS } from '@/lib/rules/ammonia';
 
 /** The toxic share of the total ammonia above it. Null when pH or temperature is unknown. */
 export function FreeAmmoniaRow({
@@ -30,7 +24,7 @@ export function FreeAmmoniaRow({
         {risk ? (
           <StatusPill
             variant="plain"
-            status={RISK_STATUSES[risk]}
+            status={FREE_AMMONIA_COLORS[risk]}
             label={t(`freeAmmonia.${risk}`)}
           />
         ) : (

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LineChart } from 'react-native-chart-kit/v2';
 import { Circle } from 'react-native-svg';
+import { ChartEventMarker } from '@/components/journal/ChartMarkers';
 import { ChartTooltip } from '@/components/ui/ChartTooltip';
 import { useColors } from '@/hooks/useColors';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -16,18 +17,26 @@ import {
   type ChartPoint,
   type TimeRange,
 } from '@/lib/water/chartData';
+import type { ChartMarker, MarkerKind } from '@/lib/water/chartMarkers';
 import { PARAMETER_STYLES } from '@/lib/water/parameters';
 
 const HEIGHT = 176;
 /** The fractions of the range at which the time axis has a label. */
 const TICK_FRACTIONS = [0, 1 / 3, 2 / 3, 1];
 
-/** A reading, or a label of the time axis when `point` is absent. */
-type Row = { date: Date; value: number | null; point?: ChartPoint };
+/** A reading, a journal marker, or with neither a label of the time axis. */
+type Row = {
+  date: Date;
+  value: number | null;
+  point?: ChartPoint;
+  markerKind?: MarkerKind;
+  markerValue?: number;
+};
 
 interface WaterChartProps {
   parameter: WaterParameter;
   points: readonly ChartPoint[];
+  markers: readonly ChartMarker[];
   range: TimeRange;
   width: number;
 }
@@ -35,6 +44,7 @@ interface WaterChartProps {
 export function WaterChart({
   parameter,
   points,
+  markers,
   range,
   width,
 }: WaterChartProps) {
@@ -51,6 +61,13 @@ export function WaterChart({
     ...TICK_FRACTIONS.map((fraction) => ({
       date: new Date(range.start + fraction * (range.end - range.start)),
       value: null,
+    })),
+    // The chart has no vertical reference lines, so markers are the dots of an unstroked series.
+    ...markers.map(({ time, kind }) => ({
+      date: new Date(time),
+      value: null,
+      markerKind: kind,
+      markerValue: convertValue(min),
     })),
     ...points.map((point) => ({
       date: new Date(point.time),
@@ -76,7 +93,8 @@ export function WaterChart({
     y: number;
     dataIndex: number;
   }) {
-    const point = rows[dataIndex]?.point;
+    const { point, markerKind } = rows[dataIndex] ?? {};
+    if (markerKind) return <ChartEventMarker kind={markerKind} x={x} y={y} />;
     if (!point) return null;
     const status = classifyWaterValue(parameter, point.value);
     if (status === 'green')
@@ -118,7 +136,10 @@ export function WaterChart({
       })}
       data={rows}
       xKey="date"
-      series={[{ yKey: 'value', color: colors.primary, strokeWidth: 2 }]}
+      series={[
+        { yKey: 'value', color: colors.primary, strokeWidth: 2 },
+        { yKey: 'markerValue', color: 'transparent' },
+      ]}
       width={width}
       height={HEIGHT}
       connectNulls
@@ -135,7 +156,7 @@ export function WaterChart({
       )}
       labelStrategy="show"
       formatXLabel={(date, index) =>
-        rows[index]?.point
+        rows[index]?.point || rows[index]?.markerKind
           ? ''
           : formatter.formatDate(new Date(date), 'shortDay')
       }

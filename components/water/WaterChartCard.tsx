@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import type { WaterParameter } from '@/lib/rules/waterStatus';
 import type { WaterTest } from '@/lib/sync/recordTypes';
 import { listChartPoints, type TimeRange } from '@/lib/water/chartData';
+import type { ChartMarker } from '@/lib/water/chartMarkers';
 import { PARAMETER_STYLES } from '@/lib/water/parameters';
 import { LevelLabel } from './LevelLabel';
 import { WaterChart } from './WaterChart';
@@ -16,12 +17,14 @@ import { WaterChart } from './WaterChart';
 interface WaterChartCardProps {
   parameter: WaterParameter;
   tests: readonly WaterTest[];
+  markers: readonly ChartMarker[];
   range: TimeRange;
 }
 
 export function WaterChartCard({
   parameter,
   tests,
+  markers,
   range,
 }: WaterChartCardProps) {
   const { t } = useTranslation('water');
@@ -63,6 +66,7 @@ export function WaterChartCard({
             <WaterChart
               parameter={parameter}
               points={points}
+              markers={markers}
               range={range}
               width={width}
             />

@@ -1,4 +1,5 @@
 /** Journal entries and the reminders that they complete. */
+import { isTextRequired } from '@/lib/rules/journal';
 import { findCompletedReminders, getNextDueAt } from '@/lib/rules/reminders';
 import { hasChemistryValue } from '@/lib/rules/waterStatus';
 import { checkPondEditable } from '@/lib/sync/pondAccess';
@@ -60,4 +61,20 @@ export async function logPondEvent(
     ...reminders.map((completed) => buildCompletion(completed, doneAt)),
   ]);
   return true;
+}
+
+/** Logs the job of `reminder` now. A job without an entry type of its own becomes a note. */
+export function completeReminder(
+  reminder: Reminder,
+  amount?: number
+): Promise<boolean> {
+  const { pondId, title } = reminder;
+  const type =
+    reminder.type === 'other' || reminder.type === 'waterTest'
+      ? 'note'
+      : reminder.type;
+  return logPondEvent(
+    { pondId, type, amount, text: isTextRequired(type) ? title : null },
+    reminder
+  );
 }

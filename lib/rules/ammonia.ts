@@ -1,7 +1,13 @@
 import { WATER_BANDS } from '@/lib/generated/waterBands';
-import type { WaterValues } from './waterStatus';
+import type { WaterColor, WaterValues } from './waterStatus';
 
 export type FreeAmmoniaRisk = 'safe' | 'caution' | 'highRisk';
+
+export const FREE_AMMONIA_COLORS: Record<FreeAmmoniaRisk, WaterColor> = {
+  safe: 'green',
+  caution: 'amber',
+  highRisk: 'red',
+};
 
 /** Returns un-ionised ammonia in mg/L for total `ammoniaMgL` (Emerson et al. 1975). */
 export function calculateFreeAmmonia({

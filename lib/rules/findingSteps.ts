@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { WATER_BANDS } from '@/lib/generated/waterBands';
 import { isFreeAmmoniaHighRisk } from './ammonia';
+import type { Calculator } from './calculators';
 import {
   BAKING_SODA_PH,
   calculateBakingSodaDose,
@@ -12,12 +13,10 @@ import { isFeedingSuspended, MIN_FEEDING_TEMP_C } from './feeding';
 import {
   getReadingValues,
   getWorstStatus,
+  type WaterReading,
   type WaterReadings,
   type WaterValues,
 } from './waterStatus';
-
-export type StepCalculator =
-  'bakingSoda' | 'salt' | 'waterChange' | 'freeAmmonia';
 
 type PlainStepType =
   | 'aerate'
@@ -58,7 +57,7 @@ export type FindingStep =
   | { type: 'addSalt'; grams: number; saltPct: number };
 
 export const STEP_CALCULATORS: Partial<
-  Record<FindingStep['type'], StepCalculator>
+  Record<FindingStep['type'], Exclude<Calculator, 'volume'>>
 > = {
   changeWater: 'waterChange',
   changeWaterGradually: 'waterChange',
@@ -71,7 +70,7 @@ export const STEP_CALCULATORS: Partial<
 export const SMALL_CHANGE_PCT = 10;
 const MEDIUM_CHANGE_PCT = 20;
 export const LARGE_CHANGE_PCT = 30;
-const NITRITE_SALT_PCT = 0.1;
+export const NITRITE_SALT_PCT = 0.1;
 /** Below this pH, a large change with ordinary tap water lifts the pH noticeably. */
 const TAP_WATER_MIN_PH = 7.5;
 /** Stands in for an unknown temperature: warmth makes ammonia more toxic. */
@@ -95,7 +94,7 @@ export function needsGradualChange(values: WaterValues): boolean {
   return (pH == null || pH < TAP_WATER_MIN_PH) && isPhRiseDangerous(values);
 }
 
-function getChangePct(readings: WaterReadings): number {
+export function getChangePct(readings: WaterReadings): number {
   const values = getReadingValues(readings);
   if (needsGradualChange(values)) return SMALL_CHANGE_PCT;
   if (isFeedingSuspended(readings)) return LARGE_CHANGE_PCT;
@@ -139,21 +138,28 @@ export function getSaltStep(volumeL: number): FindingStep {
   };
 }
 
+/** Returns the ammonia reading if it is recent enough to clear a dose of baking soda. */
+export function findFreshAmmonia(
+  { ammoniaMgL }: WaterReadings,
+  now: Date
+): WaterReading | undefined {
+  if (!ammoniaMgL) return undefined;
+  const ageMs = now.getTime() - Date.parse(ammoniaMgL.takenAt);
+  return ageMs <= MAX_AMMONIA_AGE_MS ? ammoniaMgL : undefined;
+}
+
 /** Returns the steps that raise KH. A dose needs a fresh and safe ammonia value. */
 export function getRaiseKhSteps(
   readings: WaterReadings,
   volumeL: number,
   now: Date
 ): FindingStep[] {
-  const { khDh, ammoniaMgL, tempC } = readings;
+  const { khDh, tempC } = readings;
+  const ammoniaMgL = findFreshAmmonia(readings, now);
   if (isPhRiseDangerous(getReadingValues(readings)))
     return [{ type: 'noBakingSoda' }, getWaterChangeStep(readings, volumeL)];
   if (!khDh) return [{ type: 'measureKh' }];
-  if (
-    !ammoniaMgL ||
-    now.getTime() - Date.parse(ammoniaMgL.takenAt) > MAX_AMMONIA_AGE_MS
-  )
-    return [{ type: 'measureAmmoniaFirst' }];
+  if (!ammoniaMgL) return [{ type: 'measureAmmoniaFirst' }];
 
   const dose = calculateBakingSodaDose({
     volumeL,

@@ -23,6 +23,18 @@ const DEFAULT_HOUR = 9;
 /** Several reminders of these types are separate jobs, such as two feeds a day. */
 const SEPARATE_JOB_TYPES: ReminderType[] = ['feeding', 'treatment'];
 
+/** Returns the repeating presets that `reminders` does not have yet. */
+export function listSuggestedTypes(
+  reminders: readonly Pick<Reminder, 'type' | 'intervalDays'>[]
+): ReminderType[] {
+  const usedTypes = reminders
+    .filter(({ intervalDays }) => intervalDays !== null)
+    .map(({ type }) => type);
+  return REMINDER_TYPES.filter(
+    (type) => REMINDER_PRESETS[type] !== null && !usedTypes.includes(type)
+  );
+}
+
 /** Returns the morning on which a new reminder first falls due. */
 export function getFirstDueAt(intervalDays: number | null, now: Date): Date {
   const dueAt = addDays(now, intervalDays ?? 1);

@@ -1,0 +1,57 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { formatIsoDay } from '@/lib/format/dates';
+import {
+  isFeedingForbidden,
+  scheduleReminders,
+} from '@/lib/journal/notifications';
+import { getServices } from '@/lib/services/registry';
+import {
+  refreshNotificationPermission,
+  useNotificationPermissionStore,
+} from '@/lib/store/notificationPermission';
+import { useRecordStore } from '@/lib/sync/recordStore';
+import { useNow } from './useNow';
+import { useRecords } from './useRecords';
+import { useReminders } from './useReminders';
+
+function checkPermission(): void {
+  refreshNotificationPermission().catch(getServices().reportError);
+}
+
+/** Keeps the phone's scheduled notifications in step with the keeper's reminders. */
+export function useReminderNotifications(): void {
+  const allReminders = useReminders();
+  const ponds = useRecords('pond');
+  const permission = useNotificationPermissionStore(
+    (state) => state.permission
+  );
+  const now = useNow();
+  const today = formatIsoDay(now);
+  const reminders = useRecordStore(
+    useShallow(({ view }) =>
+      allReminders.filter(
+        ({ type, pondId }) =>
+          type !== 'feeding' ||
+          !isFeedingForbidden(
+            view.listRecordsBy('waterTest', 'pondId', pondId),
+            now
+          )
+      )
+    )
+  );
+
+  // The keeper can change the permission in the phone's settings.
+  useEffect(() => {
+    checkPermission();
+    const subscription = AppState.addEventListener('change', checkPermission);
+    return () => subscription.remove();
+  }, []);
+
+  // `ponds` supplies the names, and `today` tops the schedule up as occurrences pass.
+  useEffect(() => {
+    if (permission)
+      scheduleReminders(permission === 'granted' ? reminders : []);
+  }, [permission, reminders, ponds, today]);
+}
