@@ -4,6 +4,7 @@ import { AccountSection } from '@/components/account/AccountSection';
 import { ProfileCard } from '@/components/account/ProfileCard';
 import { SettingsSection } from '@/components/account/SettingsSection';
 import { ToolsSection } from '@/components/account/ToolsSection';
+import { MarketSection } from '@/components/market/MarketSection';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useProfile } from '@/hooks/useSession';
@@ -20,6 +21,7 @@ export function MoreScreen() {
       <ScreenScroll>
         <ProfileCard />
         <ToolsSection />
+        {profile && <MarketSection />}
         <SettingsSection />
         {profile && <AccountSection />}
         <Text

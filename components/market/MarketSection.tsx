@@ -18,7 +18,11 @@ export function MarketSection() {
         <ListRow
           icon="email-outline"
           title={t('inbox:title')}
-          value={unreadCount > 0 ? t('inbox:unread', { count: unreadCount }) : undefined}
+          value={
+            unreadCount > 0
+              ? t('inbox:unread', { count: unreadCount })
+              : undefined
+          }
           onPress={() => navigation.navigate('Inbox')}
         />
         <ListRow

@@ -1,5 +1,11 @@
 import { createAccount } from '../support/accounts';
-import { expect, getButton, getField, getText, test } from '../support/fixtures';
+import {
+  expect,
+  getButton,
+  getField,
+  getText,
+  test,
+} from '../support/fixtures';
 import { createMeasuredKoi } from '../support/market';
 import { createAccountWithPond } from '../support/ponds';
 
@@ -9,7 +15,10 @@ test('an accepted transfer gives the recipient every measurement, and the sender
   const sender = await createAccount();
   const koiId = await createMeasuredKoi(sender);
   const { account: recipient } = await createAccountWithPond();
-  const senderPhone = await openPhone({ account: sender, path: `/koi/${koiId}` });
+  const senderPhone = await openPhone({
+    account: sender,
+    path: `/koi/${koiId}`,
+  });
   await expect(getButton(senderPhone, 'Add measurement')).toBeVisible();
 
   await getButton(senderPhone, /^Transfer$/).click();
@@ -18,19 +27,28 @@ test('an accepted transfer gives the recipient every measurement, and the sender
   await getButton(senderPhone, /^Transfer$/).click();
   await expect(getText(senderPhone, 'Pending')).toBeVisible();
 
-  const recipientPhone = await openPhone({ account: recipient, path: '/market' });
+  const recipientPhone = await openPhone({
+    account: recipient,
+    path: '/market',
+  });
   await getButton(recipientPhone, /is handing Hana over to you/).click();
   await getButton(recipientPhone, /^Accept$/).click();
   await expect(getButton(recipientPhone, 'Open Hana')).toBeEnabled();
   await recipientPhone.context().setOffline(true);
   await getButton(recipientPhone, 'Open Hana').click();
 
-  await expect(recipientPhone.getByLabel(/28\scm.*41\scm.*52\scm/).first()).toBeVisible();
+  await expect(
+    recipientPhone.getByLabel(/28\scm.*41\scm.*52\scm/).first()
+  ).toBeVisible();
   await getButton(senderPhone, 'Open Hana').click();
   await expect(getText(senderPhone, 'With its new owner')).toBeVisible();
   await expect(getButton(senderPhone, /^Edit$/)).toBeHidden();
   await expect(getButton(senderPhone, 'Add measurement')).toBeHidden();
   await expect(
-    sender.createRecord('measurement', { koiId, date: '2026-06-01', lengthCm: 53 })
+    sender.createRecord('measurement', {
+      koiId,
+      date: '2026-06-01',
+      lengthCm: 53,
+    })
   ).rejects.toThrow(/transferred/);
 });

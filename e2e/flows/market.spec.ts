@@ -1,5 +1,12 @@
 import { callApi, createAccount, createEmail } from '../support/accounts';
-import { expect, getButton, getField, getText, signInWithCode, test } from '../support/fixtures';
+import {
+  expect,
+  getButton,
+  getField,
+  getText,
+  signInWithCode,
+  test,
+} from '../support/fixtures';
 import { createMeasuredKoi, uploadKoiPhoto } from '../support/market';
 
 async function writeMessage(page, text) {
@@ -8,14 +15,19 @@ async function writeMessage(page, text) {
   await expect(getField(page, 'Write a message')).toHaveValue('');
 }
 
-test('a guest browses, signs in, messages the seller and receives the fish', async ({ openPhone }) => {
+test('a guest browses, signs in, messages the seller and receives the fish', async ({
+  openPhone,
+}) => {
   const seller = await createAccount({ display_name: 'Mill Pond Koi' });
   const koiId = await createMeasuredKoi(seller);
   await uploadKoiPhoto(seller, koiId);
   const town = `Town ${koiId.slice(0, 8)}`;
   const buyerEmail = createEmail();
 
-  const sellerPhone = await openPhone({ account: seller, path: `/koi/${koiId}` });
+  const sellerPhone = await openPhone({
+    account: seller,
+    path: `/koi/${koiId}`,
+  });
   await getButton(sellerPhone, 'List for sale').click();
   await getField(sellerPhone, 'Price').fill('1.250');
   await getField(sellerPhone, 'Town').fill(town);
@@ -34,14 +46,19 @@ test('a guest browses, signs in, messages the seller and receives the fish', asy
 
   await getButton(sellerPhone, /1 unread message/).click();
   await writeMessage(sellerPhone, 'She is. I will transfer her now.');
-  await expect(getText(buyerPhone, 'She is. I will transfer her now.')).toBeVisible();
+  await expect(
+    getText(buyerPhone, 'She is. I will transfer her now.')
+  ).toBeVisible();
 
   await getButton(sellerPhone, /^Transfer$/).click();
   await getButton(sellerPhone, 'Send transfer').click();
   await getButton(sellerPhone, /^Transfer$/).click();
   await getButton(buyerPhone, 'Accept or decline').click();
   await expect
-    .poll(async () => (await callApi('GET', `/dev/emails?to=${buyerEmail}`))[0].subject)
+    .poll(
+      async () =>
+        (await callApi('GET', `/dev/emails?to=${buyerEmail}`))[0].subject
+    )
     .toBe('Mill Pond Koi is handing Hana over to you');
   await getButton(buyerPhone, /^Accept$/).click();
   await getButton(buyerPhone, 'Open Hana').click();

@@ -2,7 +2,11 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { API_URL } from './environment';
 
-const LENGTHS_BY_DATE = { '2024-05-01': 28, '2025-05-01': 41, '2026-05-01': 52 };
+const LENGTHS_BY_DATE = {
+  '2024-05-01': 28,
+  '2025-05-01': 41,
+  '2026-05-01': 52,
+};
 
 /** Creates the koi Hana with three measurements, and returns its id. */
 export async function createMeasuredKoi(account, fields = {}) {
@@ -21,12 +25,18 @@ export async function createMeasuredKoi(account, fields = {}) {
 export async function uploadKoiPhoto(account, koiId, variety = 'kohaku') {
   const takenAt = new Date().toISOString();
   const photoId = await account.createRecord('photo', { koiId, takenAt });
-  const image = sharp(`assets/koi/${variety}.webp`).flatten({ background: '#1d4a44' });
+  const image = sharp(`assets/koi/${variety}.webp`).flatten({
+    background: '#1d4a44',
+  });
   const body = new FormData();
   body.append('photoId', photoId);
   body.append('file', new Blob([await image.jpeg().toBuffer()]), 'koi.jpg');
   const headers = { Authorization: `Bearer ${account.token}` };
-  const response = await fetch(`${API_URL}/media`, { method: 'POST', headers, body });
+  const response = await fetch(`${API_URL}/media`, {
+    method: 'POST',
+    headers,
+    body,
+  });
   if (!response.ok) throw new Error(`POST /media answered ${response.status}`);
   return photoId;
 }

@@ -14,6 +14,8 @@ from ikemori.ponds.spreadsheet_import.files import Table, read_table
 from ikemori.shop.models import Product, ProductCategory
 
 REQUIRED_COLUMNS = ("name", "category", "url")
+# With legacy encodings among the candidates, accented UTF-8 can be taken for one of them.
+ENCODINGS = ["utf_8", "utf_16"]
 MAX_REPORTED_ERRORS = 20
 
 
@@ -50,9 +52,9 @@ FIELD_NAMES = {_normalize_label(name): name for name in ProductRow.model_fields}
 def read_catalogue(content: bytes) -> list[Product]:
     """Return the products in `content`, or raise `CatalogueError` naming each faulty line."""
     try:
-        table = read_table(content, sheet_index=0)
+        table = read_table(content, sheet_index=0, encodings=ENCODINGS)
     except ApiError as error:
-        raise CatalogueError(error.body.message) from None
+        raise CatalogueError(f"{error.body.message}. Save it as CSV UTF-8 or xlsx.") from None
     header_index, field_names = _find_header(table)
     products, errors = [], []
     for row in table.rows[header_index + 1 :]:

@@ -70,6 +70,16 @@ def test_import_reads_a_spreadsheet_export(import_catalogue, client, encoding):
     assert (product["name"], product["category"], product["price"]) == ("Måler", "testKits", 125050)
 
 
+def test_import_keeps_heavily_accented_text(import_catalogue, client):
+    import_catalogue(CATALOGUE.replace("Wheatgerm pellets 5 kg", "Vuë Tâgé-Giçlélô"))
+
+    assert list_values(client, "name")[0] == "Vuë Tâgé-Giçlélô"
+
+
+def test_legacy_encoding_is_refused_with_the_fix(import_catalogue):
+    assert "Save it as CSV UTF-8" in import_catalogue(CATALOGUE, "cp1252").output
+
+
 @pytest.mark.parametrize(
     ("row", "expected_message"),
     [

@@ -44,13 +44,13 @@ class Table:
     sheet_index: int = 0
 
 
-def read_table(content: bytes, sheet_index: int | None) -> Table:
+def read_table(content: bytes, sheet_index: int | None, encodings: list[str] = ENCODINGS) -> Table:
     """Read `content`. Without `sheet_index`, take the sheet that looks most like a water log."""
     if content.startswith(UNSUPPORTED_SIGNATURES):
         raise _create_unreadable_error()
     if content.startswith(ZIP_SIGNATURE):
         return _read_xlsx(content, sheet_index)
-    return _read_csv(content)
+    return _read_csv(content, encodings)
 
 
 def check_row_count(row_count: int, allowance: int = 0) -> None:
@@ -79,8 +79,8 @@ def _collect_rows(rows: Iterable[Row]) -> list[Row]:
     return collected
 
 
-def _read_csv(content: bytes) -> Table:
-    decoded = from_bytes(content, cp_isolation=ENCODINGS).best()
+def _read_csv(content: bytes, encodings: list[str]) -> Table:
+    decoded = from_bytes(content, cp_isolation=encodings).best()
     if decoded is None:
         raise _create_unreadable_error()
     text = DELIMITER_HINT_PATTERN.sub("", str(decoded))
