@@ -22,6 +22,11 @@ def create_alembic_config(database_url: str) -> Config:
 
 def prepare_database(database_url: str) -> None:
     """Create the database of `database_url` if it is absent, and apply every migration."""
+    create_database(database_url)
+    command.upgrade(create_alembic_config(database_url), "head")
+
+
+def create_database(database_url: str) -> None:
     name = make_url(database_url).database
     engine = _create_maintenance_engine(database_url)
     with engine.connect() as connection:
@@ -31,7 +36,6 @@ def prepare_database(database_url: str) -> None:
                 text(f"CREATE DATABASE \"{name}\" ENCODING 'UTF8' TEMPLATE template0")
             )
     engine.dispose()
-    command.upgrade(create_alembic_config(database_url), "head")
 
 
 def drop_database(database_url: str) -> None:

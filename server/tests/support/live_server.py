@@ -39,14 +39,17 @@ def is_healthy(base_url: str) -> bool:
 
 @contextmanager
 def run_gunicorn(
-    settings: Settings, entry_point: str = "dev.wsgi:app", worker_count: int = 1
+    settings: Settings,
+    entry_point: str = "dev.wsgi:app",
+    worker_count: int = 1,
+    cwd: Path = SERVER_DIRECTORY,
 ) -> Iterator[str]:
     """Run gunicorn on a free loopback port and yield its base URL."""
     address = f"127.0.0.1:{find_free_port()}"
     options = [f"--bind={address}", f"--workers={worker_count}", "--graceful-timeout=1"]
     process = subprocess.Popen(
         [sys.executable, "-m", "gunicorn", entry_point, *options],
-        cwd=SERVER_DIRECTORY,
+        cwd=cwd,
         env=build_environment(settings),
     )
     try:
