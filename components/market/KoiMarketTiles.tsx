@@ -1,21 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionTile } from '@/components/ui/ActionTiles';
-import { useKoiAccess } from '@/hooks/useKoi';
+import type { KoiAccess } from '@/hooks/useKoi';
 import { usePendingTransfers } from '@/hooks/useTransfers';
-import { isPastKoi } from '@/lib/rules/koiFilter';
 import { openUpgradeSheet } from '@/lib/store/upgrade';
 import type { Koi } from '@/lib/sync/recordTypes';
 
 /** The Transfer and List for sale tiles of a koi's detail screen. */
-export function KoiMarketTiles({ koi }: { koi: Koi }) {
+export function KoiMarketTiles({
+  koi,
+  access,
+}: {
+  koi: Koi;
+  access: KoiAccess;
+}) {
   const { t } = useTranslation(['market', 'transfers']);
   const navigation = useNavigation();
-  const access = useKoiAccess(koi);
   const transfer = usePendingTransfers().find(
     ({ ownKoiId }) => ownKoiId === koi.id
   );
-  if (isPastKoi(koi)) return null;
 
   function openTransfer() {
     if (transfer) navigation.navigate('Transfer', { transferId: transfer.id });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { KoiMarketTiles } from '@/components/market/KoiMarketTiles';
 import { ActionTile, ActionTiles } from '@/components/ui/ActionTiles';
 import type { KoiAccess } from '@/hooks/useKoi';
 import { isPastKoi } from '@/lib/rules/koiFilter';
@@ -27,6 +28,7 @@ export function KoiActionTiles({
           onPress={() => navigation.navigate('PhotoMeasure', { koiId })}
         />
       )}
+      <KoiMarketTiles koi={koi} access={access} />
     </ActionTiles>
   );
 }
