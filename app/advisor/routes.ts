@@ -1,3 +1,16 @@
 import type { Routes } from '@/lib/navigation/routes';
+import { AdvisorChatScreen } from './AdvisorChatScreen';
+import { ScanScreen } from './ScanScreen';
 
-export const ADVISOR_ROUTES: Routes = {};
+declare module '@/lib/navigation/routes' {
+  interface RouteParams {
+    /** `createThreadId()` gives the id of a new thread. `koiId` is attached to the next question. */
+    AdvisorChat: { threadId: string; koiId?: string };
+    Scan: undefined;
+  }
+}
+
+export const ADVISOR_ROUTES: Routes = {
+  AdvisorChat: { component: AdvisorChatScreen, path: 'advisor/:threadId' },
+  Scan: { component: ScanScreen, path: 'scan', isForm: true },
+};

@@ -1,0 +1,92 @@
+import { Fragment, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { QueryContent } from '@/components/ui/QueryContent';
+import type { AdvisorChat } from '@/hooks/useAdvisorChat';
+import { useSuggestedQuestions } from '@/hooks/useSuggestedQuestions';
+import { findVetCardIndex, mentionsHerpesvirus } from '@/lib/advisor/urgency';
+import { AnswerCard } from './AnswerCard';
+import { AttemptStatus } from './AttemptStatus';
+import { CallVetCard } from './CallVetCard';
+import { QuestionBubble } from './QuestionBubble';
+
+export function Conversation({ chat }: { chat: AdvisorChat }) {
+  const { t } = useTranslation('advisor');
+  const { query, messages, attempts, editQuestion } = chat;
+  const scrollView = useRef<ScrollView>(null);
+  const scrollToEnd = () =>
+    scrollView.current?.scrollToEnd({ animated: false });
+  const firstQuestions = useSuggestedQuestions().map(({ text }) => text);
+  const suggestions =
+    messages.at(-1)?.followUpQuestions ??
+    (query.data === null ? firstQuestions : []);
+
+  const allMessages = [
+    ...messages,
+    ...attempts.map(({ question }) => question),
+  ];
+  const vetCardIndex = findVetCardIndex(allMessages);
+  const vetCard = (
+    <View className="mr-4">
+      <CallVetCard isHerpesvirusSuspected={mentionsHerpesvirus(allMessages)} />
+    </View>
+  );
+  const greeting = {
+    headline: t('chat.greeting'),
+    text: t('chat.greetingText'),
+    steps: [],
+  };
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      onContentSizeChange={scrollToEnd}
+      onLayout={scrollToEnd}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerClassName="grow gap-3 px-4 py-3"
+    >
+      {attempts.length === 0 && (
+        <QueryContent query={query}>
+          {(conversation) => !conversation && <AnswerCard answer={greeting} />}
+        </QueryContent>
+      )}
+      {messages.map((message, index) => (
+        <Fragment key={message.id}>
+          {message.role === 'user' ? (
+            <QuestionBubble question={message} />
+          ) : (
+            <View className="mr-4">
+              <AnswerCard answer={message} />
+            </View>
+          )}
+          {index === vetCardIndex && vetCard}
+        </Fragment>
+      ))}
+      {attempts.map((attempt, index) => (
+        <Fragment key={attempt.question.id}>
+          <QuestionBubble question={attempt.question} />
+          <View className="mr-4">
+            <AttemptStatus
+              attempt={attempt}
+              onEdit={editQuestion && (() => editQuestion(attempt.question))}
+            />
+          </View>
+          {messages.length + index === vetCardIndex && vetCard}
+        </Fragment>
+      ))}
+      {chat.canSuggest && (
+        <View className="mt-auto flex-row flex-wrap gap-2">
+          {suggestions.map((text, index) => (
+            <Chip
+              key={index}
+              label={text}
+              onPress={() => chat.sendText(text)}
+            />
+          ))}
+        </View>
+      )}
+    </ScrollView>
+  );
+}
