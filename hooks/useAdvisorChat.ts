@@ -53,13 +53,12 @@ function useThreadMessages(threadId: string) {
 }
 
 export function useAdvisorChat(
-  threadId: string,
-  initialDraft: Partial<QuestionDraft>
+  threadId: string
 ) {
   const { t } = useTranslation('advisor');
   const thread = useThreadMessages(threadId);
   const { askInThread } = useSendQuestion();
-  const [draft, setDraft] = useState({ ...EMPTY_DRAFT, ...initialDraft });
+  const [draft, setDraft] = useState(EMPTY_DRAFT);
   const hasText = draft.text.trim() !== '';
   useDiscardGuard(
     hasText || Boolean(draft.photoId),

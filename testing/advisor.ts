@@ -20,8 +20,19 @@ export function buildExchange(body = {}, answerValues = {}) {
     needsVet: false,
   };
   return {
-    thread: { id: threadId, title: 'Low KH', preview: HEADLINE, updatedAt: createdAt },
-    question: { ...message, id: randomUUID(), role: 'user', text: 'Is my water fine?', ...body },
+    thread: {
+      id: threadId,
+      title: 'Low KH',
+      preview: HEADLINE,
+      updatedAt: createdAt,
+    },
+    question: {
+      ...message,
+      id: randomUUID(),
+      role: 'user',
+      text: 'Is my water fine?',
+      ...body,
+    },
     answer: {
       ...message,
       id: randomUUID(),
@@ -36,5 +47,7 @@ export function buildExchange(body = {}, answerValues = {}) {
 }
 
 export function listSentQuestions(requests) {
-  return requests.filter(({ route }) => route === 'POST /advisor/messages').map(({ body }) => body);
+  return requests
+    .filter(({ route }) => route === 'POST /advisor/messages')
+    .map(({ body }) => body);
 }

@@ -19,10 +19,10 @@ export function AdvisorChatScreen({ route }: ScreenProps<'AdvisorChat'>) {
   return <Chat key={route.params.threadId} {...route.params} />;
 }
 
-function Chat({ threadId, koiId }: RouteParams['AdvisorChat']) {
+function Chat({ threadId }: RouteParams['AdvisorChat']) {
   const { t } = useTranslation(['advisor', 'common']);
   const navigation = useNavigation();
-  const chat = useAdvisorChat(threadId, { koiId });
+  const chat = useAdvisorChat(threadId);
   const deleteThread = useDeleteAdvisorThread(threadId);
   const thread = chat.query.data?.thread;
   const fallbackTitle = t(

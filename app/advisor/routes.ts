@@ -4,8 +4,8 @@ import { ScanScreen } from './ScanScreen';
 
 declare module '@/lib/navigation/routes' {
   interface RouteParams {
-    /** `createThreadId()` gives the id of a new thread. `koiId` is attached to the next question. */
-    AdvisorChat: { threadId: string; koiId?: string };
+    /** `createThreadId()` gives the id of a new thread. */
+    AdvisorChat: { threadId: string };
     Scan: undefined;
   }
 }

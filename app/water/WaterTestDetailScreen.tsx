@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { WaterTestRead } from '@/components/advisor/WaterTestRead';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -64,6 +65,7 @@ export function WaterTestDetailScreen({
           <SyncMark recordId={testId} />
         </View>
         <FindingList test={test} />
+        <WaterTestRead test={test} />
         <TestReadings test={test} />
         {stripPhoto && (
           <Section title={t('stripPhoto')}>

@@ -7,7 +7,9 @@ import { getCurrentRoute, pressButton, renderApp } from '@/testing/renderApp';
 
 const pond = buildPond();
 const waterTest = buildWaterTest(pond, { pH: 6.2 });
-const exchange = buildExchange({ waterTest: { pondName: pond.name, values: waterTest } });
+const exchange = buildExchange({
+  waterTest: { pondName: pond.name, values: waterTest },
+});
 const readTest = { ...waterTest, advisorReadId: exchange.answer.id };
 
 function renderTestDetail(storedTest, api = {}) {
@@ -22,11 +24,16 @@ function renderTestDetail(storedTest, api = {}) {
 test('shows the answer on the test after asking', async () => {
   const page = { changes: [], cursor: 1, hasMore: false, epoch: 'epoch' };
   function answerQuestion() {
-    page.changes = [{ recordType: 'waterTest', recordId: readTest.id, record: readTest }];
+    page.changes = [
+      { recordType: 'waterTest', recordId: readTest.id, record: readTest },
+    ];
     page.cursor = 2;
     return exchange;
   }
-  await renderTestDetail(waterTest, { 'GET /sync': () => page, 'POST /advisor/messages': answerQuestion });
+  await renderTestDetail(waterTest, {
+    'GET /sync': () => page,
+    'POST /advisor/messages': answerQuestion,
+  });
 
   await pressButton('Ask advisor to read');
 
@@ -52,12 +59,17 @@ test('continues a stored read in its conversation', async () => {
 
   await pressButton('Ask a follow-up question');
 
-  expect(getCurrentRoute()).toMatchObject({ name: 'AdvisorChat', params: { threadId: exchange.thread.id } });
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'AdvisorChat',
+    params: { threadId: exchange.thread.id },
+  });
 });
 
 test('withholds a read of values that were edited since', async () => {
   await renderTestDetail({ ...readTest, pH: 8.2 });
 
-  expect(await screen.findByRole('button', { name: 'Ask again' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Ask again' })
+  ).toBeOnTheScreen();
   expect(screen.queryByText(HEADLINE)).toBeNull();
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { NumberedStep } from '@/components/ui/NumberedStep';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { MIN_FEEDING_TEMP_C } from '@/lib/rules/feeding';
@@ -57,27 +57,20 @@ export function FindingStepRow({
   const calculator = STEP_CALCULATORS[step.type];
 
   return (
-    <View className="flex-row items-start gap-2">
-      <View className="min-h-6 min-w-6 items-center justify-center rounded-full bg-primaryTint">
-        <Text variant="captionStrong" color="primary">
-          {stepNumber}
-        </Text>
-      </View>
-      <View className="flex-1 items-start gap-2">
-        <Text>{text}</Text>
-        {calculator && (
-          <Button
-            label={t(`openCalculator.${calculator}`)}
-            icon="calculator-variant-outline"
-            variant="tinted"
-            isCompact
-            className="max-w-full"
-            onPress={() =>
-              navigation.navigate('Calculator', { calculator, pondId })
-            }
-          />
-        )}
-      </View>
-    </View>
+    <NumberedStep stepNumber={stepNumber}>
+      <Text>{text}</Text>
+      {calculator && (
+        <Button
+          label={t(`openCalculator.${calculator}`)}
+          icon="calculator-variant-outline"
+          variant="tinted"
+          isCompact
+          className="max-w-full"
+          onPress={() =>
+            navigation.navigate('Calculator', { calculator, pondId })
+          }
+        />
+      )}
+    </NumberedStep>
   );
 }
