@@ -7,6 +7,7 @@ import type { Koi } from '@/lib/sync/recordTypes';
 import { saveWrites, type Write } from '@/lib/sync/writes';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useKoiAccess } from './useKoi';
+import { usePondTreatments } from './usePondTreatments';
 import { useRecordsBy } from './useRecords';
 
 export function useKoiTimeline(koi: Koi): TimelineEntry[] {
@@ -14,9 +15,18 @@ export function useKoiTimeline(koi: Koi): TimelineEntry[] {
   const events = useRecordsBy('historyEvent', 'koiId', koi.id);
   const photos = useRecordsBy('photo', 'koiId', koi.id);
   const waterTests = useRecordsBy('transferredWaterTest', 'koiId', koi.id);
+  const pondTreatments = usePondTreatments(koi);
   return useMemo(
-    () => buildTimeline({ koi, measurements, events, photos, waterTests }),
-    [koi, measurements, events, photos, waterTests]
+    () =>
+      buildTimeline({
+        koi,
+        measurements,
+        events,
+        photos,
+        waterTests,
+        pondTreatments,
+      }),
+    [koi, measurements, events, photos, waterTests, pondTreatments]
   );
 }
 
@@ -27,7 +37,13 @@ export function useEntryOpener(
   const navigation = useNavigation();
   const isEditable = useKoiAccess(koi) === 'editable';
   const koiId = koi.id;
-  return ({ kind, id }) => {
+  return ({ kind, id, record }) => {
+    if (record && 'at' in record)
+      return () =>
+        navigation.navigate('JournalEntryForm', {
+          pondId: record.pondId,
+          eventId: id,
+        });
     if (kind === 'photo')
       return () => navigation.navigate('KoiPhotos', { koiId, photoId: id });
     if (!isEditable) return undefined;

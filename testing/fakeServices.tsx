@@ -57,6 +57,7 @@ export function createFakeServices() {
       lng: 13.405,
     })),
     openSettings: jest.fn(async () => undefined),
+    shareText: jest.fn(async () => undefined),
     shareLink: jest.fn(async () => undefined),
     prefetchImage: jest.fn(),
     subscribeToNetwork: () => () => undefined,

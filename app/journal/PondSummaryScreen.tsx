@@ -36,7 +36,7 @@ function PondSummary({ pond }: { pond: Pond }) {
           label={t('share')}
           icon="share-variant-outline"
           className="flex-1"
-          onPress={() => getServices().shareLink(summary.text)}
+          onPress={() => getServices().shareText(summary.text)}
         />
       }
     >

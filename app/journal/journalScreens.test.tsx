@@ -168,8 +168,32 @@ test('the shared summary has the pond, stock, tests, treatments and feeding', as
 
   await pressButton('Share summary');
 
-  const [[text]] = services.shareLink.mock.calls;
+  const [[text]] = services.shareText.mock.calls;
   expect(text).toMatch(
     /Garden[^]*12,000\sL[^]*Hana: Kohaku[^]*Nitrite\s0.8[^]*For flukes[^]*Do not feed/
   );
+});
+
+test('a koi shows the treatments from its time in the pond', async () => {
+  const koi = buildKoi({
+    pondId: pond.id,
+    acquiredOn: getInstantDaysAgo(10).slice(0, 10),
+  });
+  const pondEvent = [
+    buildEvent({ type: 'treatment', text: 'While it was here' }),
+    buildEvent({
+      type: 'treatment',
+      text: 'Before it came',
+      at: getInstantDaysAgo(20),
+    }),
+  ];
+
+  await openScreen(
+    'KoiHistory',
+    { koi: [koi], pondEvent },
+    { params: { koiId: koi.id } }
+  );
+
+  expect(screen.getByText('While it was here')).toBeOnTheScreen();
+  expect(screen.queryByText('Before it came')).toBeNull();
 });

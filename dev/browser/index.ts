@@ -34,6 +34,12 @@ export const browserServices: Partial<Services> = {
   },
   openSettings: async () => console.info('A phone opens its settings here.'),
   shareLink: async (url) => void window.open(url),
+  shareText: async (text) =>
+    void window.open(
+      URL.createObjectURL(
+        new Blob([text], { type: 'text/plain;charset=utf-8' })
+      )
+    ),
   prefetchImage: ({ uri = '', headers }) =>
     void fetch(uri, { headers }).catch(() => undefined),
   subscribeToNetwork(listener) {

@@ -3,12 +3,14 @@ import { formatIsoDay, parseDate } from '@/lib/format/dates';
 
 type Measurement = Schemas['MeasurementRecord'];
 type HistoryEvent = Schemas['HistoryEventRecord'];
+type PondEvent = Schemas['PondEventRecord'];
 type Photo = Schemas['PhotoRecord'];
 type TransferredWaterTest = Schemas['TransferredWaterTestRecord'];
 
 export type TimelineEntry = { id: string; date: string } & (
   | { kind: 'measurement'; record: Measurement }
   | { kind: HistoryEvent['type']; record: HistoryEvent }
+  | { kind: 'treatment'; record: PondEvent }
   | { kind: 'photo'; record: Photo }
   | { kind: 'waterTest'; record: TransferredWaterTest }
   | { kind: 'acquisition' | 'death'; record?: undefined }
@@ -30,6 +32,7 @@ interface TimelineSources {
   events: readonly HistoryEvent[];
   photos: readonly Photo[];
   waterTests: readonly TransferredWaterTest[];
+  pondTreatments?: readonly PondEvent[];
 }
 
 /** Within a day the acquisition is earliest and a death latest. */
@@ -46,6 +49,7 @@ export function buildTimeline({
   events,
   photos,
   waterTests,
+  pondTreatments = [],
 }: TimelineSources): TimelineEntry[] {
   const entries: TimelineEntry[] = [];
   for (const record of measurements)
@@ -74,6 +78,13 @@ export function buildTimeline({
       kind: 'waterTest',
       id: record.id,
       date: getDayTaken(record),
+      record,
+    });
+  for (const record of pondTreatments)
+    entries.push({
+      kind: 'treatment',
+      id: record.id,
+      date: getDayTaken({ takenAt: record.at }),
       record,
     });
 

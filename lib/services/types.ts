@@ -144,6 +144,8 @@ export interface Services {
   openSettings(): Promise<void>;
   /** Opens the share sheet with a web address. */
   shareLink(url: string): Promise<void>;
+  /** Opens the share sheet with plain text. */
+  shareText(text: string): Promise<void>;
   /** Stores a remote image in the disk cache. */
   prefetchImage(source: ImageSource): void;
   /** Calls `listener` when the phone joins or leaves a network; returns the unsubscriber. */

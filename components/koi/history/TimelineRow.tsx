@@ -98,7 +98,7 @@ function useEntryText(entry: TimelineEntry): {
   title: string;
   detail?: string;
 } {
-  const { t } = useTranslation('koi');
+  const { t } = useTranslation(['koi', 'journal']);
   const formatter = useFormatter();
   const ponds = useRecords('pond');
   const getPondName = (pondId: string | null) =>
@@ -127,8 +127,17 @@ function useEntryText(entry: TimelineEntry): {
         detail: origin && t('history.movedFrom', { name: origin }),
       };
     }
-    case 'note':
     case 'treatment':
+      return {
+        title:
+          'at' in entry.record
+            ? t('journal:pondTreatment', {
+                pond: getPondName(entry.record.pondId),
+              })
+            : title,
+        detail: entry.record.text ?? undefined,
+      };
+    case 'note':
     case 'transfer':
       return { title, detail: entry.record.text };
     case 'waterTest':

@@ -14,6 +14,10 @@ import { nativeQrCamera } from './qrCamera';
 import { nativeSnapshots } from './snapshots';
 import { secureTokenStorage } from './tokenStorage';
 
+async function shareText(message: string): Promise<void> {
+  await Share.share({ message });
+}
+
 export function createNativeServices(apiUrl: string): Services {
   return {
     apiUrl,
@@ -28,7 +32,8 @@ export function createNativeServices(apiUrl: string): Services {
     MapView: findNativeMapView(),
     getPosition,
     openSettings: () => Linking.openSettings(),
-    shareLink: async (url) => void (await Share.share({ message: url })),
+    shareLink: shareText,
+    shareText,
     subscribeToNetwork,
     prefetchImage: ({ uri = '', headers }) =>
       void Image.prefetch(uri, { headers, cachePolicy: 'disk' }),
