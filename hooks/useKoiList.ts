@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import type { TabParams } from '@/lib/navigation/routes';
 import {
   countKoiBy,
   EMPTY_KOI_FILTER,
@@ -28,11 +29,27 @@ export const DEFAULT_LIST_OPTIONS: KoiListOptions = {
   showsPastKoi: false,
 };
 
-/** The search, filter and order of the koi list, and the koi that they select. */
-export function useKoiList() {
+/** The search, filter and order of the koi list, and the koi that they select. New `params` select a pond. */
+export function useKoiList(params: TabParams['Koi']) {
   const [query, setQuery] = useState('');
   const [options, setOptions] = useState(DEFAULT_LIST_OPTIONS);
   const { filter, sortOrder, showsPastKoi } = options;
+  const [appliedParams, setAppliedParams] = useState<TabParams['Koi']>();
+
+  function showAllKoi(pondId: string | null = null) {
+    setQuery('');
+    setOptions({
+      filter: { ...EMPTY_KOI_FILTER, pondId },
+      sortOrder,
+      showsPastKoi: false,
+    });
+  }
+
+  if (params && params !== appliedParams) {
+    setAppliedParams(params);
+    showAllKoi(params.pondId);
+  }
+
   const { language } = useFormatter().preferences;
   const allKoi = useRecords('koi');
   const currentKoi = useCurrentKoi();
@@ -67,10 +84,7 @@ export function useKoiList() {
       () => countKoiBy(currentKoi, ({ pondId }) => pondId ?? NO_POND),
       [currentKoi]
     ),
-    clearSearch() {
-      setQuery('');
-      setOptions({ ...DEFAULT_LIST_OPTIONS, sortOrder });
-    },
+    showAllKoi,
   };
 }
 

@@ -108,6 +108,19 @@ test('a pond chip filters by that pond', async () => {
   expect(getListedNames()).toEqual(['Hana']);
 });
 
+test('the stock row of a pond opens the list filtered by that pond', async () => {
+  const records = { pond: [garden, quarantine], koi: [hana, rene] };
+  await renderApp({
+    route: 'PondOverview',
+    params: { pondId: garden.id },
+    records,
+  });
+
+  await pressButton(/1 koi/);
+
+  expect(getListedNames()).toEqual(['Hana']);
+});
+
 test.each([
   ['Show 1 koi', ['Hana']],
   ['Close', ['René', 'Hana']],

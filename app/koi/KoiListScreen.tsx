@@ -1,3 +1,4 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,13 +11,16 @@ import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { useOpenKoiForm } from '@/hooks/useKoi';
 import { useKoiList } from '@/hooks/useKoiList';
+import type { TabParams } from '@/lib/navigation/routes';
 import { countActiveFilters, NO_POND } from '@/lib/rules/koiFilter';
 
-export function KoiListScreen() {
+export function KoiListScreen({
+  route,
+}: BottomTabScreenProps<TabParams, 'Koi'>) {
   const { t } = useTranslation('koi');
   const navigation = useNavigation();
   const openKoiForm = useOpenKoiForm();
-  const list = useKoiList();
+  const list = useKoiList(route.params);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
 
   const { currentKoi, pastKoi, pondCounts, options } = list;

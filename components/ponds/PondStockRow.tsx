@@ -26,7 +26,11 @@ export function PondStockRow({ pond }: { pond: Pond }) {
       title={t('koiCount', { count })}
       subtitle={describeStocking()}
       onPress={() =>
-        navigation.navigate('Tabs', { screen: 'Koi' }, { pop: true })
+        navigation.navigate(
+          'Tabs',
+          { screen: 'Koi', params: { pondId: pond.id } },
+          { pop: true }
+        )
       }
     />
   );

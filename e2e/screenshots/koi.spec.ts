@@ -151,3 +151,53 @@ defineScreenshots(
     await capture(page, 'koi-locked');
   }
 );
+
+defineScreenshots(
+  'transferred koi',
+  async ({ t, capture, openPhone, createAccount }) => {
+    const [sender, recipient] = [await createAccount(), await createAccount()];
+    const pondId = await sender.createRecord('pond', {
+      name: 'Mud pond',
+      volumeL: 80000,
+    });
+    const koiId = await sender.createRecord('koi', {
+      name: 'Aoi',
+      variety: 'asagi',
+      pondId,
+      acquiredOn: '2025-04-01',
+    });
+    await sender.createRecord('measurement', {
+      koiId,
+      date: '2025-06-01',
+      lengthCm: 38,
+    });
+    await sender.createRecord('waterTest', {
+      pondId,
+      takenAt: '2025-07-01T10:00:00Z',
+      tempC: 22,
+      pH: 7.6,
+      nitriteMgL: 0.2,
+    });
+    const transfer = await sender.call('POST', '/transfers', {
+      koiId,
+      toEmail: recipient.email,
+    });
+    await recipient.call('POST', `/transfers/${transfer.id}/accept`, {});
+    const [copy] = await recipient.listRecords('koi');
+
+    const senderPage = await openPhone({
+      account: sender,
+      path: `/koi/${koiId}`,
+    });
+    await expect(
+      getText(senderPage, t('koi:readOnly.transferred.title'))
+    ).toBeVisible();
+    await capture(senderPage, 'koi-transferred');
+    const recipientPage = await openPhone({
+      account: recipient,
+      path: `/koi/${copy.id}/history`,
+    });
+    await expect(getText(recipientPage, /Mud pond/)).toBeVisible();
+    await capture(recipientPage, 'koi-received-history');
+  }
+);

@@ -3,9 +3,9 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
 export type TabParams = Record<
-  'Ponds' | 'Koi' | 'Advisor' | 'Market' | 'More',
+  'Ponds' | 'Advisor' | 'Market' | 'More',
   undefined
->;
+> & { Koi: { pondId: string } | undefined };
 
 /** Route name -> params. Each feature adds its own in `app/<feature>/routes.ts`. */
 export interface RouteParams {

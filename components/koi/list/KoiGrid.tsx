@@ -6,7 +6,9 @@ import { KoiCard } from '@/components/koi/KoiCard';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenList } from '@/components/ui/Screen';
+import { useOpenKoiForm } from '@/hooks/useKoi';
 import type { KoiList } from '@/hooks/useKoiList';
+import { useRecord } from '@/hooks/useRecords';
 import { countActiveFilters, searchKoi } from '@/lib/rules/koiFilter';
 import { KoiListPlaceholder } from './KoiListPlaceholder';
 import { KoiQuickFilters } from './KoiQuickFilters';
@@ -38,7 +40,22 @@ export function KoiGrid({ list }: { list: KoiList }) {
 
 function NoMatches({ list }: { list: KoiList }) {
   const { t } = useTranslation('koi');
-  const { query, options, pastKoi } = list;
+  const openKoiForm = useOpenKoiForm();
+  const { query, options, pastKoi, pondCounts } = list;
+  const pond = useRecord('pond', options.filter.pondId);
+  if (pond && !pondCounts.has(pond.id) && !options.showsPastKoi) {
+    return (
+      <EmptyState
+        title={t('list.emptyPondTitle', { name: pond.name })}
+        message={t('list.emptyPondMessage')}
+        action={{
+          label: t('list.add'),
+          icon: 'plus',
+          onPress: () => openKoiForm({ pondId: pond.id }),
+        }}
+      />
+    );
+  }
   if (
     !query &&
     countActiveFilters(options.filter) === 0 &&
@@ -58,7 +75,7 @@ function NoMatches({ list }: { list: KoiList }) {
       action={{
         label: t('list.showAll'),
         variant: 'tinted',
-        onPress: list.clearSearch,
+        onPress: () => list.showAllKoi(),
       }}
     >
       {hasPastMatch && (
