@@ -1,7 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MessageComposer } from '@/components/inbox/MessageComposer';
 import { MessageList } from '@/components/inbox/MessageList';
 import { ThreadListingBar } from '@/components/inbox/ThreadListingBar';
@@ -9,8 +7,8 @@ import { QueryScreen } from '@/components/market/QueryScreen';
 import { ReportSheet } from '@/components/market/ReportSheet';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
+import { ChatScreen } from '@/components/ui/ChatScreen';
 import { IconButton } from '@/components/ui/IconButton';
-import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useReportThread, useSetBlock, useThread } from '@/hooks/useInbox';
 import { useMarketText } from '@/hooks/useMarketText';
@@ -34,7 +32,6 @@ export function InboxThreadScreen({ route }: ScreenProps<'InboxThread'>) {
 
 function ThreadContent({ thread }: { thread: Schemas['InboxThreadResponse'] }) {
   const { t } = useTranslation(['inbox', 'market', 'common']);
-  const insets = useSafeAreaInsets();
   const name = useMarketText().getKeeperName(thread.otherName);
   const setBlock = useSetBlock(thread.id);
   const report = useReportThread(thread.id);
@@ -65,58 +62,51 @@ function ThreadContent({ thread }: { thread: Schemas['InboxThreadResponse'] }) {
   } as const;
 
   return (
-    // The footer's safe-area padding is not needed above the keyboard.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={{ flex: 1 }}
-    >
-      <Screen
-        overline={t(thread.isSeller ? 'thread.buyer' : 'thread.seller')}
-        title={name}
-        actions={
-          <IconButton
-            icon="dots-horizontal"
-            label={t('common:actions.more')}
-            onPress={() => setSheet('menu')}
-          />
-        }
-        footer={
-          thread.isBlocked ? (
-            <>
-              <Text color="textSecondary" className="flex-1">
-                {t('block.blocked', { name })}
-              </Text>
-              <Button
-                variant="tinted"
-                isCompact
-                label={t('block.undo')}
-                onPress={() => setBlock.mutateAsync(false)}
-              />
-            </>
-          ) : (
-            <MessageComposer threadId={thread.id} />
-          )
-        }
-      >
-        <ThreadListingBar thread={thread} />
-        <MessageList thread={thread} />
-        <ActionSheet
-          isOpen={sheet === 'menu'}
-          title={name}
-          onClose={() => setSheet(undefined)}
-          actions={
-            thread.isBlocked ? [reportAction] : [reportAction, blockAction]
-          }
+    <ChatScreen
+      overline={t(thread.isSeller ? 'thread.buyer' : 'thread.seller')}
+      title={name}
+      actions={
+        <IconButton
+          icon="dots-horizontal"
+          label={t('common:actions.more')}
+          onPress={() => setSheet('menu')}
         />
-        {sheet === 'report' && (
-          <ReportSheet
-            report={report}
-            hint={t('report.hint')}
-            onClose={() => setSheet(undefined)}
-          />
-        )}
-      </Screen>
-    </KeyboardAvoidingView>
+      }
+      footer={
+        thread.isBlocked ? (
+          <>
+            <Text color="textSecondary" className="flex-1">
+              {t('block.blocked', { name })}
+            </Text>
+            <Button
+              variant="tinted"
+              isCompact
+              label={t('block.undo')}
+              onPress={() => setBlock.mutateAsync(false)}
+            />
+          </>
+        ) : (
+          <MessageComposer threadId={thread.id} />
+        )
+      }
+    >
+      <ThreadListingBar thread={thread} />
+      <MessageList thread={thread} />
+      <ActionSheet
+        isOpen={sheet === 'menu'}
+        title={name}
+        onClose={() => setSheet(undefined)}
+        actions={
+          thread.isBlocked ? [reportAction] : [reportAction, blockAction]
+        }
+      />
+      {sheet === 'report' && (
+        <ReportSheet
+          report={report}
+          hint={t('report.hint')}
+          onClose={() => setSheet(undefined)}
+        />
+      )}
+    </ChatScreen>
   );
 }

@@ -8,6 +8,7 @@ import {
 } from '@/components/koi/form/KoiFormSections';
 import { KoiPhotoSection } from '@/components/koi/form/KoiPhotoSection';
 import { KoiGate, READ_ONLY_ACCESS } from '@/components/koi/KoiGate';
+import { ScanButton } from '@/components/scan/ScanButton';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
 import { useKoiForm, type KoiFormPresets } from '@/hooks/useKoiForm';
@@ -47,6 +48,7 @@ function KoiForm({ koi, presets }: { koi?: Koi; presets: KoiFormPresets }) {
         submit={{ label: t('form.save'), onPress: submitForm }}
       >
         <KoiPhotoSection koi={koi} />
+        <ScanButton hasLengthField={!koi} />
         <KoiIdentityFields />
         {!koi?.diedOn && <KoiPondField hint={koi && t('form.moveHint')} />}
         {!koi && <KoiSizeSection />}
