@@ -63,7 +63,7 @@ export async function runWithServer(
   const gunicorn = spawn(
     'poetry',
     buildArguments(
-      `gunicorn dev.wsgi:app --bind=127.0.0.1:${API_PORT} --log-level=warning`
+      `gunicorn dev.wsgi:app --bind=127.0.0.1:${API_PORT} --log-level=warning --keep-alive=3600`
     ),
     { env, stdio: 'inherit' }
   );

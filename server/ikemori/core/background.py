@@ -9,6 +9,9 @@ from flask import Flask
 from ikemori.core.feature import Feature
 from ikemori.core.settings import Settings
 
+# Must exceed the longest countdown of a task, which is Celery's retry backoff of 10 minutes.
+REDELIVERY_DELAY_SECONDS = 15 * 60
+
 
 def init_celery(app: Flask, settings: Settings, features: Sequence[Feature]) -> Celery:
     class AppContextTask(Task):  # type: ignore[type-arg]
@@ -25,7 +28,10 @@ def init_celery(app: Flask, settings: Settings, features: Sequence[Feature]) -> 
             for task, interval in feature.periodic_tasks.items()
         },
         broker_connection_max_retries=None,
-        broker_transport_options={"global_keyprefix": f"{settings.redis_key_prefix}:celery:"},
+        broker_transport_options={
+            "global_keyprefix": f"{settings.redis_key_prefix}:celery:",
+            "visibility_timeout": REDELIVERY_DELAY_SECONDS,
+        },
         # Tasks are idempotent, so one that a killed worker held is delivered again.
         task_acks_late=True,
         task_reject_on_worker_lost=True,

@@ -3,13 +3,13 @@
 import logging
 from typing import Any
 
-from flask import Flask, Response, current_app
+from flask import Flask, Response, current_app, request
 from pydantic import ValidationError
 from pydantic.alias_generators import to_camel
 from redis import RedisError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
-from werkzeug.exceptions import HTTPException
+from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
 
 from ikemori.core.schemas import ResponseSchema
 
@@ -66,6 +66,12 @@ def _render_http_exception(error: HTTPException) -> Response:
     return response
 
 
+def _render_body_too_large(_error: RequestEntityTooLarge) -> Response:
+    message = f"The request body must be at most {request.max_content_length} bytes"
+    details = {"limit": "bodyBytes", "max": request.max_content_length}
+    return render_error(ApiError(413, "requestEntityTooLarge", message, details))
+
+
 def _render_backend_outage(error: Exception) -> Response:
     logger.error("PostgreSQL or Redis is unavailable: %s", error)
     return render_error(ApiError(503, "serviceUnavailable", "PostgreSQL or Redis is unavailable"))
@@ -74,5 +80,6 @@ def _render_backend_outage(error: Exception) -> Response:
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, render_error)
     app.register_error_handler(HTTPException, _render_http_exception)
+    app.register_error_handler(RequestEntityTooLarge, _render_body_too_large)
     for error_class in (OperationalError, PoolTimeoutError, RedisError):
         app.register_error_handler(error_class, _render_backend_outage)

@@ -13,7 +13,9 @@ def test_malformed_json_answers_422(client, body):
 
 
 def test_json_body_over_limit_answers_413(client):
-    assert client.post("/auth/code", json={"email": "a" * 3_000_000}).status_code == 413
+    response = client.post("/auth/code", json={"email": "a" * 3_000_000})
+
+    assert (response.status_code, response.json["details"]["max"]) == (413, 2 * 1024 * 1024)
 
 
 def test_unknown_route_answers_in_error_format(client):

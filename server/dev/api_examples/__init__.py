@@ -1,0 +1,1 @@
+"""A valid request for every API operation, for the access tests and the endpoint benchmark."""
