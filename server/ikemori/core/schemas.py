@@ -52,9 +52,9 @@ class IdPath(BaseModel):
     id: UUID
 
 
-def limit_to_input_range(field_name: str) -> Any:
-    """Return the bounds of `field_name` in input_ranges.json, for use in `Annotated`."""
-    bounds = load_table("input_ranges")[field_name]
+def limit_to_input_range(field_name: str, table_name: str = "input_ranges") -> Any:
+    """Return the bounds of `field_name` in a reference table, for use in `Annotated`."""
+    bounds = load_table(table_name)[field_name]
     return Field(ge=bounds["min"], le=bounds["max"])
 
 

@@ -16,7 +16,6 @@ from ikemori.devices.pond_state import PondState, describe_equipment
 from ikemori.devices.protocol import Command, Configure
 from ikemori.devices.relay import send_after_commit
 from ikemori.devices.schemas import EquipmentChangedEvent, PondEquipment
-from ikemori.energy.models import EnergySettings
 from ikemori.energy.prices import load_price_curve
 from ikemori.ponds.readings import load_recent_readings
 from ikemori.ponds.water_rules import (
@@ -70,7 +69,7 @@ def _send_unconfirmed_configurations(state: PondState) -> None:
 
 def _load_conditions(state: PondState) -> PondConditions:
     time_zone = ZoneInfo(state.pond.time_zone)
-    energy_settings = db_session.get(EnergySettings, state.pond.id, populate_existing=True)
+    energy_settings = state.energy_settings
     has_feeder = any(device.grams_per_second for device in state.devices)
     readings = load_recent_readings(state.pond.id, state.now) if has_feeder else {}
     test_temp = readings.get("tempC")

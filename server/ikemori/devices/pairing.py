@@ -144,7 +144,9 @@ def renew_plug_address(owner_id: UUID, gateway_id: UUID) -> PlugAddressResponse:
     if gateway.kind != "plug":
         raise ApiError(422, "invalidInput", f"gateway {gateway_id} is not a plug")
     _disconnect_safely(gateway)
+    gateway.connection_id = gateway.worker_channel = None
     address = _assign_plug_address(gateway)
+    control_pond(state)
     db_session.commit()
     return address
 

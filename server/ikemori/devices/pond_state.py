@@ -24,6 +24,7 @@ from ikemori.devices.schemas import (
     PondEquipment,
     ScheduleResponse,
 )
+from ikemori.energy.models import EnergySettings
 from ikemori.ponds.models import Pond
 
 MAX_CHECK_AGE = timedelta(minutes=2)
@@ -35,6 +36,7 @@ CHANNEL_ORDER: tuple[Channel, ...] = get_args(Channel)
 class PondState:
     pond: Pond
     language: Language
+    energy_settings: EnergySettings | None
     now: datetime
     # Controllers first, then oldest first.
     gateways: list[Gateway]
@@ -93,8 +95,9 @@ def lock_pond_state(pond_id: UUID) -> PondState:
 def load_pond_states(pond_filter: ColumnElement[bool]) -> list[PondState]:
     now = get_current_time()
     pond_statement = (
-        select(Pond, Profile.language, Gateway)
+        select(Pond, Profile.language, EnergySettings, Gateway)
         .join(Profile, Profile.id == Pond.owner_id)
+        .outerjoin(EnergySettings, EnergySettings.pond_id == Pond.id)
         .outerjoin(Gateway, Gateway.pond_id == Pond.id)
         .where(pond_filter)
         .options(joinedload(Gateway.devices).joinedload(Device.schedules))
@@ -102,8 +105,8 @@ def load_pond_states(pond_filter: ColumnElement[bool]) -> list[PondState]:
         .execution_options(populate_existing=True)
     )
     states: dict[UUID, PondState] = {}
-    for pond, language, gateway in db_session.execute(pond_statement).unique():
-        state = states.setdefault(pond.id, PondState(pond, language, now, [], []))
+    for pond, language, energy_settings, gateway in db_session.execute(pond_statement).unique():
+        state = states.setdefault(pond.id, PondState(pond, language, energy_settings, now, [], []))
         if gateway:
             state.gateways.append(gateway)
     run_statement = (
@@ -125,6 +128,7 @@ def describe_equipment(state: PondState) -> PondEquipment:
         are_checks_running=all(now - item.checked_at < MAX_CHECK_AGE for item in state.gateways),
         topup_added_l=safety.sum_topup_litres(state.runs, now - safety.TOPUP_WINDOW, now),
         topup_limit_l=state.topup_limit_l,
+        currency=state.energy_settings.currency if state.energy_settings else None,
         gateways=[_describe_gateway(gateway, now) for gateway in state.gateways],
         devices=[_describe_device(device, state) for device in state.devices],
     )

@@ -15,7 +15,7 @@ RAW_RETENTION = timedelta(hours=24)
 HOURLY_RETENTION = timedelta(days=366)
 RUN_RETENTION = timedelta(days=7)
 VALUE_COLUMNS = ("temp_c", "level_pct", "power_w")
-BIN_ORIGIN = datetime(2000, 1, 1, tzinfo=UTC)
+BIN_ORIGIN = datetime(1970, 1, 1, tzinfo=UTC)
 # Range -> its length, and the interval of one point.
 HISTORY_RANGES: dict[HistoryRange, tuple[timedelta, timedelta]] = {
     "day": (timedelta(days=1), timedelta(minutes=15)),

@@ -1,11 +1,18 @@
 from datetime import datetime
+from functools import partial
 from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field
 
 from ikemori.core.realtime import SocketEvent
-from ikemori.core.schemas import Name, QuerySchema, RequestSchema, ResponseSchema
+from ikemori.core.schemas import (
+    Name,
+    QuerySchema,
+    RequestSchema,
+    ResponseSchema,
+    limit_to_input_range,
+)
 from ikemori.devices.models import (
     Channel,
     DecisionReason,
@@ -14,19 +21,14 @@ from ikemori.devices.models import (
     ScheduleAction,
 )
 from ikemori.energy.schemas import ClockTime, PricePerKwh
-from ikemori.reference_data import load_table
 
-DEVICE_RANGES = load_table("device_ranges")
 DEFAULT_PAUSE_MINUTES = 30
 
 HistoryRange = Literal["day", "week", "month", "year"]
 IsoWeekday = Annotated[int, Field(ge=1, le=7)]
 
 
-def _limit_to_range(field_name: str) -> object:
-    return Field(ge=DEVICE_RANGES[field_name]["min"], le=DEVICE_RANGES[field_name]["max"])
-
-
+_limit_to_range = partial(limit_to_input_range, table_name="device_ranges")
 Grams = Annotated[float, _limit_to_range("grams")]
 
 
@@ -140,6 +142,8 @@ class PondEquipment(ResponseSchema):
     are_checks_running: bool
     topup_added_l: float
     topup_limit_l: float
+    # The currency of price limits. Null until the pond has a tariff.
+    currency: str | None
     # The gateway whose sensor comes first is the one that automation uses.
     gateways: list[GatewayResponse]
     devices: list[DeviceResponse]

@@ -147,10 +147,10 @@ def delete_schedule(owner_id: UUID, schedule_id: UUID) -> PondEquipment:
 def set_energy_settings(
     owner_id: UUID, pond_id: UUID, fields: EnergySettingsFields
 ) -> EnergyResponse:
-    state = lock_pond_state(get_own_pond(owner_id, pond_id).id)
+    pond = get_own_pond(owner_id, pond_id)
     store_energy_settings(pond_id, fields)
-    _commit_change(state)
-    return get_energy(state.pond)
+    _commit_change(lock_pond_state(pond_id))
+    return get_energy(pond)
 
 
 def _fill_schedule(

@@ -3,10 +3,10 @@ from typing import Annotated, Literal, Self
 
 from pydantic import Field, model_validator
 
-from ikemori.core.schemas import RequestSchema, ResponseSchema
+from ikemori.core.schemas import RequestSchema, ResponseSchema, limit_to_input_range
 from ikemori.energy.models import PriceSource
 
-PricePerKwh = Annotated[float, Field(ge=-10_000, le=10_000)]
+PricePerKwh = Annotated[float, limit_to_input_range("pricePerKwh", "device_ranges")]
 ClockTime = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
 AREA_CODE_PATTERN = r"^[0-9A-Z-]{16}$"
 
@@ -26,7 +26,7 @@ class EnergySettingsFields(RequestSchema):
     price_source: PriceSource
     tariff_periods: list[TariffPeriod] = Field(max_length=48)
     area_code: Annotated[str, Field(pattern=AREA_CODE_PATTERN)] | None
-    exchange_rate: float = Field(gt=0, le=100_000)
+    exchange_rate: Annotated[float, limit_to_input_range("exchangeRate", "device_ranges")]
     surcharge_per_kwh: PricePerKwh
 
     @model_validator(mode="after")

@@ -1,0 +1,93 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { QueryScope } from '@/components/devices/DeviceScope';
+import { EquipmentNotices } from '@/components/devices/EquipmentNotices';
+import { Button } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/Card';
+import { FormTextField } from '@/components/ui/FormFields';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { useDeviceNames } from '@/hooks/useDevice';
+import { useEquipment } from '@/hooks/useEquipment';
+import { useGatewayActions } from '@/hooks/useGateways';
+import { useRecord } from '@/hooks/useRecords';
+import { useSaveAndClose } from '@/hooks/useSaveAndClose';
+import {
+  findGatewayContext,
+  listUnusedChannels,
+} from '@/lib/devices/equipment';
+import { createControllerSchema } from '@/lib/devices/forms';
+import { CHANNEL_STYLES } from '@/lib/devices/styles';
+import type { GatewayContext } from '@/lib/devices/types';
+import type { ScreenProps } from '@/lib/navigation/routes';
+
+export function ControllerScreen({ route }: ScreenProps<'Controller'>) {
+  const { t } = useTranslation('devices');
+  const query = useEquipment((ponds) =>
+    findGatewayContext(ponds, route.params.gatewayId)
+  );
+  return (
+    <QueryScope query={query} title={t('controller.name')}>
+      {(context) => <ControllerForm {...context} />}
+    </QueryScope>
+  );
+}
+
+function ControllerForm({ gateway, equipment }: GatewayContext) {
+  const { t } = useTranslation(['devices', 'common']);
+  const pond = useRecord('pond', equipment.pondId);
+  const name = useDeviceNames().getGatewayName(gateway, equipment);
+  const { renameGateway, addChannel, removeGateway } = useGatewayActions(
+    gateway.id
+  );
+  const form = useForm({
+    resolver: zodResolver(createControllerSchema()),
+    defaultValues: { name: gateway.name ?? '' },
+  });
+  const { submitForm } = useSaveAndClose(form, (values) =>
+    renameGateway(values.name)
+  );
+  const unusedChannels = listUnusedChannels({ gateway, equipment });
+
+  return (
+    <FormScreen
+      overline={pond?.name}
+      title={name}
+      submit={{ onPress: submitForm }}
+    >
+      <EquipmentNotices equipment={equipment} gateways={[gateway]} />
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('settings.name')}
+        placeholder={t('controller.name')}
+      />
+      {unusedChannels.length > 0 && (
+        <Section title={t('controller.unused')}>
+          <ListCard>
+            {unusedChannels.map((channel) => (
+              <ListRow
+                key={channel}
+                {...CHANNEL_STYLES[channel]}
+                title={t(`channels.${channel}`)}
+                trailing={
+                  <Icon name="plus-circle-outline" size={24} color="link" />
+                }
+                onPress={() => addChannel(channel)}
+              />
+            ))}
+          </ListCard>
+        </Section>
+      )}
+      <Button
+        variant="destructive"
+        icon="link-variant-off"
+        label={t('common:actions.remove')}
+        onPress={() => removeGateway(name)}
+      />
+    </FormScreen>
+  );
+}
