@@ -1,4 +1,6 @@
 import { useAccountLifecycle } from '@/hooks/useAccountLifecycle';
+import { useAlertUpdates } from '@/hooks/useAlerts';
+import { useEquipmentUpdates } from '@/hooks/useEquipment';
 import { useNotificationTaps } from '@/hooks/useNotificationTaps';
 import { useInboxUpdates } from '@/hooks/useInboxUpdates';
 import { useReminderNotifications } from '@/hooks/useReminderNotifications';
@@ -9,5 +11,7 @@ export function BackgroundEffects() {
   useNotificationTaps();
   useInboxUpdates();
   useReminderNotifications();
+  useEquipmentUpdates();
+  useAlertUpdates();
   return null;
 }

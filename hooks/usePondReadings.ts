@@ -5,6 +5,7 @@ import {
   type DatedValue,
   type WaterReadings,
 } from '@/lib/rules/waterStatus';
+import { useLiveValues } from './useEquipment';
 import { useNow } from './useNow';
 import { useRecordsBy } from './useRecords';
 
@@ -23,5 +24,9 @@ export function usePondReadings(pondId: string | undefined): WaterReadings {
 export function usePondTemperature(pondId: string): PondTemperature | null {
   const tests = useRecordsBy('waterTest', 'pondId', pondId);
   const tested = useMemo(() => findLatestValue(tests, 'tempC'), [tests]);
+  const { tempC } = useLiveValues(pondId);
+  const now = useNow();
+  if (tempC !== null)
+    return { value: tempC, takenAt: now.toISOString(), isLive: true };
   return tested && { ...tested, isLive: false };
 }

@@ -39,6 +39,8 @@ export function createSyncHandlers(getProfile, getRecord) {
   return {
     'GET /profile': getProfile,
     'GET /inbox/unread': { unreadCount: 0 },
+    'GET /equipment': { ponds: [] },
+    'GET /alerts': { alerts: [] },
     'GET /transfers': { transfers: [] },
     'GET /sync': { changes: [], cursor: 1, hasMore: false, epoch: 'epoch' },
     'POST /sync': ({ body }) => ({

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AlertBell } from '@/components/alerts/AlertBell';
 import { ArchivedPonds } from '@/components/ponds/ArchivedPonds';
 import { PondCard } from '@/components/ponds/PondCard';
 import { PondListEmpty } from '@/components/ponds/PondListEmpty';
@@ -23,11 +24,14 @@ export function PondListScreen() {
       overline={formatter.formatDate(now, 'weekdayAndDay')}
       title={t('common:tabs.Ponds')}
       actions={
-        <IconButton
-          icon="plus"
-          label={t('list.add')}
-          onPress={openNewPondForm}
-        />
+        <>
+          <AlertBell />
+          <IconButton
+            icon="plus"
+            label={t('list.add')}
+            onPress={openNewPondForm}
+          />
+        </>
       }
     >
       <ScreenList

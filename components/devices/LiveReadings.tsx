@@ -7,7 +7,7 @@ import { splitMetric } from '@/lib/devices/format';
 import { METRICS } from '@/lib/devices/styles';
 import type { Metric, PondEquipment } from '@/lib/devices/types';
 
-export const LIVE_LABEL_KEYS = {
+const LIVE_LABEL_KEYS = {
   tempC: 'live.temp',
   levelPct: 'live.level',
   powerW: 'live.power',
