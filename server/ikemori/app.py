@@ -5,6 +5,7 @@ from flask_openapi3.blueprint import APIBlueprint
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from ikemori.account_deletion import feature as account_deletion
+from ikemori.account_export import feature as account_export
 from ikemori.accounts import feature as accounts
 from ikemori.accounts.sockets import register_socket_handlers
 from ikemori.advisor import feature as advisor
@@ -39,6 +40,7 @@ from ikemori.vets import feature as vets
 FEATURES = [
     Feature(blueprints=[health.blueprint, pages.blueprint]),
     account_deletion.FEATURE,
+    account_export.FEATURE,
     accounts.FEATURE,
     advisor.FEATURE,
     alerts.FEATURE,

@@ -7,11 +7,11 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from ikemori.accounts.models import AccountSession, DeletedAccount, Profile, SignInCode
-from ikemori.accounts.revisions import lock_profiles
 from ikemori.accounts.sessions import revoke_sessions
 from ikemori.core.database import db_session, get_current_time
 from ikemori.devices.pairing import release_account_devices
 from ikemori.media.storage import delete_owner_images
+from ikemori.transfers.closing import close_market_activity
 
 # Longer than any request, so none that began before the deletion can write after the purge.
 PURGE_DELAY = timedelta(minutes=10)
@@ -21,7 +21,8 @@ def close_account(profile: Profile) -> None:
     """Sign `profile` out everywhere, hide it from other users and release its email address."""
     # This waits for a concurrent sign-in, which locks the code, so its session is revoked below.
     db_session.execute(delete(SignInCode).where(SignInCode.email == profile.email))
-    lock_profiles(profile.id)
+    # This also locks the profile.
+    close_market_activity(profile)
     release_account_devices(profile.id)
     profile.deleted_at = get_current_time()
     profile.email = f"{profile.id}@deleted.invalid"

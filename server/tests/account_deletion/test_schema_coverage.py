@@ -8,10 +8,14 @@ from ikemori.core.database import Base
 UNOWNED_TABLES = {
     "deleted_accounts": "holds only the id, so that phones learn to erase their copy",
     "sign_in_codes": "close_account deletes the row by address",
+    "products": "the shop's catalogue",
+    "provisioned_controllers": "factory credentials; the pairing is a row of gateways",
+    "spot_prices": "public data",
     "sync_epoch": "belongs to the deployment",
+    "vets": "public data",
 }
 # Every column that holds an email address. `close_account` clears each of them.
-EMAIL_COLUMNS = {"profiles.email", "sign_in_codes.email"}
+EMAIL_COLUMNS = {"profiles.email", "sign_in_codes.email", "transfers.to_email"}
 
 
 def find_owned_tables():
@@ -51,4 +55,4 @@ def test_no_foreign_key_to_a_profile_blocks_the_purge():
 def test_every_email_column_is_known():
     columns = [column for table in Base.metadata.tables.values() for column in table.columns]
 
-    assert {str(column) for column in columns if "email" in column.name} == EMAIL_COLUMNS
+    assert {str(column) for column in columns if column.name.endswith("email")} == EMAIL_COLUMNS

@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
+from typing import NamedTuple
 
 from babel.dates import get_day_names, get_month_names
 
@@ -50,8 +51,7 @@ LEAP_YEAR = 2000
 MAX_CELL_LENGTH = 80
 
 
-@dataclass(frozen=True)
-class DateParts:
+class DateParts(NamedTuple):
     year: int | None
     month: int
     day: int
@@ -64,7 +64,7 @@ class DateParts:
         return self.year is None or self.year >= MIN_YEAR
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class DateCell:
     """The valid readings of a cell. The key None marks a reading that holds in every order."""
 

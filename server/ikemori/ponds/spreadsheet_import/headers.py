@@ -6,7 +6,7 @@ from dataclasses import dataclass
 
 from ikemori.ponds.spreadsheet_import.dates import parse_date_cell
 from ikemori.ponds.spreadsheet_import.fields import VALUE_FIELDS, ImportField, normalize_text
-from ikemori.ponds.spreadsheet_import.values import NUMBER_PATTERN, find_unit
+from ikemori.ponds.spreadsheet_import.values import NUMBER_PATTERN, find_unit, parse_plain_number
 
 HEADER_SEARCH_ROW_COUNT = 30
 MAX_HEADER_LENGTH = 80
@@ -40,7 +40,7 @@ EXCLUDED_PATTERN = re.compile(
 CAMEL_CASE_BOUNDARY_PATTERN = re.compile(r"(?<=[a-z]{2})(?=[A-Z])")
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class Row:
     line: int
     cells: list[str]
@@ -107,13 +107,8 @@ def _list_header_candidates(rows: Sequence[Row]) -> list[Row]:
 def _is_data_row(row: Row) -> bool:
     """Return whether `row` holds a date and, in another cell, a number."""
     date_indexes = {i for i, cell in enumerate(row.cells) if parse_date_cell(cell).readings}
-    number_indexes = {i for i, cell in enumerate(row.cells) if _is_plain_number(cell)}
+    number_indexes = {i for i, cell in enumerate(row.cells) if parse_plain_number(cell) is not None}
     return bool(date_indexes and number_indexes) and len(date_indexes | number_indexes) > 1
-
-
-def _is_plain_number(cell: str) -> bool:
-    match = NUMBER_PATTERN.fullmatch(normalize_text(cell))
-    return match is not None and not match[2]
 
 
 def _score_header(row: Row) -> tuple[int, int]:

@@ -38,7 +38,7 @@ DEFAULT_TIME = time(12)
 MAX_QUOTED_LENGTH = 60
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class ParsedRow:
     test: ImportedWaterTest
     # The date in the pond's time zone if the row has no time, and otherwise None.
@@ -63,7 +63,9 @@ class TableReader:
         self._year = options.year
         self._now = now
         self._zone = zone
+        # A date is parsed in several passes, and a log repeats the same few readings.
         self._parse_date_cell = cache(dates.parse_date_cell)
+        self._parse_value = cache(values.parse_value)
         self._column_count = max(len(self.headers), *(len(row.cells) for row in self.rows))
         self._max_width = self._find_max_width() if table.is_delimited_text else self._column_count
         self._mapping = self._build_mapping(options)
@@ -183,7 +185,7 @@ class TableReader:
         taken_at, day = self._parse_instant(row)
         readings: dict[str, float | None] = dict.fromkeys(VALUE_FIELDS)
         for field, unit in self._units.items():
-            readings[field] = values.parse_value(field, row.get_cell(self._mapping[field]), unit)
+            readings[field] = self._parse_value(field, row.get_cell(self._mapping[field]), unit)
         if all(value is None for value in readings.values()):
             raise CellError("noValues", None, "", "must have at least one water value")
         note = values.parse_note(row.get_cell(self._mapping.get("note")))

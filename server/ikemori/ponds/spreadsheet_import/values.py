@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterable
+from functools import cache
 from statistics import median
 
 from ikemori.core.schemas import TEXT_LIMITS
@@ -66,12 +67,17 @@ def get_metric_unit(field: ValueField) -> Unit | None:
     return next(iter(UNIT_FACTORS[field]), None)
 
 
+def parse_plain_number(cell: str) -> float | None:
+    """Return the number in `cell`, or None if it holds anything else, such as a unit."""
+    match = NUMBER_PATTERN.fullmatch(normalize_text(cell))
+    return float(match[1].replace(",", ".")) if match and not match[2] else None
+
+
 def is_unit_doubtful(field: ValueField, cells: Iterable[str]) -> bool:
     """Return whether the numbers without a unit in `cells` are too high for the metric unit."""
     if field not in MAX_USUAL_MEDIANS:
         return False
-    matches = (NUMBER_PATTERN.fullmatch(normalize_text(cell)) for cell in cells)
-    numbers = [float(match[1].replace(",", ".")) for match in matches if match and not match[2]]
+    numbers = [number for number in map(cache(parse_plain_number), cells) if number is not None]
     return bool(numbers) and median(numbers) > MAX_USUAL_MEDIANS[field]
 
 

@@ -1,0 +1,1 @@
+"""The part of a data export that phones do not hold."""
