@@ -1,4 +1,5 @@
 import type { Routes } from '@/lib/navigation/routes';
+import { FamilyTreeScreen } from './FamilyTreeScreen';
 
 declare module '@/lib/navigation/routes' {
   interface RouteParams {
@@ -6,4 +7,6 @@ declare module '@/lib/navigation/routes' {
   }
 }
 
-export const FAMILY_ROUTES: Routes = {};
+export const FAMILY_ROUTES: Routes = {
+  FamilyTree: { component: FamilyTreeScreen, path: 'koi/:koiId/family' },
+};

@@ -1,4 +1,6 @@
 import type { Routes } from '@/lib/navigation/routes';
+import { KoiCompareScreen } from './KoiCompareScreen';
+import { PhotoMeasureScreen } from './PhotoMeasureScreen';
 
 declare module '@/lib/navigation/routes' {
   interface RouteParams {
@@ -7,4 +9,11 @@ declare module '@/lib/navigation/routes' {
   }
 }
 
-export const GROWTH_ROUTES: Routes = {};
+export const GROWTH_ROUTES: Routes = {
+  PhotoMeasure: {
+    component: PhotoMeasureScreen,
+    path: 'koi/:koiId/measure',
+    isForm: true,
+  },
+  KoiCompare: { component: KoiCompareScreen, path: 'compare' },
+};
