@@ -5,6 +5,7 @@ import { ProfileCard } from '@/components/account/ProfileCard';
 import { SettingsSection } from '@/components/account/SettingsSection';
 import { ToolsSection } from '@/components/account/ToolsSection';
 import { MarketSection } from '@/components/market/MarketSection';
+import { DataSection } from '@/components/data/DataSection';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useProfile } from '@/hooks/useSession';
@@ -24,6 +25,7 @@ export function MoreScreen() {
         {profile && <MarketSection />}
         <SettingsSection />
         {profile && <AccountSection />}
+        {profile && <DataSection />}
         <Text
           variant="caption"
           color="textSecondary"

@@ -10,9 +10,10 @@ import { useWaterTests } from '@/hooks/useWaterTests';
 import type { ScreenProps } from '@/lib/navigation/routes';
 
 export function WaterTestHistoryScreen({
+  navigation,
   route,
 }: ScreenProps<'WaterTestHistory'>) {
-  const { t } = useTranslation('water');
+  const { t } = useTranslation(['water', 'data']);
   const { pondId } = route.params;
   const pond = useRecord('pond', pondId);
   const tests = useWaterTests(pondId);
@@ -24,11 +25,18 @@ export function WaterTestHistoryScreen({
       overline={`${pond.name} · ${t('testCount', { count: tests.length })}`}
       title={t('history.title')}
       actions={
-        <IconButton
-          icon="plus"
-          label={t('logTest')}
-          onPress={() => openTestForm()}
-        />
+        <>
+          <IconButton
+            icon="table-arrow-left"
+            label={t('data:import.row')}
+            onPress={() => navigation.navigate('WaterTestImport', { pondId })}
+          />
+          <IconButton
+            icon="plus"
+            label={t('logTest')}
+            onPress={() => openTestForm()}
+          />
+        </>
       }
     >
       <ScreenList
