@@ -23,14 +23,19 @@ import { PARAMETER_STYLES } from '@/lib/water/parameters';
 const HEIGHT = 176;
 /** The fractions of the range at which the time axis has a label. */
 const TICK_FRACTIONS = [0, 1 / 3, 2 / 3, 1];
+/** The axis runs on past the range, so that today's reading is not on the edge and can be tapped. */
+const AXIS_END_FRACTION = 1.05;
+/** A band lower than this share of the chart has no room for its label. */
+const MIN_LABELLED_BAND_SHARE = 0.17;
 
-/** A reading, a journal marker, or with neither a label of the time axis. */
+/** A reading, a journal marker, or a position on the time axis. */
 type Row = {
   date: Date;
   value: number | null;
   point?: ChartPoint;
   markerKind?: MarkerKind;
   markerValue?: number;
+  isLabelled?: boolean;
 };
 
 interface WaterChartProps {
@@ -58,9 +63,10 @@ export function WaterChart({
   const [min, max] = getChartDomain(parameter, points);
 
   const rows: Row[] = [
-    ...TICK_FRACTIONS.map((fraction) => ({
+    ...[...TICK_FRACTIONS, AXIS_END_FRACTION].map((fraction) => ({
       date: new Date(range.start + fraction * (range.end - range.start)),
       value: null,
+      isLabelled: fraction !== AXIS_END_FRACTION,
     })),
     // The chart has no vertical reference lines, so markers are the dots of an unstroked series.
     ...markers.map(({ time, kind }) => ({
@@ -152,13 +158,19 @@ export function WaterChart({
           y2: convertValue(to),
           color: colors[`${color}Tint`],
           opacity: 0.8,
+          label:
+            (to - from) / (max - min) >= MIN_LABELLED_BAND_SHARE
+              ? t(`common:status.${color}`)
+              : undefined,
+          labelColor: colors[color],
+          labelPosition: 'start',
         })
       )}
       labelStrategy="show"
       formatXLabel={(date, index) =>
-        rows[index]?.point || rows[index]?.markerKind
-          ? ''
-          : formatter.formatDate(new Date(date), 'shortDay')
+        rows[index]?.isLabelled
+          ? formatter.formatDate(new Date(date), 'shortDay')
+          : ''
       }
       formatYLabel={(value) => formatter.formatNumber(value, { maxDigits: 3 })}
       renderDot={renderDot}
