@@ -1,4 +1,5 @@
 import { useAccountLifecycle } from '@/hooks/useAccountLifecycle';
+import { usePurchaseRecovery } from '@/hooks/useSubscription';
 import { useAlertUpdates } from '@/hooks/useAlerts';
 import { useEquipmentUpdates } from '@/hooks/useEquipment';
 import { useNotificationTaps } from '@/hooks/useNotificationTaps';
@@ -13,5 +14,6 @@ export function BackgroundEffects() {
   useReminderNotifications();
   useEquipmentUpdates();
   useAlertUpdates();
+  usePurchaseRecovery();
   return null;
 }

@@ -6,6 +6,7 @@ import { SettingsSection } from '@/components/account/SettingsSection';
 import { ToolsSection } from '@/components/account/ToolsSection';
 import { MarketSection } from '@/components/market/MarketSection';
 import { DataSection } from '@/components/data/DataSection';
+import { StudioSection } from '@/components/studio/StudioSection';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useProfile } from '@/hooks/useSession';
@@ -22,6 +23,7 @@ export function MoreScreen() {
       <ScreenScroll>
         <ProfileCard />
         <ToolsSection />
+        {profile && <StudioSection />}
         {profile && <MarketSection />}
         <SettingsSection />
         {profile && <AccountSection />}

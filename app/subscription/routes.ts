@@ -1,4 +1,5 @@
 import type { Routes } from '@/lib/navigation/routes';
+import { SubscriptionScreen } from './SubscriptionScreen';
 
 declare module '@/lib/navigation/routes' {
   interface RouteParams {
@@ -6,4 +7,6 @@ declare module '@/lib/navigation/routes' {
   }
 }
 
-export const SUBSCRIPTION_ROUTES: Routes = {};
+export const SUBSCRIPTION_ROUTES: Routes = {
+  Subscription: { component: SubscriptionScreen, path: 'subscription' },
+};

@@ -13,7 +13,7 @@ export function KoiActionTiles({
   koi: Koi;
   access: KoiAccess;
 }) {
-  const { t } = useTranslation('koi');
+  const { t } = useTranslation(['koi', 'studio']);
   const navigation = useNavigation();
   if (isPastKoi(koi)) return null;
   const koiId = koi.id;
@@ -28,6 +28,11 @@ export function KoiActionTiles({
           onPress={() => navigation.navigate('PhotoMeasure', { koiId })}
         />
       )}
+      <ActionTile
+        icon="card-account-details-star-outline"
+        label={t('studio:card.title')}
+        onPress={() => navigation.navigate('StudioCard', { koiId })}
+      />
       <KoiMarketTiles koi={koi} access={access} />
     </ActionTiles>
   );

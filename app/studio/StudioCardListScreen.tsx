@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useKoiOptions } from '@/components/koi/pickerOptions';
+import { CardRow } from '@/components/studio/CardRow';
+import { CreditBalance } from '@/components/subscription/CreditBalance';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { PickerSheet } from '@/components/ui/PickerSheet';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Screen, ScreenList } from '@/components/ui/Screen';
+import { useCurrentKoi, useOpenKoiForm } from '@/hooks/useKoi';
+import { useStudioCards } from '@/hooks/useStudioCards';
+import type { ScreenProps } from '@/lib/navigation/routes';
+
+export function StudioCardListScreen({
+  navigation,
+}: ScreenProps<'StudioCards'>) {
+  const { t } = useTranslation('studio');
+  const cards = useStudioCards();
+  const koiOptions = useKoiOptions(useCurrentKoi());
+  const openKoiForm = useOpenKoiForm();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const hasKoi = koiOptions.length > 0;
+  const startCard = () => (hasKoi ? setIsPickerOpen(true) : openKoiForm());
+
+  return (
+    <Screen
+      overline={t('list.overline')}
+      title={t('list.title')}
+      actions={
+        <>
+          <IconButton
+            icon="qrcode-scan"
+            label={t('scan.title')}
+            onPress={() => navigation.navigate('ScanCard')}
+          />
+          {hasKoi && (
+            <IconButton
+              icon="plus"
+              label={t('create.title')}
+              onPress={startCard}
+            />
+          )}
+        </>
+      }
+    >
+      <ScreenList
+        data={cards.data}
+        renderItem={({ item }) => (
+          <Card>
+            <CardRow
+              card={item}
+              onPress={() =>
+                navigation.navigate('StudioCard', {
+                  koiId: item.koiId ?? undefined,
+                  cardId: item.id,
+                })
+              }
+            />
+          </Card>
+        )}
+        ListEmptyComponent={
+          <QueryContent query={cards}>
+            {() => (
+              <EmptyState
+                title={t('list.empty')}
+                message={t('list.emptyMessage')}
+                action={{
+                  icon: 'plus',
+                  label: t(hasKoi ? 'list.chooseKoi' : 'list.addKoi'),
+                  onPress: startCard,
+                }}
+              />
+            )}
+          </QueryContent>
+        }
+        ListFooterComponent={CreditBalance}
+      />
+      <PickerSheet
+        isOpen={isPickerOpen}
+        title={t('list.chooseKoi')}
+        options={koiOptions}
+        value={undefined}
+        onChange={(koiId) => navigation.navigate('NewStudioCard', { koiId })}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </Screen>
+  );
+}

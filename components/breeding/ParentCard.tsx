@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { KoiPortrait } from '@/components/koi/KoiPortrait';
+import { SexIcon } from '@/components/koi/SexIcon';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useKoi } from '@/hooks/useKoi';
+import { useVarietyName } from '@/hooks/useVarietyName';
+import type { PairingAnalysis } from '@/lib/api/services/pairings';
+
+type Parent = Pick<
+  PairingAnalysis['female'],
+  'koiId' | 'name' | 'variety' | 'lengthCm'
+>;
+
+interface ParentPortraitProps {
+  parent: Parent;
+  sex: 'f' | 'm';
+  className: string;
+  pose?: 'wide';
+}
+
+/** The male faces the female. A parent that has been deleted keeps its variety's artwork. */
+export function ParentPortrait({
+  parent,
+  sex,
+  ...portrait
+}: ParentPortraitProps) {
+  const coverPhotoId = useKoi(parent.koiId)?.coverPhotoId ?? null;
+  return (
+    <KoiPortrait
+      koi={{ id: parent.koiId, variety: parent.variety, coverPhotoId }}
+      isMirrored={sex === 'm'}
+      {...portrait}
+    />
+  );
+}
+
+export function ParentCard({
+  parent,
+  sex,
+}: {
+  parent: Parent;
+  sex: 'f' | 'm';
+}) {
+  const { formatQuantity } = useFormatter();
+  const getVarietyName = useVarietyName();
+  const length = parent.lengthCm && formatQuantity('length', parent.lengthCm);
+  return (
+    <Card className="flex-1">
+      <ParentPortrait parent={parent} sex={sex} pose="wide" className="h-28" />
+      <View className="px-3 py-2">
+        <View className="flex-row items-center gap-1">
+          <Text variant="bold" numberOfLines={1} className="shrink">
+            {parent.name}
+          </Text>
+          <SexIcon sex={sex} />
+        </View>
+        <Text variant="small" color="textSecondary">
+          {[getVarietyName(parent.variety), length].filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+/** Two parents side by side, joined by a heart. */
+export function ParentPair({ children }: { children: ReactNode }) {
+  return (
+    <View className="flex-row gap-3">
+      {children}
+      <View className="pointer-events-none absolute inset-x-0 top-9 items-center">
+        <View className="h-10 w-10 items-center justify-center rounded-full border-4 border-background bg-pinkTint">
+          <Icon name="heart" size={18} color="pink" />
+        </View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { useKoiOptions } from '@/components/koi/pickerOptions';
+import { IconCircle } from '@/components/ui/Icon';
+import { PickerSheet } from '@/components/ui/PickerSheet';
+import { Text } from '@/components/ui/Text';
+import { useCurrentKoi, useLatestSize } from '@/hooks/useKoi';
+import type { Koi } from '@/lib/sync/recordTypes';
+import { ParentCard } from './ParentCard';
+
+interface ParentPickerProps {
+  sex: 'f' | 'm';
+  koi: Koi | undefined;
+  onChange(koiId: string): void;
+}
+
+export function ParentPicker({ sex, koi, onChange }: ParentPickerProps) {
+  const { t } = useTranslation('breeding');
+  const currentKoi = useCurrentKoi();
+  const options = useKoiOptions(
+    useMemo(
+      () => currentKoi.filter((candidate) => candidate.sex === sex),
+      [currentKoi, sex]
+    )
+  );
+  const lengthCm = useLatestSize(koi?.id)?.lengthCm ?? null;
+  const [isOpen, setIsOpen] = useState(false);
+  const label = t(`choose.${sex}`);
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={koi ? `${label}: ${koi.name}` : label}
+        onPress={() => setIsOpen(true)}
+        className="min-h-[170px] flex-1 flex-row active:opacity-70"
+      >
+        {koi ? (
+          <ParentCard
+            parent={{
+              koiId: koi.id,
+              name: koi.name,
+              variety: koi.variety,
+              lengthCm,
+            }}
+            sex={sex}
+          />
+        ) : (
+          <View className="flex-1 items-center justify-center gap-2 rounded-card border border-dashed border-inputBorder bg-surface p-3">
+            <IconCircle
+              name={sex === 'f' ? 'gender-female' : 'gender-male'}
+              hue={sex === 'f' ? 'pink' : 'blue'}
+              size={52}
+            />
+            <Text variant="strong" color="link" className="text-center">
+              {label}
+            </Text>
+          </View>
+        )}
+      </Pressable>
+      <PickerSheet
+        isOpen={isOpen}
+        title={label}
+        options={options}
+        value={koi?.id}
+        onChange={onChange}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Bowl, Ripples } from '@/components/ui/Bowl';
+import { Icon } from '@/components/ui/Icon';
+import { SwimmingKoi } from '@/components/ui/SwimmingKoi';
+import { Text } from '@/components/ui/Text';
+
+export function PremiumBanner({ title }: { title: string }) {
+  const { t } = useTranslation('upgrade');
+  return (
+    <Bowl gradient="deepWater" className="min-h-[156px] justify-end p-5">
+      <Ripples left="88%" top="20%" />
+      <SwimmingKoi
+        variety="yamabukiOgon"
+        length={180}
+        heading={44}
+        left="78%"
+        top="52%"
+      />
+      <View className="w-[64%] gap-1.5">
+        <View className="flex-row items-center gap-1">
+          <Icon name="star-four-points" size={14} color="accentOnHeader" />
+          <Text
+            variant="overline"
+            color="accentOnHeader"
+            maxFontSizeMultiplier={1.2}
+          >
+            {t('overline')}
+          </Text>
+        </View>
+        <Text
+          role="heading"
+          variant="display"
+          color="onHeader"
+          maxFontSizeMultiplier={1.2}
+        >
+          {title}
+        </Text>
+      </View>
+    </Bowl>
+  );
+}
