@@ -79,13 +79,14 @@ def _calculate_next_poll_time(purchase: Purchase, now: datetime) -> datetime | N
 
 
 def _mark_replaced(successor: Subscription, replaced_purchase_id: str) -> None:
+    # The row can belong to another profile, which the next expiry run then downgrades.
     db_session.execute(
         update(Subscription)
         .where(
             Subscription.source == successor.source,
             Subscription.purchase_id == replaced_purchase_id,
         )
-        .values(is_active=False, is_replaced=True, next_poll_at=None)
+        .values(expires_at=get_current_time(), is_replaced=True, next_poll_at=None)
     )
 
 

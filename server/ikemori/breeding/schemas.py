@@ -78,6 +78,8 @@ class PairingAnalysis(ResponseSchema):
 
 class PairingResponse(PairingAnalysis):
     id: UUID
+    female_id: UUID
+    male_id: UUID
     reasoning: str | None = Field(description="Null until a model has worded it.")
     image_url: str | None
     created_at: datetime

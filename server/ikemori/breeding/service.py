@@ -125,6 +125,8 @@ def _lock_own_result(owner_id: UUID, pairing_id: UUID) -> PairingResult:
 def _build_response(result: PairingResult) -> PairingResponse:
     return PairingResponse(
         id=result.id,
+        female_id=result.analysis["female"]["koiId"],
+        male_id=result.analysis["male"]["koiId"],
         reasoning=result.reasoning,
         image_url=result.image_url,
         created_at=result.created_at,

@@ -189,6 +189,17 @@ def test_replaced_token_no_longer_counts(store, keeper):
     assert datetime.fromisoformat(expected_subscription["expiresAt"]) == NOW + timedelta(days=30)
 
 
+def test_account_of_replaced_token_is_downgraded(store, keeper, other_keeper, run_periodic_task):
+    store.set_purchase("token-1", keeper)
+    verify_token(keeper, "token-1")
+    store.set_purchase("token-2", other_keeper, linkedPurchaseToken="token-1")
+    verify_token(other_keeper, "token-2")
+
+    run_periodic_task()
+
+    assert (get_plan(keeper), get_plan(other_keeper)) == ("free", "premium")
+
+
 def test_poll_reads_renewal_before_expiry_downgrades(
     store, keeper, time_machine, run_periodic_task
 ):
