@@ -33,7 +33,7 @@ export function ShopCatalogue({ onShowListings }: { onShowListings(): void }) {
       ListHeaderComponent={
         <ChipRow>
           <Chip
-            label={t('filter.any')}
+            label={t('shop.all')}
             isSelected={!category}
             onPress={showAll}
           />

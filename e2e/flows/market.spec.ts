@@ -32,7 +32,7 @@ test('a guest browses, signs in, messages the seller and receives the fish', asy
   await getField(sellerPhone, 'Price').fill('1.250');
   await getField(sellerPhone, 'Town').fill(town);
   await getButton(sellerPhone, 'Publish').click();
-  await expect(getText(sellerPhone, '£1,250')).toBeVisible();
+  await expect(getText(sellerPhone, '€1,250')).toBeVisible();
   await sellerPhone.goto('/inbox');
 
   const buyerPhone = await openPhone({ path: '/market' });

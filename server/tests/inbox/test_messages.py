@@ -154,6 +154,6 @@ def test_message_read_within_the_delay_is_not_pushed(app, seller, buyer, thread_
     mark_read(seller, thread_id, 1)
 
     with app.app_context():
-        push_unread_message(thread_id, 1)
+        push_unread_message.run(thread_id, 1)
 
         assert list_pushes(seller.id) == []
