@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useVarietyOptions } from '@/components/koi/pickerOptions';
 import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { PickerSheet } from '@/components/ui/PickerSheet';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useMarketText } from '@/hooks/useMarketText';
@@ -13,7 +14,6 @@ import {
   type ListingFilter,
   type ListingSort,
 } from '@/lib/rules/listingFilter';
-import { ChipRow } from './ChipRow';
 import { ListingFilterSheet, type FilterScope } from './ListingFilterSheet';
 
 interface ListingFilterBarProps {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking, Pressable, StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -12,7 +13,6 @@ import { usePressHandler } from '@/hooks/usePressHandler';
 import { useProducts } from '@/hooks/useProducts';
 import type { ProductCategory } from '@/lib/api/services/products';
 import type { Schemas } from '@/lib/api/types';
-import { ChipRow } from './ChipRow';
 import { PagedList } from './PagedList';
 
 const CATEGORY_STYLES = {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { PickerSheet } from '@/components/ui/PickerSheet';
 import type { KoiList } from '@/hooks/useKoiList';
 import { useVarietyName } from '@/hooks/useVarietyName';
@@ -26,13 +26,7 @@ export function KoiQuickFilters({ list }: { list: KoiList }) {
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        className="-mx-4"
-        contentContainerClassName="gap-2 px-4"
-      >
+      <ChipRow>
         <Chip
           label={`${t('filter.all')} ${currentKoi.length}`}
           isSelected={!showsPastKoi && !filter.pondId}
@@ -64,7 +58,7 @@ export function KoiQuickFilters({ list }: { list: KoiList }) {
             onPress={() => selectGroup(null, true)}
           />
         )}
-      </ScrollView>
+      </ChipRow>
       {isVarietyOpen && (
         <VarietyFilterSheet
           list={list}
