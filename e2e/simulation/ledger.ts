@@ -50,6 +50,15 @@ export class Ledger {
       this.values.delete(`${recordId} ${field}`);
   }
 
+  /** A restore undoes edits and deletions. Only the records `expectedIds` must exist after it. */
+  resetForRestore(expectedIds: ReadonlySet<string>): void {
+    for (const id of this.creates.keys())
+      if (!expectedIds.has(id)) this.creates.delete(id);
+    this.deletedIds.clear();
+    this.discardedDeletionIds.clear();
+    this.values.clear();
+  }
+
   /** `unsent` are the operations that phones list as failed or waiting. */
   assertNothingIsLost(records: ServerRecords, unsent: Operation[]): void {
     const isUnsent = (recordId: string, matches: (write: Write) => boolean) =>

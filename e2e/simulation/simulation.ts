@@ -58,6 +58,14 @@ export class Simulation {
     }
   }
 
+  async saveWhileOffline(saveCount: number): Promise<void> {
+    for (let index = 0; index < saveCount; index++) {
+      const phone = this.random.drawItem(this.phones) as Phone;
+      await this.saveWrites(phone);
+      await phone.restartIfCrashed();
+    }
+  }
+
   /** Syncs every phone, still with faults, until each has seen what the others sent. */
   async settle(): Promise<void> {
     await this.network.deliverLateDuplicates();
