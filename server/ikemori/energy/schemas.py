@@ -1,7 +1,7 @@
 from datetime import datetime
 from typing import Annotated, Literal, Self
 
-from pydantic import Field, model_validator
+from pydantic import ConfigDict, Field, model_validator
 
 from ikemori.core.schemas import RequestSchema, ResponseSchema, limit_to_input_range
 from ikemori.energy.models import PriceSource
@@ -13,6 +13,9 @@ AREA_CODE_PATTERN = r"^[0-9A-Z-]{16}$"
 
 class TariffPeriod(RequestSchema):
     """A price that holds from `startTime`, in the pond's time zone, until the next period."""
+
+    # Responses hold this schema too.
+    model_config = ConfigDict(serialize_by_alias=True)
 
     start_time: ClockTime
     days: Literal["all", "weekdays", "weekend"]

@@ -1,24 +1,30 @@
 """Schemathesis sends `FUZZ_EXAMPLES` valid and invalid requests to every operation."""
 
+import json
 import os
 
 import pytest
 import schemathesis
-from hypothesis import HealthCheck, settings
-from schemathesis import checks
+from hypothesis import HealthCheck, given, settings
+from hypothesis.strategies import one_of
+from schemathesis import GenerationMode, checks
 
 from dev.api_examples.requests import fill_placeholders
 from dev.api_examples.resources import ExampleAccount
 from tests.support.live_server import SERVER_DIRECTORY
 
 EXAMPLES_PER_OPERATION = int(os.environ.get("FUZZ_EXAMPLES", "12"))
-# This one ends the session that the others use, and takes no input.
-EXCLUDED_OPERATION_IDS = ["delete_account", "sign_out"]
+# These end the session, and take no input.
+EXCLUDED_OPERATION_IDS = {"delete_account", "sign_out"}
+DOCUMENT = json.loads((SERVER_DIRECTORY / "openapi.json").read_bytes())
+OPERATION_IDS = {
+    operation["operationId"] for path in DOCUMENT["paths"].values() for operation in path.values()
+}
 
-config = schemathesis.Config.from_dict(
-    {"generation": {"mode": "all"}, "phases": {"coverage": {"enabled": False}}}
-)
-schema = schemathesis.openapi.from_path(SERVER_DIRECTORY / "openapi.json", config=config)
+
+@pytest.fixture(scope="module")
+def schema():
+    return schemathesis.openapi.from_dict(DOCUMENT)
 
 
 @pytest.fixture
@@ -39,22 +45,29 @@ def use_existing_ids(case, account):
                 case.body[field] = fill_placeholders(template, account.resources)
 
 
-@schema.exclude(operation_id=EXCLUDED_OPERATION_IDS).parametrize()
-@settings(
-    max_examples=EXAMPLES_PER_OPERATION,
-    derandomize=True,
-    database=None,
-    deadline=None,
-    suppress_health_check=list(HealthCheck),
-)
-def test_operation_answers_within_its_schema(case, app, account):
-    options = {"app": app, "headers": {"Authorization": f"Bearer {account.token}"}}
+def call_and_validate(case, account):
+    response = case.call(app=account.app, headers={"Authorization": f"Bearer {account.token}"})
+    # Other 5xx statuses are deliberate, such as 503 from a store that is not configured.
+    assert response.status_code != 500
     response_checks = [checks.content_type_conformance, checks.response_schema_conformance]
+    case.validate_response(response, checks=response_checks)
 
-    generated_response = case.call(**options)
-    use_existing_ids(case, account)
-    response_with_existing_ids = case.call(**options)
 
-    for response in (generated_response, response_with_existing_ids):
-        assert response.status_code != 500
-        case.validate_response(response, checks=response_checks)
+@pytest.mark.parametrize("operation_id", sorted(OPERATION_IDS - EXCLUDED_OPERATION_IDS))
+def test_operation_answers_within_its_schema(schema, account, operation_id):
+    operation = schema.find_operation_by_id(operation_id)
+
+    @settings(
+        max_examples=EXAMPLES_PER_OPERATION,
+        derandomize=True,
+        database=None,
+        deadline=None,
+        suppress_health_check=list(HealthCheck),
+    )
+    @given(case=one_of(operation.as_strategy(generation_mode=mode) for mode in GenerationMode))
+    def check_case(case):
+        call_and_validate(case, account)
+        use_existing_ids(case, account)
+        call_and_validate(case, account)
+
+    check_case()
