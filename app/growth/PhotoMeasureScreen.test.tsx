@@ -160,5 +160,5 @@ test('a denied camera leaves manual entry', async () => {
 test('a transferred koi cannot be measured', async () => {
   await openScreen({ records: { koi: [{ ...koi, status: 'transferred' }] } });
 
-  expect(screen.getByText('Hana is read-only')).toBeOnTheScreen();
+  expect(screen.getByText('With its new owner')).toBeOnTheScreen();
 });

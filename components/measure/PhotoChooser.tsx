@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
@@ -86,7 +86,9 @@ export function PhotoChooser({ koi, onChoose }: PhotoChooserProps) {
         variant="link"
         label={t('enterByHand')}
         onPress={() =>
-          navigation.navigate('MeasurementForm', { koiId: koi.id })
+          navigation.dispatch(
+            StackActions.replace('MeasurementForm', { koiId: koi.id })
+          )
         }
       />
     </>

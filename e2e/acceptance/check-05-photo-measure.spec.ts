@@ -64,3 +64,37 @@ test('a rotated phone photo is measured upright', async ({ openPhone }) => {
 
   await expect(getText(page, '42.0 cm')).toBeVisible();
 });
+
+test('pinching magnifies the photo and leaves the result unchanged', async ({
+  openPhone,
+}) => {
+  const { page } = await measurePhoto(
+    (options) => openPhone({ ...options, hasTouch: true }),
+    await createMeasurePhoto()
+  );
+  const nose = page.getByRole('img', { name: 'Marker: Nose' });
+  const { x: noseXBefore } = await nose.boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const sendTouches = (type, spread) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: [-1, 1].map((side) => ({
+        x: 195 + side * spread,
+        y: 480,
+        id: side + 1,
+      })),
+    });
+
+  await sendTouches('touchStart', 30);
+  for (let spread = 40; spread <= 120; spread += 10)
+    await sendTouches('touchMove', spread);
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
+
+  await expect
+    .poll(async () => (await nose.boundingBox()).x)
+    .toBeGreaterThan(noseXBefore + 50);
+  await expect(getText(page, '42.0 cm')).toBeVisible();
+});
