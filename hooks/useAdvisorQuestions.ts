@@ -41,6 +41,14 @@ export async function discardQuestion(questionId: string): Promise<void> {
 async function sendQuestion(question: UnansweredQuestion): Promise<void> {
   const { createdAt, ...body } = question;
   const accountId = useSessionStore.getState().profile?.id;
+  // Shown before it is stored, so that a full disk cannot make it vanish from the screen.
+  queryClient.setQueryData<UnansweredQuestion[]>(
+    [...UNANSWERED_KEY, accountId],
+    (questions = []) =>
+      questions.some(({ id }) => id === question.id)
+        ? questions
+        : [...questions, question]
+  );
   await storeUnansweredQuestion(question);
   await reloadUnansweredQuestions();
   if (body.photoId || body.koiId || body.waterTestId) await syncNow();

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   buildExchange,
@@ -99,7 +100,9 @@ describe('Advisor tab', () => {
 
     await pressButton('Back');
 
-    expect(await screen.findByRole('button', { name: /water green/ })).toHaveTextContent(/Not answered yet/);
+    expect(
+      await screen.findByRole('button', { name: /water green/ })
+    ).toHaveTextContent(/Not answered yet/);
   });
 });
 
@@ -235,6 +238,18 @@ describe('a question without an answer', () => {
     await restartApp();
 
     expect(await screen.findByText('Is my water fine?')).toBeOnTheScreen();
+  });
+
+  test('stays on the screen when the phone cannot store it', async () => {
+    await renderChat();
+    jest
+      .mocked(AsyncStorage.setItem)
+      .mockRejectedValueOnce(new Error('Disk full'));
+
+    await sendQuestion('Is my water fine?');
+
+    await screen.findByText('No answer came');
+    expect(screen.getByText('Is my water fine?')).toBeOnTheScreen();
   });
 
   test('can be edited', async () => {

@@ -1,6 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { respondWithError } from '@/testing/fakeApi';
-import { listRecords, pressButton, renderApp, typeInto } from '@/testing/renderApp';
+import {
+  listRecords,
+  pressButton,
+  renderApp,
+  typeInto,
+} from '@/testing/renderApp';
 
 const FISH = {
   species: 'Koi',
@@ -13,7 +18,10 @@ const FISH = {
 };
 
 async function scanPhoto(handler) {
-  await renderApp({ route: 'Scan', api: handler ? { 'POST /scan': handler } : {} });
+  await renderApp({
+    route: 'Scan',
+    api: handler ? { 'POST /scan': handler } : {},
+  });
   await pressButton('Take a photo');
 }
 
@@ -52,7 +60,10 @@ test.each([
 
 test('retries with the same photo after a timeout', async () => {
   await scanPhoto(
-    jest.fn().mockReturnValueOnce(respondWithError(504, 'modelTimeout')).mockReturnValue({ fish: FISH })
+    jest
+      .fn()
+      .mockReturnValueOnce(respondWithError(504, 'modelTimeout'))
+      .mockReturnValue({ fish: FISH })
   );
 
   await pressButton('Retry');
@@ -65,8 +76,12 @@ test('fills the koi form, with the length marked as an estimate', async () => {
 
   await acceptScanAndSave();
 
-  expect(listRecords('koi')).toMatchObject([{ variety: 'showa', traits: ['ginrin'] }]);
-  expect(listRecords('measurement')).toMatchObject([{ lengthCm: 48, method: 'ai' }]);
+  expect(listRecords('koi')).toMatchObject([
+    { variety: 'showa', traits: ['ginrin'] },
+  ]);
+  expect(listRecords('measurement')).toMatchObject([
+    { lengthCm: 48, method: 'ai' },
+  ]);
   expect(listRecords('photo')).toHaveLength(1);
 });
 
@@ -76,5 +91,7 @@ test('keeps a length that the keeper typed', async () => {
 
   await acceptScanAndSave();
 
-  expect(listRecords('measurement')).toMatchObject([{ lengthCm: 52, method: 'manual' }]);
+  expect(listRecords('measurement')).toMatchObject([
+    { lengthCm: 52, method: 'manual' },
+  ]);
 });

@@ -4,6 +4,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Text } from '@/components/ui/Text';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useCitySearch } from '@/hooks/useVets';
 import type { City } from '@/lib/api/services/vets';
 
@@ -16,7 +17,7 @@ export function CityResults({ name, onChoose }: CityResultsProps) {
   const { t } = useTranslation('vets');
   return (
     <>
-      <QueryContent query={useCitySearch(name)}>
+      <QueryContent query={useCitySearch(useDebouncedValue(name))}>
         {({ cities }) =>
           cities.length === 0 ? (
             <EmptyState
