@@ -7,6 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import distinct_on
 
 from ikemori.core.database import db_session, get_current_time
+from ikemori.koi.lookups import LATEST_MEASUREMENT_ORDER
 from ikemori.koi.models import HistoryEvent, Koi, Measurement
 from ikemori.koi.varieties import VARIETY_NAMES
 from ikemori.ponds import water_rules
@@ -19,12 +20,6 @@ MAX_HISTORY_ROWS = 5
 MAX_NOTE_LENGTH = 300
 # The pH toward which baking soda moves the water.
 BAKING_SODA_PH = 8.3
-# The latest first. An AI estimate never outranks another measurement of the same day.
-MEASUREMENT_ORDER = (
-    Measurement.date.desc(),
-    Measurement.method == "ai",
-    Measurement.created_at.desc(),
-)
 
 
 def describe_pond(pond: Pond, attached_test: WaterTest | None) -> dict[str, Any]:
@@ -60,7 +55,7 @@ def describe_koi(koi: Koi) -> dict[str, Any]:
     measurements = db_session.scalars(
         select(Measurement)
         .where(Measurement.koi_id == koi.id)
-        .order_by(*MEASUREMENT_ORDER)
+        .order_by(*LATEST_MEASUREMENT_ORDER)
         .limit(MAX_HISTORY_ROWS)
     )
     events = db_session.scalars(
@@ -93,7 +88,7 @@ def _describe_stocking(pond: Pond) -> dict[str, Any]:
         .outerjoin(Measurement, Measurement.koi_id == Koi.id)
         .where(Koi.pond_id == pond.id, Koi.status.not_in(["deceased", "transferred"]))
         .ext(distinct_on(Koi.id))
-        .order_by(Koi.id, *MEASUREMENT_ORDER)
+        .order_by(Koi.id, *LATEST_MEASUREMENT_ORDER)
     ).all()
     weights = [
         weight_g or water_rules.estimate_weight_g(length_cm)
