@@ -64,13 +64,16 @@ export class Ledger {
     const isUnsent = (recordId: string, matches: (write: Write) => boolean) =>
       unsent.some((write) => write.recordId === recordId && matches(write));
 
-    for (const [id, { recordType }] of this.creates) {
+    for (const [id, { recordType, fields }] of this.creates) {
       const record = records.get(id);
       const hasUnsent = (action: Write['action']) =>
         isUnsent(id, (write) => write.action === action);
       if (!record) {
         const isExplained = this.wasDeleted(id) || hasUnsent('create');
-        assert(isExplained, `The create of ${recordType} ${id} was lost`);
+        assert(
+          isExplained,
+          `The create of ${recordType} ${id} with ${JSON.stringify(fields)} was lost`
+        );
       } else if (this.deletedIds.has(id)) {
         const isExplained =
           this.discardedDeletionIds.has(id) || hasUnsent('delete');

@@ -20,6 +20,7 @@ export class Phone {
   isReliable = false;
   crashCount = 0;
   refusedTokenCount = 0;
+  storageWriteCount = 0;
   private readonly keyValueStorage = createMemoryKeyValueStorage();
   private hasCrashed = false;
   private token = '';
@@ -106,6 +107,7 @@ export class Phone {
       }
       if (this.hasCrashed) throw new CrashError();
       await write(...writeArguments);
+      this.storageWriteCount += 1;
     };
   }
 }

@@ -89,7 +89,8 @@ export class Workload {
   private create(recordType: WritableRecordType, fields: Fields): Write {
     const recordId = this.random.drawUuid();
     const ids = this.createdIds.get(recordType) ?? [];
-    this.createdIds.set(recordType, [...ids, recordId]);
+    ids.push(recordId);
+    this.createdIds.set(recordType, ids);
     return { action: 'create', recordType, recordId, fields };
   }
 
