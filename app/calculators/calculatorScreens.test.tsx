@@ -158,6 +158,12 @@ test('free ammonia is rated', async () => {
   expect(screen.getByText(/^High risk/)).toBeOnTheScreen();
 });
 
+test('ammonia that only a low pH keeps harmless is not called safe', async () => {
+  await openForPond('freeAmmonia', { ammoniaMgL: 2, pH: 6.2, tempC: 20 });
+
+  expect(screen.getByText(/turns toxic if the pH rises/)).toBeOnTheScreen();
+});
+
 test('a calculated volume can be saved to the pond', async () => {
   await openForPond('volume');
 

@@ -10,7 +10,8 @@ import {
   findFreeAmmonia,
   FREE_AMMONIA_COLORS,
 } from '@/lib/rules/ammonia';
-import { getReadingValues } from '@/lib/rules/waterStatus';
+import { isPhRiseDangerous } from '@/lib/rules/findingSteps';
+import { getReadingValues, type WaterValues } from '@/lib/rules/waterStatus';
 import type { Pond } from '@/lib/sync/recordTypes';
 import { STATUS_ICONS } from '@/lib/theme/icons';
 import { CALCULATOR_ICONS } from './calculatorIcons';
@@ -36,24 +37,22 @@ export function FreeAmmoniaCalculator({ pond }: { pond?: Pond }) {
         <NumberField label={t('fields.pH')} {...getProps('pH')} />
         <NumberField label={t('fields.temperature')} {...getProps('tempC')} />
       </FieldPair>
-      <FreeAmmoniaOutcome freeAmmoniaMgL={findFreeAmmonia(values)} />
+      <FreeAmmoniaOutcome values={values} />
     </>
   );
 }
 
-function FreeAmmoniaOutcome({
-  freeAmmoniaMgL,
-}: {
-  freeAmmoniaMgL: number | null;
-}) {
+function FreeAmmoniaOutcome({ values }: { values: WaterValues }) {
   const { t } = useTranslation('calculators');
   const { formatQuantity } = useFormatter();
+  const freeAmmoniaMgL = findFreeAmmonia(values);
   if (freeAmmoniaMgL === null)
     return (
       <ResultCard {...CALCULATOR_ICONS.freeAmmonia} note={t('incomplete')} />
     );
   const risk = classifyFreeAmmonia(freeAmmoniaMgL);
-  const status = FREE_AMMONIA_COLORS[risk];
+  const isSafeOnlyAtThisPh = risk === 'safe' && isPhRiseDangerous(values);
+  const status = isSafeOnlyAtThisPh ? 'amber' : FREE_AMMONIA_COLORS[risk];
   return (
     <ResultCard
       {...CALCULATOR_ICONS.freeAmmonia}
@@ -66,7 +65,9 @@ function FreeAmmoniaOutcome({
       <Notice
         hue={status}
         icon={STATUS_ICONS[status]}
-        message={t(`freeAmmonia.risk.${risk}`)}
+        message={t(
+          `freeAmmonia.risk.${isSafeOnlyAtThisPh ? 'onlyAtThisPh' : risk}`
+        )}
       />
     </ResultCard>
   );

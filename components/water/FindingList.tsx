@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { RetestOffer } from '@/components/reminders/RetestOffer';
+import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { useWaterAssessment } from '@/hooks/useWaterAssessment';
@@ -10,6 +12,7 @@ import { FindingCard } from './FindingCard';
 /** What `test` means for its pond, and what to do about it. */
 export function FindingList({ test }: { test: WaterTest }) {
   const { t } = useTranslation('findings');
+  const navigation = useNavigation();
   const assessment = useWaterAssessment(test);
   if (!assessment) return null;
   const { findings, readings, validity } = assessment;
@@ -32,7 +35,15 @@ export function FindingList({ test }: { test: WaterTest }) {
       {needsAction && (
         <>
           <RetestOffer pondId={test.pondId} />
-          <Notice hue="red" icon="stethoscope" message={t('callVet')} />
+          <Notice hue="red" icon="stethoscope" message={t('callVet')}>
+            <Button
+              label={t('findVet')}
+              icon="map-marker-radius-outline"
+              variant="outline"
+              isCompact
+              onPress={() => navigation.navigate('VetFinder')}
+            />
+          </Notice>
         </>
       )}
     </Section>

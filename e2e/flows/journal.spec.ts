@@ -37,7 +37,9 @@ test('a retest reminder notifies the next morning and is completed by the test',
   await expect.poll(() => account.listRecords('reminder')).toHaveLength(1);
   const [{ dueAt }] = await account.listRecords('reminder');
 
-  await page.clock.fastForward(Date.parse(dueAt) - Date.now() + 60_000);
+  // The last seconds pass in real time, after the app has renewed its schedule for the new day.
+  const nowMs = await page.evaluate(() => Date.now());
+  await page.clock.fastForward(Date.parse(dueAt) - nowMs - 6000);
   await page.getByTestId('notification').click();
   await getButton(page, 'Log test').click();
   await getField(page, 'Nitrite').fill('0');

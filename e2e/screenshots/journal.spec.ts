@@ -39,7 +39,8 @@ defineScreenshots('guest calculators', async ({ t, capture, openPhone }) => {
   const page = await openPhone({ path: '/calculators' });
   const openCalculator = (key) =>
     getButton(page, new RegExp(`^${t(key)}`)).click();
-  const goBack = () => getButton(page, t('common:actions.back')).click();
+  const goBack = () =>
+    getButton(page, new RegExp(`^${t('common:actions.back')}$`)).click();
   await getText(page, t('calculators:salt.description')).waitFor();
   await capture(page, 'calculators-list');
 
@@ -107,7 +108,10 @@ defineScreenshots(
       ).click();
       await page.getByRole('textbox').first().waitFor();
       await capture(page, `calculators-${calculator}`);
-      await getButton(page, t('common:actions.back')).click();
+      await getButton(
+        page,
+        new RegExp(`^${t('common:actions.back')}$`)
+      ).click();
     }
   }
 );
@@ -164,7 +168,10 @@ defineScreenshots(
       await getButton(page, t(hintKey)).click();
       await getText(page, t(textKey)).waitFor();
       await capture(page, name);
-      await getButton(page, t('common:actions.back')).click();
+      await getButton(
+        page,
+        new RegExp(`^${t('common:actions.back')}$`)
+      ).click();
     }
 
     await page.goto(`/ponds/${garden.id}/charts`);

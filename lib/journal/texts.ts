@@ -10,7 +10,7 @@ const DAYS_PER_YEAR = 365;
 export function joinParts(
   parts: (string | false | null | undefined)[]
 ): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join('\u00a0· ');
 }
 
 /** Returns text such as "Water change · 1,200 L". */

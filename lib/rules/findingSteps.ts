@@ -79,7 +79,7 @@ const WORST_CASE_TEMP_C = WATER_BANDS.bands.tempC.amberMax;
 const MAX_AMMONIA_AGE_MS = 2 * millisecondsInDay;
 
 /** True if the ammonia would be high risk once the pH has risen. */
-function isPhRiseDangerous({ ammoniaMgL, tempC }: WaterValues): boolean {
+export function isPhRiseDangerous({ ammoniaMgL, tempC }: WaterValues): boolean {
   return isFreeAmmoniaHighRisk({
     ammoniaMgL,
     pH: BAKING_SODA_PH,

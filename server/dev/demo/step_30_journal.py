@@ -10,11 +10,11 @@ from ikemori.core.database import db_session, get_current_time
 from ikemori.ponds.models import Pond, PondEvent, PondEventType, Reminder, ReminderType
 
 # Pond name, days before now, type, amount and text.
-DEMO_EVENTS: list[tuple[str, int, PondEventType, float | None, str | None]] = [
-    *[("Garden", days, "waterChange", 1_200, None) for days in range(14, 190, 14)],
-    *[("Garden", days, "filterCleaning", None, None) for days in range(9, 190, 28)],
-    *[("Garden", days, "feeding", 128, None) for days in (0, 1, 2)],
-    ("Garden", 5, "note", None, "A heron on the fence at dawn. The net is back on."),
+DEMO_EVENTS: list[tuple[str, float, PondEventType, float | None, str | None]] = [
+    *[("Garden", days + 0.1, "waterChange", 1_200, None) for days in range(14, 190, 14)],
+    *[("Garden", days + 0.05, "filterCleaning", None, None) for days in range(9, 190, 28)],
+    *[("Garden", days, "feeding", 128, None) for days in (0, 0.85, 1, 1.15)],
+    ("Garden", 5.3, "note", None, "A heron on the fence at dawn. The net is back on."),
     ("Garden", 40, "treatment", None, "Flukes confirmed by a scrape. Treated as the vet advised."),
     ("Garden", 58, "waterChange", 3_600, "For the nitrite peak."),
     ("Garden", 58, "salt", 12_000, "To 0.1 % against nitrite."),
