@@ -32,6 +32,7 @@ export function MessageInput(props: MessageInputProps) {
   return (
     <TextInput
       multiline
+      numberOfLines={props.value === '' ? 1 : undefined}
       aria-label={props.placeholder}
       placeholderTextColor={colors.textSecondary}
       maxLength={TEXT_LIMITS.note}
