@@ -1,6 +1,7 @@
 """Turns the bytes of a CSV or xlsx file into rows of text, within the import's limits."""
 
 import csv
+import fnmatch
 import re
 from collections.abc import Iterable, Iterator
 from contextlib import closing
@@ -23,6 +24,8 @@ IMPORT_LIMITS = load_table("import_limits")
 # Columns beyond this one are not read.
 MAX_COLUMN_COUNT = 100
 MAX_SHEET_COUNT = 50
+# The title, header and unit rows, which do not count toward the row limit.
+HEADER_ROW_ALLOWANCE = HEADER_SEARCH_ROW_COUNT + 1
 XLSX_LAST_ROW = 1_048_576
 DELIMITERS = ",;\t|"
 DELIMITER_SAMPLE_LENGTH = 32_000
@@ -31,6 +34,8 @@ ENCODINGS = ["utf_8", "utf_16", "cp1252", "cp932"]
 ZIP_SIGNATURE = b"PK\x03\x04"
 # The signatures of legacy or encrypted Excel files, PDF, PNG and JPEG.
 UNSUPPORTED_SIGNATURES = (b"\xd0\xcf\x11\xe0", b"%PDF", b"\x89PNG", b"\xff\xd8\xff")
+# From the first value or inline text of a sheet's row to the end of that row.
+FILLED_ROW_PATTERN = re.compile(rb"<[vt]>[^<].*?(?:</row>|\Z)", re.S)
 DELIMITER_HINT_PATTERN = re.compile(r"\Asep=.(?=[\r\n])")
 
 
@@ -75,7 +80,7 @@ def _collect_rows(rows: Iterable[Row]) -> list[Row]:
     collected = []
     for row in rows:
         collected.append(row)
-        check_row_count(len(collected), allowance=HEADER_SEARCH_ROW_COUNT + 1)
+        check_row_count(len(collected), allowance=HEADER_ROW_ALLOWANCE)
     return collected
 
 
@@ -117,7 +122,7 @@ def _iterate_csv_rows(text: str, delimiter: str, strict: bool) -> Iterator[Row]:
 
 def _read_xlsx(content: bytes, sheet_index: int | None) -> Table:
     try:
-        _check_unpacked_size(content)
+        _check_archive_limits(content)
         with closing(load_workbook(BytesIO(content), read_only=True, data_only=True)) as workbook:
             sheets = workbook.worksheets[:MAX_SHEET_COUNT]
             if sheet_index is None:
@@ -134,11 +139,15 @@ def _read_xlsx(content: bytes, sheet_index: int | None) -> Table:
         raise _create_unreadable_error() from error
 
 
-def _check_unpacked_size(content: bytes) -> None:
+def _check_archive_limits(content: bytes) -> None:
     # ZipFile never unpacks more of a member than the size that the archive declares for it.
     with ZipFile(BytesIO(content)) as archive:
         if sum(member.file_size for member in archive.infolist()) > IMPORT_LIMITS["unpackedBytes"]:
             raise create_size_error("unpackedBytes")
+        # Counting rows in the XML takes a small fraction of the time that parsing them does.
+        for name in fnmatch.filter(archive.namelist(), "xl/worksheets/*.xml"):
+            row_count = sum(1 for _match in FILLED_ROW_PATTERN.finditer(archive.read(name)))
+            check_row_count(row_count, allowance=HEADER_ROW_ALLOWANCE)
 
 
 def _score_sheet(sheet: Worksheet) -> int:

@@ -14,6 +14,7 @@ from tests.support.spreadsheets import build_xlsx, post_spreadsheet
 from tests.support.statements import record_statements
 
 LOG = "Date,pH\n2025-06-16,7.4\n2025-06-17 08:00,7.6\n"
+SHEET_ROW = "<row><c><v>7</v></c></row>"
 
 
 def list_stored_tests(app):
@@ -112,6 +113,7 @@ def test_pond_of_another_account_answers_404(other_keeper, pond):
         (lambda: b"a" * (6 * 1024 * 1024), 413, "spreadsheetTooLarge"),
         (lambda: build_zip({"sheet.xml": bytes(51 * 1024 * 1024)}), 413, "spreadsheetTooLarge"),
         (lambda: "Date,pH\n" + "2025-06-16,7\n" * 50_001, 413, "tooManyRows"),
+        (lambda: build_zip({"xl/worksheets/a.xml": SHEET_ROW * 51_000}), 413, "tooManyRows"),
         (lambda: b"", 422, "emptySpreadsheet"),
         (lambda: "Date,pH\n", 422, "emptySpreadsheet"),
         (lambda: build_xlsx(Log=[]), 422, "emptySpreadsheet"),
