@@ -64,7 +64,7 @@ describe('size and growth', () => {
   test('a weight derived from the length is marked as estimated', async () => {
     await renderDetail({ measurement: [buildMeasurement('2026-06-01', 50)] });
 
-    expect(screen.getByText('Weight, estimated')).toBeOnTheScreen();
+    expect(screen.getByText('Est. weight')).toBeOnTheScreen();
   });
 
   test('an AI length is marked as estimated', async () => {
@@ -72,7 +72,7 @@ describe('size and growth', () => {
       measurement: [buildMeasurement('2026-06-01', 50, { method: 'ai' })],
     });
 
-    expect(screen.getByText('Length, estimated')).toBeOnTheScreen();
+    expect(screen.getByText('Est. length')).toBeOnTheScreen();
   });
 
   test('growth per month follows from the measurements', async () => {
@@ -83,7 +83,7 @@ describe('size and growth', () => {
       ],
     });
 
-    expect(screen.getByText('0.5 cm a month')).toBeOnTheScreen();
+    expect(screen.getByText('0.5 cm')).toBeOnTheScreen();
   });
 
   test('a measurement can be backdated', async () => {

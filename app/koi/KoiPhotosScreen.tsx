@@ -67,7 +67,7 @@ function PhotoViewer({
     <View className="flex-1 bg-header">
       <Header
         leading="close"
-        overline={`${koi.name} · ${t('photos.position', { number: index + 1, total: photos.length })}`}
+        overline={`${t('photos.position', { number: index + 1, total: photos.length })} · ${koi.name}`}
         title={formatter.formatDay(photo.takenAt)}
       />
       <View className="flex-1 bg-scrim">

@@ -19,7 +19,7 @@ defineScreenshots(
       account: await openDemoAccount(),
       path: '/koi',
     });
-    await expect(getButton(page, /^Momiji/)).toBeVisible();
+    await expect(getButton(page, /^Hana/)).toBeVisible();
     await capture(page, 'koi-list');
     await getButton(page, t('koi:filter.title')).click();
     await capture(page, 'koi-filter');
@@ -94,7 +94,7 @@ defineScreenshots(
     await capture(page, 'koi-form-errors');
     await getButton(page, t('koi:fields.variety')).click();
     await capture(page, 'koi-varieties');
-    await page.getByRole('radio', { name: /Showa/ }).first().click();
+    await page.getByRole('radio', { name: /昭和三色/ }).click();
     await getField(page, t('koi:fields.name')).fill(
       'Her Majesty Sakura of the Northern Lights'
     );

@@ -30,7 +30,7 @@ export function GrowthTab({ koi }: { koi: Koi }) {
     const value = formatter.formatNumber(convertFromMetric(cmPerMonth, unit), {
       maxDigits: 2,
     });
-    return t('growth.perMonth', { value, unit: unit.symbol });
+    return `${value}\u00a0${unit.symbol}`;
   }
 
   return (

@@ -20,6 +20,13 @@ import type { Koi } from '@/lib/sync/recordTypes';
 
 const HEIGHT_BELOW_STATUS_BAR = 296;
 const MAX_ARTWORK_LENGTH = 380;
+const MAX_DISPLAY_NAME_LENGTH = 14;
+const USUAL_CAPTION_HEIGHT = 94;
+const SHADE_ABOVE_CAPTION = 48;
+
+const styles = StyleSheet.create({
+  shade: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+});
 
 /** The swipeable photos, or the variety's artwork, under the koi's name. */
 export function KoiHero({ koi }: { koi: Koi }) {
@@ -33,6 +40,7 @@ export function KoiHero({ koi }: { koi: Koi }) {
   const isPending = useRecordSyncState(koi.id) === 'pending';
   const varietyName = useVarietyName()(koi.variety);
   const [pageIndex, setPageIndex] = useState(0);
+  const [captionHeight, setCaptionHeight] = useState(USUAL_CAPTION_HEIGHT);
   const formatPosition = (index: number) =>
     t('photos.position', {
       number: Math.min(index + 1, photos.length),
@@ -44,21 +52,7 @@ export function KoiHero({ koi }: { koi: Koi }) {
       className="justify-end"
       style={{ minHeight: insets.top + HEIGHT_BELOW_STATUS_BAR }}
     >
-      {photos.length === 0 ? (
-        <View
-          className="absolute inset-x-0 bottom-0"
-          style={{ top: insets.top }}
-        >
-          <Ripples left="90%" top="40%" />
-          <SwimmingKoi
-            variety={koi.variety}
-            length={Math.min(width * 0.96, MAX_ARTWORK_LENGTH)}
-            heading={80}
-            left="51%"
-            top="46%"
-          />
-        </View>
-      ) : (
+      {photos.length > 0 && (
         <PhotoPager
           photos={photos}
           onChangeIndex={setPageIndex}
@@ -80,26 +74,49 @@ export function KoiHero({ koi }: { koi: Koi }) {
         />
       )}
       <LinearGradient
-        colors={[
-          `${header}B3`,
-          `${header}00`,
-          `${header}00`,
-          `${header}CC`,
-          header,
-        ]}
-        locations={[0, 0.28, 0.54, 0.74, 1]}
-        style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}
+        colors={[`${header}B3`, `${header}00`]}
+        style={[styles.shade, { top: 0, height: insets.top + 80 }]}
       />
-      <View className="pointer-events-none flex-row items-end gap-2 px-4 pb-10 pt-32">
+      <LinearGradient
+        colors={[`${header}00`, `${header}CC`, header]}
+        locations={[0, 0.4, 1]}
+        style={[
+          styles.shade,
+          { bottom: 0, height: captionHeight + SHADE_ABOVE_CAPTION },
+        ]}
+      />
+      {photos.length === 0 && (
+        <View
+          className="pointer-events-none absolute inset-x-0 bottom-0"
+          style={{ top: insets.top }}
+        >
+          <Ripples left="90%" top="40%" />
+          <SwimmingKoi
+            variety={koi.variety}
+            length={Math.min(width * 0.96, MAX_ARTWORK_LENGTH)}
+            heading={84}
+            left="51%"
+            top="45%"
+          />
+        </View>
+      )}
+      <View
+        onLayout={({ nativeEvent }) =>
+          setCaptionHeight(nativeEvent.layout.height)
+        }
+        className="pointer-events-none flex-row items-end gap-2 px-4 pb-10"
+      >
         <View className="flex-1">
           <Text variant="overline" color="onHeader">
             {[varietyName, pond?.name].filter(Boolean).join(' · ')}
           </Text>
           <Text
             role="heading"
-            variant="display"
+            variant={
+              koi.name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'
+            }
             color="onHeader"
-            numberOfLines={3}
+            numberOfLines={2}
             maxFontSizeMultiplier={1.4}
           >
             {koi.name}

@@ -24,22 +24,35 @@ export function KoiQuickFilters({ list }: { list: KoiList }) {
     });
   }
 
+  const pastChip = pastKoi.length > 0 && (
+    <Chip
+      icon="history"
+      label={`${t('filter.past')} ${pastKoi.length}`}
+      isSelected={showsPastKoi}
+      onPress={() => selectGroup(null, true)}
+    />
+  );
+  const hasPondChips = pondOptions.length > 1 || filter.pondId !== null;
+
   return (
     <>
-      <ChipRow>
+      {/* A new key returns the row to its start, where the selected past chip is. */}
+      <ChipRow key={String(showsPastKoi)}>
+        {showsPastKoi && pastChip}
         <Chip
           label={`${t('filter.all')} ${currentKoi.length}`}
           isSelected={!showsPastKoi && !filter.pondId}
           onPress={() => selectGroup(null)}
         />
-        {pondOptions.map(({ value, label }) => (
-          <Chip
-            key={value}
-            label={`${label} ${pondCounts.get(value) ?? 0}`}
-            isSelected={!showsPastKoi && filter.pondId === value}
-            onPress={() => selectGroup(value)}
-          />
-        ))}
+        {hasPondChips &&
+          pondOptions.map(({ value, label }) => (
+            <Chip
+              key={value}
+              label={`${label} ${pondCounts.get(value) ?? 0}`}
+              isSelected={!showsPastKoi && filter.pondId === value}
+              onPress={() => selectGroup(value)}
+            />
+          ))}
         <Chip
           hasMenu
           label={
@@ -50,14 +63,7 @@ export function KoiQuickFilters({ list }: { list: KoiList }) {
           isSelected={filter.variety !== null}
           onPress={() => setIsVarietyOpen(true)}
         />
-        {pastKoi.length > 0 && (
-          <Chip
-            icon="history"
-            label={`${t('filter.past')} ${pastKoi.length}`}
-            isSelected={showsPastKoi}
-            onPress={() => selectGroup(null, true)}
-          />
-        )}
+        {!showsPastKoi && pastChip}
       </ChipRow>
       {isVarietyOpen && (
         <VarietyFilterSheet

@@ -27,18 +27,19 @@ class DemoKoi(NamedTuple):
     pond_name: str = "Garden"
 
 
+# In the order of the koi list, which starts with the last added.
 DEMO_KOI = [
-    DemoKoi("Beni", "kohaku", "f", 11, 71, "Snow Valley Koi Farm"),
-    DemoKoi("Taro", "tancho", "m", 10, 55, "Snow Valley Koi Farm"),
     DemoKoi("Hana", "kohaku", "f", 6, 58, "Demo Koi Garden"),
-    DemoKoi("Riku", "taishoSanke", "m", 5, 47, "Red Maple Koi"),
     DemoKoi("Sumi", "showa", "m", 5, 54, "Red Maple Koi"),
     DemoKoi("Kinta", "yamabukiOgon", "m", 7, 62, "Golden Scale Fisheries"),
     DemoKoi("Aoi", "asagi", "f", 4, 46, "Snow Valley Koi Farm"),
-    DemoKoi("Yuki", "shiroUtsuri", "m", 4, 49, "Red Maple Koi"),
-    DemoKoi("Mochi", "chagoi", "f", 5, 68, "Golden Scale Fisheries"),
     DemoKoi("Momiji", "taishoSanke", "f", 2, 44, "Demo Koi Garden", "Quarantine"),
     DemoKoi("Maru", "tancho", "f", 3, 41, "Snow Valley Koi Farm", "Quarantine"),
+    DemoKoi("Yuki", "shiroUtsuri", "m", 4, 49, "Red Maple Koi"),
+    DemoKoi("Mochi", "chagoi", "f", 5, 68, "Golden Scale Fisheries"),
+    DemoKoi("Riku", "taishoSanke", "m", 5, 47, "Red Maple Koi"),
+    DemoKoi("Taro", "tancho", "m", 10, 55, "Snow Valley Koi Farm"),
+    DemoKoi("Beni", "kohaku", "f", 11, 71, "Snow Valley Koi Farm"),
 ]
 
 # Koi name, days before today, type and text.
@@ -85,6 +86,7 @@ def seed_demo_data(profile: Profile) -> None:
     koi_by_name = {
         demo_koi.name: Koi(
             id=uuid4(),
+            created_at=get_current_time() - timedelta(minutes=index),
             pond_id=pond_ids[demo_koi.pond_name],
             name=demo_koi.name,
             variety=demo_koi.variety,
@@ -93,7 +95,7 @@ def seed_demo_data(profile: Profile) -> None:
             breeder=demo_koi.breeder,
             acquired_on=today - timedelta(days=(demo_koi.age_years - 1) * 365 + 30),
         )
-        for demo_koi in DEMO_KOI
+        for index, demo_koi in enumerate(DEMO_KOI)
     }
     beni, hana, riku, momiji = (koi_by_name[name] for name in ("Beni", "Hana", "Riku", "Momiji"))
     beni.status = "deceased"
