@@ -1,5 +1,7 @@
+import fs from 'node:fs';
 import { createAccount, DEMO_EMAIL } from './accounts';
-import { test } from './fixtures';
+import { findScreenProblems } from './audit';
+import { expect, test } from './fixtures';
 
 const OUTPUT_DIRECTORY = 'e2e/screenshots/output';
 const LANGUAGES = (process.env.SCREENSHOT_LANGUAGES ?? 'en,de,ja').split(',');
@@ -20,15 +22,15 @@ async function saveScreenshot(page, fileName) {
   // Lets layout callbacks and image transitions finish.
   await page.waitForTimeout(250);
   await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}.png` });
+  expect.soft(await page.evaluate(findScreenProblems), fileName).toEqual([]);
 }
 
 /** Returns a function that looks up `namespace:dotted.key` in `language`. */
 function createTranslator(language) {
   return (key) => {
     const [namespace, path] = key.split(':');
-    // eslint-disable-next-line @typescript-eslint/no-require-imports -- the path depends on the key
-    const messages = require(
-      `../../lib/i18n/locales/${language}/${namespace}.json`
+    const messages = JSON.parse(
+      fs.readFileSync(`lib/i18n/locales/${language}/${namespace}.json`, 'utf8')
     );
     return path.split('.').reduce((node, name) => node[name], messages);
   };
