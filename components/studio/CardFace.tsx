@@ -48,7 +48,7 @@ export function CardFace({ card, children, ref }: CardFaceProps) {
             {t('card.brand')}
           </CardText>
         </View>
-        <View className="absolute inset-x-3 bottom-3 flex-row flex-wrap justify-end gap-2">
+        <View className="absolute bottom-3 right-3 items-end gap-1">
           {card.isIllustration && <PictureLabel text={t('illustration')} />}
           {card.code && (
             <PictureLabel text={t('card.number', { code: card.code })} />

@@ -2,7 +2,8 @@ import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { VarietyPortrait } from '@/components/koi/VarietyPortrait';
-import { ImageLabel } from '@/components/ui/ImageLabel';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { useLatestSize } from '@/hooks/useKoi';
 import { usePhotoSource } from '@/hooks/usePhotos';
 import type { Koi, Photo } from '@/lib/sync/recordTypes';
@@ -38,9 +39,14 @@ export function CardPreview({ koi, photo, isGenerating }: CardPreviewProps) {
       {isGenerating && (
         <View
           role="status"
-          className="absolute inset-0 items-center justify-center bg-scrim p-4"
+          className="absolute inset-0 items-center justify-center bg-scrim p-10"
         >
-          <ImageLabel icon="auto-fix" label={t('create.working')} />
+          <View className="items-center gap-2 rounded-card bg-header p-4">
+            <Icon name="auto-fix" size={32} color="accentOnHeader" />
+            <Text variant="strong" color="onHeader" className="text-center">
+              {t('create.working')}
+            </Text>
+          </View>
         </View>
       )}
     </CardFace>

@@ -23,7 +23,11 @@ export function CreditBalance() {
   return (
     <View className="flex-row items-center justify-center gap-1.5">
       <Icon name="star-four-points" size={16} color="accentText" />
-      <Text variant="small" color="textSecondary" className="shrink">
+      <Text
+        variant="small"
+        color="textSecondary"
+        className="shrink text-center"
+      >
         {plan === 'premium'
           ? [balance, renewal].filter(Boolean).join(' · ')
           : t('credits.premiumOnly')}

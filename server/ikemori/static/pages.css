@@ -46,7 +46,7 @@ body {
   min-height: 100vh;
   background: var(--background);
   color: var(--text);
-  font: 400 1rem/1.4 system-ui, sans-serif;
+  font: 400 1rem/1.4 -apple-system, Roboto, system-ui, sans-serif;
   overflow-wrap: anywhere;
 }
 

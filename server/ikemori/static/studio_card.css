@@ -20,8 +20,9 @@ main.container {
   position: absolute;
   right: 12px;
   bottom: 12px;
-  display: flex;
-  gap: 8px;
+  display: grid;
+  justify-items: end;
+  gap: 4px;
   color: #ffffff;
 }
 
@@ -35,13 +36,13 @@ main.container {
   display: flex;
   align-items: center;
   justify-content: space-between;
-  gap: 16px;
-  padding: 16px 16px 16px 20px;
+  gap: 8px;
+  padding: 12px 12px 12px 20px;
 }
 
 .studio-card .facts {
   margin-top: 12px;
-  column-gap: 24px;
+  column-gap: 16px;
 }
 
 .qr-code {
