@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import {
+  buildDevice,
+  buildEquipment,
+  renderWithEquipment,
+} from '@/testing/equipment';
+import {
   buildKoi,
   buildPond,
   buildRecord,
@@ -143,6 +148,14 @@ describe('the feeding plan', () => {
       screen.getByText('Do not feed until you have retested')
     ).toBeOnTheScreen();
     expect(screen.queryByText('60 g')).toBeNull();
+  });
+
+  test('uses a controller’s live temperature', async () => {
+    await renderWithEquipment(buildEquipment([buildDevice('pump')]), {
+      route: 'FeedingPlan',
+    });
+
+    expect(await screen.findByText('Live temperature')).toBeOnTheScreen();
   });
 
   test('warns of an old temperature', async () => {

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { JournalDayCard } from '@/components/journal/JournalDayCard';
 import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
@@ -31,12 +32,8 @@ export function JournalScreen({ route, navigation }: ScreenProps<'Journal'>) {
       actions={<IconButton icon="plus" label={t('add')} onPress={addEntry} />}
     >
       {!isEmpty && (
-        <View>
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            contentContainerClassName="gap-2 px-4 pb-1 pt-3"
-          >
+        <View className="px-4 pb-1 pt-3">
+          <ChipRow>
             {JOURNAL_FILTERS.map((name) => (
               <Chip
                 key={name}
@@ -45,7 +42,7 @@ export function JournalScreen({ route, navigation }: ScreenProps<'Journal'>) {
                 onPress={() => setFilter(name)}
               />
             ))}
-          </ScrollView>
+          </ChipRow>
         </View>
       )}
       <ScreenList
