@@ -52,9 +52,7 @@ function useThreadMessages(threadId: string) {
   };
 }
 
-export function useAdvisorChat(
-  threadId: string
-) {
+export function useAdvisorChat(threadId: string) {
   const { t } = useTranslation('advisor');
   const thread = useThreadMessages(threadId);
   const { askInThread } = useSendQuestion();

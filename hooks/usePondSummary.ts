@@ -87,12 +87,10 @@ function useHistorySections(pondId: string): SummarySection[] {
   return [
     {
       title: t('sections.tests'),
-      lines: tests
-        .slice(0, TEST_COUNT)
-        .map((test) => ({
-          label: formatter.formatDate(test.takenAt),
-          text: formatWaterValues(test, formatter),
-        })),
+      lines: tests.slice(0, TEST_COUNT).map((test) => ({
+        label: formatter.formatDate(test.takenAt),
+        text: formatWaterValues(test, formatter),
+      })),
     },
     {
       title: t('sections.treatments', { count: TREATMENT_DAYS }),

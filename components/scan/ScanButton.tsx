@@ -26,5 +26,12 @@ export function ScanButton({ hasLengthField }: { hasLengthField: boolean }) {
     showToast(t('accepted'), 'info');
   });
 
-  return <Button label={t('title')} icon="creation" variant="tinted" onPress={openScan} />;
+  return (
+    <Button
+      label={t('title')}
+      icon="creation"
+      variant="tinted"
+      onPress={openScan}
+    />
+  );
 }

@@ -1,5 +1,4 @@
 from datetime import date
-from uuid import uuid4
 
 import pytest
 
@@ -61,7 +60,9 @@ def test_markup_in_names_stays_text(create_keeper, client, path):
     assert "<b>" not in html
 
 
-@pytest.mark.parametrize("path", [f"/l/{uuid4()}", "/l/abc", "/s/nobody", "/s/%00"])
+@pytest.mark.parametrize(
+    "path", ["/l/00000000-0000-4000-8000-000000000000", "/l/abc", "/s/nobody", "/s/%00"]
+)
 def test_unknown_address_shows_a_404_page(client, path):
     response = client.get(path)
 
