@@ -12,14 +12,18 @@ import { useHasToken } from './useSession';
 
 const ALERTS_KEY = ['alerts'];
 
+/** The server's order: unacknowledged first, then newest first. */
+function compareAlerts(a: Alert, b: Alert): number {
+  const acknowledgementOrder = Number(!!a.ackAt) - Number(!!b.ackAt);
+  return acknowledgementOrder || Date.parse(b.at) - Date.parse(a.at);
+}
+
 function storeAlert(alert: Alert): void {
   queryClient.setQueryData<Alert[]>(
     ALERTS_KEY,
     (alerts) =>
       alerts &&
-      [alert, ...alerts.filter(({ id }) => id !== alert.id)].sort(
-        (a, b) => Date.parse(b.at) - Date.parse(a.at)
-      )
+      [alert, ...alerts.filter(({ id }) => id !== alert.id)].sort(compareAlerts)
   );
 }
 
