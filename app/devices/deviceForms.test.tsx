@@ -177,6 +177,34 @@ test('a tariff saves its periods and switches energy mode on', async () => {
   ]);
 });
 
+describe.each([
+  ['Devices', 'Increase: Limit per kWh', { maxPricePerKwh: 0.26 }],
+  ['TariffForm', 'Save', {}],
+])('%s with a stored tariff', (route, buttonName, changes) => {
+  test('keeps the other settings', async () => {
+    const settings = {
+      isEnabled: true,
+      maxPricePerKwh: 0.25,
+      currency: 'EUR',
+      priceSource: 'tariff',
+      tariffPeriods: [{ startTime: '06:00', days: 'all', pricePerKwh: 0.3125 }],
+      areaCode: null,
+      exchangeRate: 1,
+      surchargePerKwh: 0,
+    };
+    const response = { settings, slots: [], areas: [] };
+    const path = `/ponds/${POND.id}/energy`;
+    const listBodies = await renderForm(route, {}, `PUT ${path}`, {
+      response,
+      api: { [`GET ${path}`]: response },
+    });
+
+    await pressButton(buttonName);
+
+    expect(listBodies()).toEqual([{ ...settings, ...changes }]);
+  });
+});
+
 test('history charts only the metrics that have readings', async () => {
   const points = [
     { at: '2027-06-02T09:00:00Z', tempC: 18.5, levelPct: null, powerW: null },

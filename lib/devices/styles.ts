@@ -33,5 +33,5 @@ export const ALERT_ICONS: Record<Alert['type'], IconName> = {
   deviceOffline: 'wifi-off',
   pumpFault: 'pump-off',
   topupLimit: 'water-off-outline',
-  sensorFault: 'thermometer-alert',
+  sensorFault: 'access-point-off',
 };

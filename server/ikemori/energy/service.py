@@ -68,7 +68,7 @@ def _list_day_slots(settings: EnergySettings, time_zone: ZoneInfo) -> list[Price
 
 def store_energy_settings(pond_id: UUID, fields: EnergySettingsFields) -> None:
     """Replace the settings of `pond_id`. The caller commits."""
-    periods = [period.model_dump(by_alias=True) for period in fields.tariff_periods]
+    periods = [period.model_dump() for period in fields.tariff_periods]
     values = fields.model_dump() | {"tariff_periods": periods}
     statement = insert(EnergySettings).values(pond_id=pond_id, **values)
     db_session.execute(statement.on_conflict_do_update(index_elements=["pond_id"], set_=values))

@@ -122,3 +122,7 @@ def test_chart_has_one_slot_per_hour_of_local_day(rig, day, expected_count):
     rig.jump_to(datetime.fromisoformat(f"{day}T10:00Z"))
 
     assert len(set_energy(rig).json["slots"]) == expected_count
+
+
+def test_settings_are_returned_in_the_form_in_which_they_are_sent(rig):
+    assert set_energy(rig).json["settings"] == SETTINGS
