@@ -78,17 +78,7 @@ export function ComparisonChart({ plotted, axis }: ComparisonChartProps) {
       .every((row) => !(seriesKey in row));
     const colorIndex =
       plotted.find(({ koiId }) => koiId === seriesKey)?.colorIndex ?? 0;
-    if (!isLast)
-      return (
-        <Circle
-          cx={x}
-          cy={y}
-          r={2.5}
-          fill={colors.surface}
-          stroke={color}
-          strokeWidth={1.5}
-        />
-      );
+    if (!isLast) return <Circle cx={x} cy={y} r={2.5} fill={color} />;
     return (
       <G>
         <Circle

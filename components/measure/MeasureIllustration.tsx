@@ -36,7 +36,7 @@ export function MeasureIllustration({ variety }: { variety: string }) {
           left="50%"
           top="38%"
         />
-        <MarkedLine color={LINE_COLORS.fish} className="inset-x-0 top-[57px]" />
+        <MarkedLine color={LINE_COLORS.fish} className="inset-x-3 top-[57px]" />
         <View className="absolute bottom-4 left-8 h-10 w-16 rounded-md bg-onHeader pt-1.5">
           <View className="h-1.5 bg-header" />
         </View>

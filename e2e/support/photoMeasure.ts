@@ -6,7 +6,7 @@ export const PHOTO_SIZE = { width: 600, height: 600 };
 /** Returns a JPEG of a 420 px koi from x = 90, and a 100 px card from x = 90, for a file chooser. */
 export async function createMeasurePhoto() {
   const fish = await sharp(await readFile('assets/koi/kohaku.webp'))
-    .rotate(90)
+    .rotate(-90)
     .toBuffer();
   const fishLayer = await sharp(fish)
     .trim()

@@ -34,7 +34,7 @@ test('a nudge moves only the selected handle', () => {
 
   expect(nudged.positions).toEqual({
     ...initial.positions,
-    referenceStart: { x: 350, y: 748 },
+    referenceStart: { x: 350, y: 648 },
   });
 });
 

@@ -53,8 +53,8 @@ export function createMarks(image: Size): Marks {
   return {
     image,
     positions: {
-      referenceStart: getPixel(0.35, 0.75),
-      referenceEnd: getPixel(0.65, 0.75),
+      referenceStart: getPixel(0.35, 0.65),
+      referenceEnd: getPixel(0.65, 0.65),
       nose: getPixel(0.2, 0.4),
       tail: getPixel(0.8, 0.4),
     },
