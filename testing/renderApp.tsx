@@ -107,7 +107,10 @@ export async function renderApp({
   await startApp(route, params);
 
   async function restartApp() {
+    // Resetting the settings store also overwrites its stored copy, which a closed app does not.
+    const storedSettings = await AsyncStorage.multiGet(['settings']);
     await stopApp();
+    await AsyncStorage.multiSet(storedSettings);
     await startApp(route, params);
   }
   return { services, profile, requests, restartApp };
