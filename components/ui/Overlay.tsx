@@ -1,5 +1,11 @@
-import type { ReactNode } from 'react';
-import { Modal, Platform, View } from 'react-native';
+import type { Context, ReactNode } from 'react';
+import {
+  Modal,
+  Platform,
+  ScrollView,
+  View,
+  VirtualizedList,
+} from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 interface OverlayProps {
@@ -14,8 +20,12 @@ export function Overlay({ onClose, children }: OverlayProps) {
   if (Platform.OS === 'ios') {
     return (
       <FullWindowOverlay unstable_accessibilityContainerViewIsModal>
-        <View className="flex-1" onAccessibilityEscape={onClose}>
-          {children}
+        <View
+          collapsable={false}
+          className="flex-1"
+          onAccessibilityEscape={onClose}
+        >
+          <ScrollContextReset>{children}</ScrollContextReset>
         </View>
       </FullWindowOverlay>
     );
@@ -29,5 +39,22 @@ export function Overlay({ onClose, children }: OverlayProps) {
     >
       {children}
     </Modal>
+  );
+}
+
+/**
+ * Resets the two contexts that `Modal` resets. Without this, a list in a sheet that is rendered
+ * inside another list counts as nested, and gets no scroll view of its own.
+ */
+function ScrollContextReset({ children }: { children: ReactNode }) {
+  const ListContext = VirtualizedList.contextType as Context<null>;
+  // React Native's type declarations omit this static property.
+  const { Context: ScrollContext } = ScrollView as typeof ScrollView & {
+    Context: Context<null>;
+  };
+  return (
+    <ListContext value={null}>
+      <ScrollContext value={null}>{children}</ScrollContext>
+    </ListContext>
   );
 }

@@ -1,11 +1,12 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Keyboard, Pressable, ScrollView, View } from 'react-native';
+import { Animated, Keyboard, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { SheetScroll } from './SheetScroll';
 import { Text } from './Text';
 
 const SLIDE_DISTANCE = 80;
@@ -90,16 +91,7 @@ function OpenSheet({
               </View>
             ) : null}
             {header}
-            {isScrollable ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerClassName="gap-3 px-4 py-2"
-              >
-                {children}
-              </ScrollView>
-            ) : (
-              children
-            )}
+            {isScrollable ? <SheetScroll>{children}</SheetScroll> : children}
             {footer && (
               <View className="flex-row gap-2 px-4 pt-2">{footer}</View>
             )}
