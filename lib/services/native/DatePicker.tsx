@@ -1,5 +1,7 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
 import { LOCALE_TAGS } from '@/lib/format/numbers';
 import type { DatePickerProps } from '@/lib/services/types';
@@ -44,18 +46,26 @@ function DialogPicker({
 
   function finishStep(date: Date) {
     if (mode === 'datetime' && step === 'date') return setChosenDay(date);
-    onChange(date);
+    // The time dialog ignores `maximumDate`.
+    onChange(maximumDate && date > maximumDate ? maximumDate : date);
     onClose();
   }
 
-  return (
-    <DateTimePicker
-      key={step}
-      mode={step}
-      value={chosenDay ?? value}
-      maximumDate={maximumDate}
-      onValueChange={(_event, date) => finishStep(date)}
-      onDismiss={onClose}
-    />
+  // Opening a dialog again resets its selection, which the component form does on every render.
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode: step,
+      value: chosenDay ?? value,
+      maximumDate,
+      onValueChange: (_event, date) => finishStep(date),
+      onDismiss: onClose,
+    })
   );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(step);
+  }, [step]);
+
+  return null;
 }
