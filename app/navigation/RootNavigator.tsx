@@ -75,7 +75,11 @@ export function RootNavigator({ initialState, children }: RootNavigatorProps) {
             key={name}
             name={name}
             component={component}
-            options={{ animation: chooseAnimation(isForm) }}
+            options={{
+              animation: chooseAnimation(isForm),
+              // From iOS 26 a swipe anywhere goes back, which competes with a form's own drags.
+              fullScreenGestureEnabled: isForm ? false : undefined,
+            }}
           />
         ))}
       </Stack.Navigator>
