@@ -21,28 +21,26 @@ export function ThreadListingBar({ thread }: ThreadProps) {
   const { listing } = thread;
   const isActive = listing.status === 'active';
   return (
-    <View className="flex-row items-center border-b border-border bg-surface px-1">
-      <View className="flex-1">
-        <ListRow
-          leading={
-            <ListingPortrait
-              listing={listing}
-              className="h-11 w-11 rounded-field"
-            />
-          }
-          title={listing.name}
-          subtitle={
-            isActive
-              ? formatPrice(listing.price, listing.currency)
-              : t(`status.${listing.status}`)
-          }
-          onPress={
-            isActive
-              ? () => navigation.navigate('Listing', { listingId: listing.id })
-              : undefined
-          }
-        />
-      </View>
+    <View className="border-b border-border bg-surface px-1">
+      <ListRow
+        leading={
+          <ListingPortrait
+            listing={listing}
+            className="h-11 w-11 rounded-field"
+          />
+        }
+        title={listing.name}
+        subtitle={
+          isActive
+            ? formatPrice(listing.price, listing.currency)
+            : t(`status.${listing.status}`)
+        }
+        onPress={
+          isActive
+            ? () => navigation.navigate('Listing', { listingId: listing.id })
+            : undefined
+        }
+      />
       <TransferButton thread={thread} />
     </View>
   );
@@ -59,7 +57,7 @@ function TransferButton({ thread }: ThreadProps) {
   const button = {
     icon: 'swap-horizontal',
     isCompact: true,
-    className: 'mr-3 max-w-[50%]',
+    className: 'mx-3 mb-2',
   } as const;
 
   if (transfer) {

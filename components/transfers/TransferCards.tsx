@@ -84,7 +84,7 @@ export function TransferHero({
         variety={transfer.variety}
         pose="wide"
         hasRipples
-        className="aspect-[2/1] w-full"
+        className="aspect-[5/3] w-full"
       >
         {photoUrl && (
           <Image
