@@ -39,7 +39,7 @@ export function OffspringForecast({ analysis }: { analysis: PairingAnalysis }) {
                     ? t('result.mixedOffspring')
                     : getVarietyName(variety)}
                 </Text>
-                <Text variant="bold">
+                <Text variant="bold" className="shrink-0">
                   {confidence === 'rough'
                     ? `≈\u00a0${formatPercent(pct)}`
                     : formatPercent(pct)}
