@@ -1,17 +1,27 @@
 """Connects one simulated device to the server, and reconnects until it is stopped."""
 
 import json
+import random
 import threading
 import time
 from contextlib import closing, suppress
+from http import HTTPStatus
 
-from websocket import WebSocket, WebSocketException, WebSocketTimeoutException, create_connection
+from websocket import (
+    WebSocket,
+    WebSocketBadStatusException,
+    WebSocketException,
+    WebSocketTimeoutException,
+    create_connection,
+)
 
 from dev.simulator.controller import ControllerFirmware
 from dev.simulator.hardware import Firmware
 
 CONNECT_TIMEOUT_SECONDS = 30
-RETRY_DELAY_SECONDS = 2
+# Shorter than the protocol's limits, so that a restarted development server is found quickly.
+MIN_BACKOFF_SECONDS, MAX_BACKOFF_SECONDS = 2, 10
+STABLE_CONNECTION_SECONDS = 60
 FLOOD_FRAME_COUNT = 1000
 
 
@@ -30,18 +40,37 @@ class SimulatedConnection(threading.Thread):
         self._is_stopping.set()
 
     def run(self) -> None:
+        backoff_seconds = MIN_BACKOFF_SECONDS
         while not self._is_stopping.is_set():
-            if "offline" not in self.firmware.faults:
-                with suppress(WebSocketException, OSError), closing(self._connect()) as socket:
-                    self._exchange_frames(socket)
-            retry_at = time.monotonic() + RETRY_DELAY_SECONDS
+            if "offline" in self.firmware.faults or not self._run_connection():
+                backoff_seconds = MIN_BACKOFF_SECONDS
             self.firmware.handle_disconnect()
-            while time.monotonic() < retry_at and not self._is_stopping.wait(self._tick_seconds):
-                self.firmware.run_timers()
-                self.firmware.outbox.clear()
+            self._run_disconnected(random.uniform(backoff_seconds / 2, backoff_seconds))
+            backoff_seconds = min(2 * backoff_seconds, MAX_BACKOFF_SECONDS)
 
     def send_message(self, socket: WebSocket, message: dict[str, object]) -> None:
         socket.send(json.dumps(message))
+
+    def _run_connection(self) -> bool:
+        """Connect and serve until the connection ends. Return whether to keep backing off."""
+        started_at = time.monotonic()
+        try:
+            with closing(self._connect()) as socket:
+                self._exchange_frames(socket)
+        except WebSocketBadStatusException as error:
+            # An unpaired device keeps the shortest delay, because a keeper may be pairing it.
+            return error.status_code != HTTPStatus.FORBIDDEN
+        except (WebSocketException, OSError):
+            pass
+        return time.monotonic() - started_at < STABLE_CONNECTION_SECONDS
+
+    def _run_disconnected(self, duration_seconds: float) -> None:
+        retry_at = time.monotonic() + duration_seconds
+        while (remaining_seconds := retry_at - time.monotonic()) > 0:
+            if self._is_stopping.wait(min(self._tick_seconds, remaining_seconds)):
+                return
+            self.firmware.run_timers()
+            self.firmware.outbox.clear()
 
     def _connect(self) -> WebSocket:
         if isinstance(self.firmware, ControllerFirmware):

@@ -11,7 +11,13 @@ from ikemori.core.realtime import emit_event_after_commit
 from ikemori.devices import safety
 from ikemori.devices.alert_conditions import list_alert_conditions
 from ikemori.devices.decision import Decision, PondConditions, RunRequest, decide_channel
-from ikemori.devices.models import DOSING_CHANNELS, LIFE_SUPPORT_CHANNELS, Device, DeviceRun
+from ikemori.devices.models import (
+    DOSING_CHANNELS,
+    LIFE_SUPPORT_CHANNELS,
+    Device,
+    DeviceRun,
+    Gateway,
+)
 from ikemori.devices.pond_state import PondState, describe_equipment
 from ikemori.devices.protocol import Command, Configure
 from ikemori.devices.relay import send_after_commit
@@ -60,11 +66,15 @@ def finish_open_run(device: Device, state: PondState) -> None:
             run.ends_at = min(run.ends_at, state.now)
 
 
+def send_configuration(gateway: Gateway) -> None:
+    channels = {device.channel: safety.get_channel_config(device) for device in gateway.devices}
+    send_after_commit(gateway, Configure(channels=channels))
+
+
 def _send_unconfirmed_configurations(state: PondState) -> None:
     for gateway in state.gateways:
         if not all(safety.is_config_confirmed(device) for device in gateway.devices):
-            channels = {item.channel: safety.get_channel_config(item) for item in gateway.devices}
-            send_after_commit(gateway, Configure(channels=channels))
+            send_configuration(gateway)
 
 
 def _load_conditions(state: PondState) -> PondConditions:

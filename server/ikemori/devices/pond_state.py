@@ -7,7 +7,7 @@ from typing import get_args
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import Executable, bindparam, func, or_, select
 from sqlalchemy.orm import joinedload
 
 from ikemori.accounts.models import Profile
@@ -30,6 +30,26 @@ from ikemori.ponds.models import Pond
 MAX_CHECK_AGE = timedelta(minutes=2)
 # The pump comes first, because the heater and the UV depend on its decision.
 CHANNEL_ORDER: tuple[Channel, ...] = get_args(Channel)
+
+# Built once, because building these statements costs more than running them.
+_LOCK_POND = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("lock_name"), 0)))
+_SELECT_PONDS = (
+    select(Pond, Profile.language, EnergySettings, Gateway)
+    .join(Profile, Profile.id == Pond.owner_id)
+    .outerjoin(EnergySettings, EnergySettings.pond_id == Pond.id)
+    .outerjoin(Gateway, Gateway.pond_id == Pond.id)
+    .options(joinedload(Gateway.devices).joinedload(Device.schedules))
+    .order_by(Gateway.kind, Gateway.created_at)
+    .execution_options(populate_existing=True)
+)
+_SELECT_POND_BY_ID = _SELECT_PONDS.where(Pond.id == bindparam("pond_id"))
+_SELECT_PONDS_BY_OWNER = _SELECT_PONDS.where(Gateway.owner_id == bindparam("owner_id"))
+_SELECT_RUNS = (
+    select(DeviceRun)
+    .where(DeviceRun.pond_id.in_(bindparam("pond_ids")))
+    .where(or_(DeviceRun.ends_at > bindparam("window_start"), ~DeviceRun.is_finished))
+    .execution_options(populate_existing=True)
+)
 
 
 @dataclass
@@ -85,37 +105,28 @@ class PondState:
 
 def lock_pond_state(pond_id: UUID) -> PondState:
     """Load the state of `pond_id`, and make other writers of it wait until the commit."""
-    db_session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(str(pond_id), 0))))
-    states = load_pond_states(Pond.id == pond_id)
+    db_session.execute(_LOCK_POND, {"lock_name": str(pond_id)})
+    states = _load_pond_states(_SELECT_POND_BY_ID, {"pond_id": pond_id})
     if not states:
         raise NotFoundError("pond", pond_id)
     return states[0]
 
 
-def load_pond_states(pond_filter: ColumnElement[bool]) -> list[PondState]:
+def load_owner_pond_states(owner_id: UUID) -> list[PondState]:
+    """Load the ponds of `owner_id` that have a gateway, without locking them."""
+    return _load_pond_states(_SELECT_PONDS_BY_OWNER, {"owner_id": owner_id})
+
+
+def _load_pond_states(statement: Executable, parameters: dict[str, UUID]) -> list[PondState]:
     now = get_current_time()
-    pond_statement = (
-        select(Pond, Profile.language, EnergySettings, Gateway)
-        .join(Profile, Profile.id == Pond.owner_id)
-        .outerjoin(EnergySettings, EnergySettings.pond_id == Pond.id)
-        .outerjoin(Gateway, Gateway.pond_id == Pond.id)
-        .where(pond_filter)
-        .options(joinedload(Gateway.devices).joinedload(Device.schedules))
-        .order_by(Gateway.kind, Gateway.created_at)
-        .execution_options(populate_existing=True)
-    )
     states: dict[UUID, PondState] = {}
-    for pond, language, energy_settings, gateway in db_session.execute(pond_statement).unique():
+    rows = db_session.execute(statement, parameters).unique()
+    for pond, language, energy_settings, gateway in rows:
         state = states.setdefault(pond.id, PondState(pond, language, energy_settings, now, [], []))
         if gateway:
             state.gateways.append(gateway)
-    run_statement = (
-        select(DeviceRun)
-        .where(DeviceRun.pond_id.in_(states))
-        .where(or_(DeviceRun.ends_at > now - safety.TOPUP_WINDOW, ~DeviceRun.is_finished))
-        .execution_options(populate_existing=True)
-    )
-    for run in db_session.scalars(run_statement):
+    run_parameters = {"pond_ids": list(states), "window_start": now - safety.TOPUP_WINDOW}
+    for run in db_session.scalars(_SELECT_RUNS, run_parameters):
         states[run.pond_id].runs.append(run)
     return list(states.values())
 

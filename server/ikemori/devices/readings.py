@@ -3,13 +3,19 @@
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, union_all
+from sqlalchemy import bindparam, delete, func, select, union_all, update
 from sqlalchemy.dialects.postgresql import insert
 
-from ikemori.core.database import db_session, get_current_time
+from ikemori.core.database import db_session, get_current_time, get_engine
+from ikemori.core.errors import NotFoundError
 from ikemori.devices.models import DeviceRun, Gateway, HourlyReading, Reading
-from ikemori.devices.pond_state import describe_reading
-from ikemori.devices.schemas import HistoryRange, ReadingHistoryResponse, ReadingPoint
+from ikemori.devices.protocol import Report
+from ikemori.devices.schemas import (
+    GatewayReading,
+    HistoryRange,
+    ReadingHistoryResponse,
+    ReadingPoint,
+)
 
 RAW_RETENTION = timedelta(hours=24)
 HOURLY_RETENTION = timedelta(days=366)
@@ -25,17 +31,60 @@ HISTORY_RANGES: dict[HistoryRange, tuple[timedelta, timedelta]] = {
 }
 
 
-def add_reading(gateway: Gateway, at: datetime) -> None:
-    """Append the current values of `gateway` to its history, at most once per second."""
-    powers = describe_reading(gateway).power_by_channel.values()
-    row = {
-        "gateway_id": gateway.id,
-        "at": at.replace(microsecond=0),
-        "temp_c": gateway.temp_c,
-        "level_pct": gateway.level_pct,
-        "power_w": sum(powers) if powers else None,
+# Built once, because building a statement costs more than running it, and every report runs it.
+_UPDATED_GATEWAY = (
+    update(Gateway)
+    .where(Gateway.connection_id == bindparam("own_connection_id"))
+    .where(Gateway.id == bindparam("own_gateway_id"))
+    .values(
+        last_seen=bindparam("new_last_seen"),
+        temp_c=bindparam("new_temp_c"),
+        level_pct=bindparam("new_level_pct"),
+        outputs=bindparam("new_outputs"),
+        temp_fault_at=func.coalesce(bindparam("new_temp_fault_at"), Gateway.temp_fault_at),
+        level_fault_at=func.coalesce(bindparam("new_level_fault_at"), Gateway.level_fault_at),
+    )
+    .returning(Gateway.id, Gateway.last_seen, Gateway.temp_c, Gateway.level_pct)
+    .cte()
+)
+_READING_ROW = select(
+    _UPDATED_GATEWAY.c.id,
+    func.date_trunc("second", _UPDATED_GATEWAY.c.last_seen),
+    _UPDATED_GATEWAY.c.temp_c,
+    _UPDATED_GATEWAY.c.level_pct,
+    bindparam("total_power_w", type_=Reading.power_w.type),
+)
+_STORE_READING = select(_UPDATED_GATEWAY.c.id).add_cte(
+    insert(Reading)
+    .from_select(["gateway_id", "at", *VALUE_COLUMNS], _READING_ROW)
+    .on_conflict_do_nothing()
+    .cte()
+)
+
+
+def store_reading(
+    gateway_id: UUID, connection_id: UUID, reading: GatewayReading, report: Report
+) -> None:
+    """Commit `reading` and the outputs of `report`. The history gains at most one row a second.
+
+    Raises `NotFoundError` unless `connection_id` is the gateway's current connection.
+    """
+    powers = reading.power_by_channel.values()
+    parameters = {
+        "own_gateway_id": gateway_id,
+        "own_connection_id": connection_id,
+        "new_last_seen": reading.last_seen,
+        "new_temp_c": reading.temp_c,
+        "new_level_pct": reading.level_pct,
+        "new_outputs": {name: output.model_dump() for name, output in report.channels.items()},
+        "new_temp_fault_at": reading.last_seen if reading.has_temp_fault else None,
+        "new_level_fault_at": reading.last_seen if reading.has_level_fault else None,
+        "total_power_w": sum(powers) if powers else None,
     }
-    db_session.connection().execute(insert(Reading).on_conflict_do_nothing(), row)
+    # One statement is atomic, so it needs no round trips for BEGIN and COMMIT.
+    with get_engine().connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        if connection.scalar(_STORE_READING, parameters) is None:
+            raise NotFoundError("connection", connection_id)
 
 
 def downsample_readings() -> None:

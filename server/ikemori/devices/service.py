@@ -23,21 +23,19 @@ from ikemori.devices.ownership import get_own_device, get_own_gateway, get_own_p
 from ikemori.devices.pond_state import (
     PondState,
     describe_equipment,
-    load_pond_states,
+    load_owner_pond_states,
     lock_pond_state,
 )
 from ikemori.devices.relay import check_reachable
 from ikemori.devices.schemas import DeviceModeRequest, DeviceUpdate, PondEquipment, ScheduleFields
 from ikemori.energy.schemas import EnergyResponse, EnergySettingsFields
 from ikemori.energy.service import get_energy, store_energy_settings
-from ikemori.ponds.models import Pond
 
 MAX_SCHEDULES_PER_DEVICE = 24
 
 
 def list_equipment(owner_id: UUID) -> list[PondEquipment]:
-    pond_ids = select(Gateway.pond_id).where(Gateway.owner_id == owner_id).correlate(None)
-    return [describe_equipment(state) for state in load_pond_states(Pond.id.in_(pond_ids))]
+    return [describe_equipment(state) for state in load_owner_pond_states(owner_id)]
 
 
 def check_pond(pond_id: UUID) -> None:

@@ -4,17 +4,22 @@ import logging
 import socket
 import threading
 import time
-from contextlib import suppress
+from collections.abc import Callable
+from contextlib import ExitStack, suppress
 from queue import Empty
 from typing import Any, NoReturn
 
 from flask import Blueprint, Response, request
 from simple_websocket import ConnectionClosed, Server
 
-from ikemori.core.database import db_session
 from ikemori.core.errors import ApiError, NotFoundError
+from ikemori.devices.admission import (
+    HANDSHAKE_WAIT_TIMEOUT_SECONDS,
+    hold_database_slot,
+    hold_handshake_slot,
+)
 from ikemori.devices.gateway_session import GatewaySession
-from ikemori.devices.models import Gateway
+from ikemori.devices.models import GatewayKind
 from ikemori.devices.pairing import authenticate_gateway
 from ikemori.devices.relay import Disconnect, Inbox, get_relay_listener
 
@@ -35,12 +40,12 @@ CLOSE_NORMAL, CLOSE_POLICY_VIOLATION, CLOSE_INTERNAL_ERROR = 1000, 1008, 1011
 @blueprint.route("/controller", websocket=True)
 def connect_controller() -> Response:
     secret = request.headers.get("Authorization", "").removeprefix("Bearer ")
-    return _serve_gateway(authenticate_gateway("controller", secret))
+    return _serve_gateway("controller", secret)
 
 
 @blueprint.route("/plug/<secret>", websocket=True)
 def connect_plug(secret: str) -> Response:
-    return _serve_gateway(authenticate_gateway("plug", secret))
+    return _serve_gateway("plug", secret)
 
 
 class RateWindow:
@@ -83,10 +88,25 @@ class FinishedSocketResponse(Response):
         raise StopIteration
 
 
-def _serve_gateway(gateway: Gateway) -> Response:
-    connection = RateLimitedSocket(request.environ["gunicorn.socket"])
+def _serve_gateway(kind: GatewayKind, secret: str) -> Response:
+    with ExitStack() as handshake:
+        handshake.enter_context(hold_handshake_slot(HANDSHAKE_WAIT_TIMEOUT_SECONDS))
+        with hold_database_slot():
+            gateway = authenticate_gateway(kind, secret)
+        connection = RateLimitedSocket(request.environ["gunicorn.socket"])
+        websocket = _accept_websocket(connection)
+        session = GatewaySession(gateway, websocket.send)
+        close_code = _run_session(session, websocket, end_handshake=handshake.close)
+    with suppress(ConnectionClosed, OSError):
+        websocket.close(close_code)
+    connection.close()
+    _close_session(session)
+    return FinishedSocketResponse()
+
+
+def _accept_websocket(connection: RateLimitedSocket) -> Server:
     try:
-        websocket = Server.accept(
+        return Server.accept(
             request.environ | {"gunicorn.socket": connection},
             subprotocols=["json-rpc"],
             max_message_size=MAX_FRAME_BYTES,
@@ -96,21 +116,22 @@ def _serve_gateway(gateway: Gateway) -> Response:
     except Exception as error:
         # wsproto's and simple-websocket's handshake errors share no base class.
         raise ApiError(400, "badRequest", f"WebSocket handshake failed: {error!r}") from None
-    session = GatewaySession(gateway, websocket.send)
-    close_code = _run_session(session, websocket)
-    with suppress(ConnectionClosed, OSError):
-        websocket.close(close_code)
-    connection.close()
+
+
+def _close_session(session: GatewaySession) -> None:
     try:
-        session.close()
+        # A mass disconnect must not fill the database queue ahead of the connected gateways.
+        with hold_handshake_slot(timeout_seconds=None):
+            session.close()
     except NotFoundError:
         pass
     except Exception:
         logger.exception("Gateway %s could not be marked offline", session.gateway_id)
-    return FinishedSocketResponse()
 
 
-def _run_session(session: GatewaySession, websocket: Server) -> int:
+def _run_session(
+    session: GatewaySession, websocket: Server, end_handshake: Callable[[], None]
+) -> int:
     """Serve the connection until it ends, and return its close code.
 
     No exception may escape, because Flask would log the path, which holds a plug's secret.
@@ -119,6 +140,7 @@ def _run_session(session: GatewaySession, websocket: Server) -> int:
     try:
         with get_relay_listener().register_inbox(session.connection_id, inbox) as worker_channel:
             session.open(worker_channel)
+            end_handshake()
             threading.Thread(target=_read_frames, args=(websocket, inbox), daemon=True).start()
             _process_inbox(session, inbox)
     except (ConnectionClosed, OSError, NotFoundError):
@@ -129,8 +151,6 @@ def _run_session(session: GatewaySession, websocket: Server) -> int:
     except Exception:
         logger.exception("Connection of gateway %s failed", session.gateway_id)
         return CLOSE_INTERNAL_ERROR
-    finally:
-        db_session.close()
     return CLOSE_NORMAL
 
 
@@ -163,5 +183,3 @@ def _process_inbox(session: GatewaySession, inbox: Inbox) -> None:
             session.handle_frame(item)
         else:
             raise ValueError(f"more than {MAX_FRAMES_PER_WINDOW} frames in {RATE_WINDOW_SECONDS} s")
-        # An idle connection must hold neither a database connection nor stale rows.
-        db_session.close()
