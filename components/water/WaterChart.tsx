@@ -66,6 +66,8 @@ export function WaterChart({
     ...[...TICK_FRACTIONS, AXIS_END_FRACTION].map((fraction) => ({
       date: new Date(range.start + fraction * (range.end - range.start)),
       value: null,
+      // The chart ignores a tap whose nearest row has no value in any series.
+      markerValue: convertValue(min),
       isLabelled: fraction !== AXIS_END_FRACTION,
     })),
     // The chart has no vertical reference lines, so markers are the dots of an unstroked series.

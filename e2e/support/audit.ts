@@ -56,7 +56,7 @@ export function findScreenProblems() {
   return [
     ...new Set([
       ...listProblems(
-        `:is(${CONTROL_SELECTOR}):not([type="file"])`,
+        `:is(${CONTROL_SELECTOR}):not([type="file"], [role="presentation"], [role="none"])`,
         findControlProblem
       ),
       ...listProblems('[dir="auto"]:not(input, textarea)', findTextProblem),
