@@ -65,7 +65,7 @@ function ValueTile({
   return (
     <View
       accessible
-      className={`min-w-[30%] grow rounded-field px-2 py-1.5 bg-${status}Tint`}
+      className={`min-w-[22%] grow rounded-field px-2 py-1.5 bg-${status}Tint`}
     >
       <Text variant="captionStrong" color={status}>
         {t(`parameters.${parameter}`)}

@@ -5,6 +5,9 @@ import { StatusPill } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
 import { classifyFreeAmmonia, FREE_AMMONIA_COLORS } from '@/lib/rules/ammonia';
 
+/** Three decimals are shown, and a trace must not read as zero. */
+const MIN_SHOWN_MG_L = 0.001;
+
 /** The toxic share of the total ammonia above it. Null when pH or temperature is unknown. */
 export function FreeAmmoniaRow({
   freeAmmoniaMgL,
@@ -14,6 +17,10 @@ export function FreeAmmoniaRow({
   const { t } = useTranslation('water');
   const risk =
     freeAmmoniaMgL === null ? null : classifyFreeAmmonia(freeAmmoniaMgL);
+  const isTrace =
+    freeAmmoniaMgL !== null &&
+    freeAmmoniaMgL > 0 &&
+    freeAmmoniaMgL < MIN_SHOWN_MG_L;
   return (
     <View
       accessible
@@ -34,7 +41,13 @@ export function FreeAmmoniaRow({
         )}
       </View>
       {freeAmmoniaMgL !== null && (
-        <QuantityText quantity="concentration" value={freeAmmoniaMgL} />
+        <Text variant="heading">
+          {isTrace && '< '}
+          <QuantityText
+            quantity="concentration"
+            value={isTrace ? MIN_SHOWN_MG_L : freeAmmoniaMgL}
+          />
+        </Text>
       )}
     </View>
   );

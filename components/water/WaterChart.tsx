@@ -25,8 +25,9 @@ const HEIGHT = 176;
 const TICK_FRACTIONS = [0, 1 / 3, 2 / 3, 1];
 /** The axis runs on past the range, so that today's reading is not on the edge and can be tapped. */
 const AXIS_END_FRACTION = 1.05;
-/** A band lower than this share of the chart has no room for its label. */
-const MIN_LABELLED_BAND_SHARE = 0.17;
+/** The share of the plot that a band's label covers. */
+const LABEL_HEIGHT_SHARE = 0.17;
+const LABEL_WIDTH_SHARE = 0.25;
 
 /** A reading, a journal marker, or a position on the time axis. */
 type Row = {
@@ -83,6 +84,16 @@ export function WaterChart({
       point,
     })),
   ].sort((a, b) => a.date.getTime() - b.date.getTime());
+
+  /** A label sits in its band's top left corner, unless the line runs there. */
+  function hasRoomForLabel(from: number, to: number): boolean {
+    const labelBottom = to - LABEL_HEIGHT_SHARE * (max - min);
+    const labelEnd =
+      range.start + LABEL_WIDTH_SHARE * (range.end - range.start);
+    const isUnderLabel = ({ time, value }: ChartPoint) =>
+      time <= labelEnd && value >= labelBottom && value <= to;
+    return labelBottom >= from && !points.some(isUnderLabel);
+  }
 
   function selectNearestPoint(rowIndex: number) {
     const getDistance = ({ time }: ChartPoint) =>
@@ -160,10 +171,9 @@ export function WaterChart({
           y2: convertValue(to),
           color: colors[`${color}Tint`],
           opacity: 0.8,
-          label:
-            (to - from) / (max - min) >= MIN_LABELLED_BAND_SHARE
-              ? t(`common:status.${color}`)
-              : undefined,
+          label: hasRoomForLabel(from, to)
+            ? t(`common:status.${color}`)
+            : undefined,
           labelColor: colors[color],
           labelPosition: 'start',
         })

@@ -4,7 +4,7 @@ export function findScreenProblems() {
   const CONTROL_SELECTOR =
     'input, textarea, [tabindex="0"], [role="button"], [role="tab"], [role="radio"], [role="checkbox"], [role="switch"], [role="link"]';
   const UNFINISHED_TEXT_PATTERN =
-    /{{|\bundefined\b|\bNaN\b|\[object|^[a-z]+[A-Za-z]*([.:][a-z][A-Za-z]+)+$/;
+    /{{|\bundefined\b|\bNaN\b|\[object|^[a-z]\w*[.:][\w.]*[A-Z]\w*$/;
 
   const isShown = (element) =>
     element.checkVisibility() && !element.closest('[aria-hidden="true"]');

@@ -17,7 +17,7 @@
 {% block content %}
   <div class="listing">
     <figure class="card">
-      <div class="gallery" tabindex="0">
+      <div class="gallery" role="group" aria-label="{{ listing.name }}" tabindex="0">
         {% for image_path in image_paths %}
           <img class="photo" src="{{ image_path }}" alt="{{ listing.name }}, {{ variety }}"{% if not loop.first %} loading="lazy"{% endif %}>
         {% endfor %}
