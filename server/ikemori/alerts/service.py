@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from ikemori.alerts.models import Alert, AlertCause
 from ikemori.alerts.schemas import AlertChangedEvent, AlertResponse
@@ -13,6 +13,8 @@ from ikemori.core.realtime import emit_event_after_commit
 from ikemori.ponds.models import Pond
 
 MAX_LISTED_ALERTS = 200
+# Built once, because every control pass of every pond runs it.
+_SELECT_OPEN_ALERTS = select(Alert).filter_by(pond_id=bindparam("pond_id"), resolved_at=None)
 
 
 @dataclass(frozen=True)
@@ -30,8 +32,8 @@ def update_alerts(pond: Pond, conditions: Sequence[AlertCondition], now: datetim
 
     The caller serializes calls for one pond, and commits.
     """
-    statement = select(Alert).where(Alert.pond_id == pond.id, Alert.resolved_at.is_(None))
-    open_alerts = {(alert.cause, alert.source_id): alert for alert in db_session.scalars(statement)}
+    alerts = db_session.scalars(_SELECT_OPEN_ALERTS, {"pond_id": pond.id})
+    open_alerts = {(alert.cause, alert.source_id): alert for alert in alerts}
     states = {(item.cause, item.source_id): item.is_active for item in conditions}
     for key, alert in open_alerts.items():
         if states.get(key, False) is False:

@@ -12,8 +12,8 @@ from ikemori.core.errors import ApiError
 MAX_DATABASE_SESSIONS = 6
 # Handshakes share the database queue, so they slow down when connected gateways fill it.
 MAX_HANDSHAKES = 2
-# Below a gateway's connect timeout, so that no handshake runs for a peer that has left.
-HANDSHAKE_WAIT_TIMEOUT_SECONDS = 5
+# Below a controller's connect timeout of 30 s, so that no handshake runs for a peer that has left.
+HANDSHAKE_WAIT_TIMEOUT_SECONDS = 20
 
 
 class FifoSemaphore:

@@ -105,19 +105,30 @@ def _get_topup_remaining_l(state: PondState) -> float:
 def _track_low_power(device: Device, now: datetime) -> None:
     if device.channel in LIFE_SUPPORT_CHANNELS and safety.is_gateway_online(device.gateway, now):
         is_low = safety.is_drawing_no_power(device.is_on, device.power_w)
-        device.low_power_since = (device.low_power_since or now) if is_low else None
+        low_power_since = (device.low_power_since or now) if is_low else None
+        _set_changed_fields(device, low_power_since=low_power_since)
 
 
 def _is_pump_off(pump: Device, decision: Decision, now: datetime) -> bool:
     return decision.state == "off" or pump.is_on is False or safety.has_power_fault(pump, now)
 
 
+def _set_changed_fields(device: Device, **values: object) -> None:
+    """Skip equal values, because any assignment makes the next flush process the row."""
+    for field_name, value in values.items():
+        if getattr(device, field_name) != value:
+            setattr(device, field_name, value)
+
+
 def _record_decision(device: Device, decision: Decision, state: PondState) -> None:
-    device.reason = decision.reason
-    device.reason_until = decision.until
-    device.reason_price_limit = decision.price_limit
-    device.topup_lock = decision.topup_lock
-    device.last_scheduled_feed_at = decision.scheduled_at or device.last_scheduled_feed_at
+    _set_changed_fields(
+        device,
+        reason=decision.reason,
+        reason_until=decision.until,
+        reason_price_limit=decision.price_limit,
+        topup_lock=decision.topup_lock,
+        last_scheduled_feed_at=decision.scheduled_at or device.last_scheduled_feed_at,
+    )
     if decision.state == "off" or decision.starts_run:
         finish_open_run(device, state)
     if decision.starts_run:

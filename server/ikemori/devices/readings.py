@@ -81,8 +81,7 @@ def store_reading(
         "new_level_fault_at": reading.last_seen if reading.has_level_fault else None,
         "total_power_w": sum(powers) if powers else None,
     }
-    # One statement is atomic, so it needs no round trips for BEGIN and COMMIT.
-    with get_engine().connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+    with get_engine().begin() as connection:
         if connection.scalar(_STORE_READING, parameters) is None:
             raise NotFoundError("connection", connection_id)
 

@@ -6,6 +6,7 @@ from datetime import timedelta
 import httpx
 import pytest
 import time_machine
+from sqlalchemy import select
 from websocket import (
     WebSocketBadStatusException,
     WebSocketConnectionClosedException,
@@ -16,11 +17,23 @@ from dev.simulator.connection import SimulatedConnection
 from dev.simulator.controller import ControllerFirmware
 from dev.simulator.hardware import SimulatedPond
 from dev.simulator.shelly import ShellyFirmware
+from ikemori.core.database import db_session
+from ikemori.devices.pairing import release_pond_devices
+from ikemori.ponds.models import Pond
 from tests.support.equipment import add_pond, provision_controller
 from tests.support.live_server import connect_socket, run_gunicorn
 from tests.support.network import wait_until
 
 REPORT = '{"type": "report", "channels": {}}'
+
+
+@pytest.fixture(autouse=True)
+def unpair_gateways(app):
+    """Unpair under the pond lock, or emptying the tables can deadlock with a closing session."""
+    yield
+    with app.app_context():
+        release_pond_devices(db_session.scalars(select(Pond.id)).all())
+        db_session.commit()
 
 
 def pair_controller(keeper, channel):
