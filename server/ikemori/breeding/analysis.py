@@ -1,7 +1,4 @@
-"""Judges a pair of koi, and ranks the pairs of an account."""
-
-from collections import Counter
-from uuid import UUID
+"""Judges a pair of koi."""
 
 from ikemori.breeding import genetics
 from ikemori.breeding.schemas import (
@@ -22,12 +19,6 @@ NOTED_COEFFICIENT = 0.0625
 WARNED_COEFFICIENT = 0.125
 DISCOURAGED_COEFFICIENT = 0.25
 
-BEST_PAIR_COUNT = 5
-MAX_BEST_PAIRS_PER_KOI = 2
-VARIETY_POINTS: dict[NoteCode, int] = {"sameVariety": 3, "compatibleVarieties": 2, "mixedCross": 0}
-# Cousins (0.0625) lose 2 points.
-POINTS_PER_COEFFICIENT = -32
-
 
 def analyze_pair(stock: Stock, female: Breeder, male: Breeder) -> PairingAnalysis:
     varieties = (female.parent.variety, male.parent.variety)
@@ -38,7 +29,7 @@ def analyze_pair(stock: Stock, female: Breeder, male: Breeder) -> PairingAnalysi
     keys = (female.pedigree_key, male.pedigree_key)
     # Rounding removes float error at the thresholds.
     coefficient = round(stock.pedigree.calculate_inbreeding(*keys), 6)
-    variety_code = _classify_varieties(*varieties)
+    variety_code = classify_varieties(*varieties)
     maturity_notes = _list_maturity_notes("female", female.parent)
     maturity_notes += _list_maturity_notes("male", male.parent)
     return PairingAnalysis(
@@ -61,7 +52,7 @@ def analyze_pair(stock: Stock, female: Breeder, male: Breeder) -> PairingAnalysi
     )
 
 
-def _classify_varieties(female_variety: str, male_variety: str) -> NoteCode:
+def classify_varieties(female_variety: str, male_variety: str) -> NoteCode:
     if female_variety == male_variety != "other":
         return "sameVariety"
     if genetics.is_modelled_cross(female_variety, male_variety):
@@ -94,40 +85,3 @@ def _list_maturity_notes(role: ParentRole, parent: PairingParent) -> list[Pairin
     elif parent.length_cm < PREFERRED_LENGTH_CM:
         notes.append(PairingNote(code="small", level="warning", parent=role))
     return notes
-
-
-def rank_best_pairs(stock: Stock) -> list[PairingAnalysis]:
-    """Return the highest-scoring pairs. Ties keep the order in which the koi were registered."""
-    best_pairs: list[PairingAnalysis] = []
-    pair_counts: Counter[UUID] = Counter()
-    for _score, female, male in sorted(_score_pairs(stock), key=lambda pair: -pair[0]):
-        koi_ids = (female.parent.koi_id, male.parent.koi_id)
-        if all(pair_counts[koi_id] < MAX_BEST_PAIRS_PER_KOI for koi_id in koi_ids):
-            pair_counts.update(koi_ids)
-            best_pairs.append(analyze_pair(stock, female, male))
-        if len(best_pairs) == BEST_PAIR_COUNT:
-            break
-    return best_pairs
-
-
-def _score_pairs(stock: Stock) -> list[tuple[float, Breeder, Breeder]]:
-    """Score every pair whose inbreeding coefficient is below the warning."""
-    breeders = [(item, _score_maturity(item.parent)) for item in stock.breeders.values()]
-    females = [(item, points) for item, points in breeders if item.sex == "f"]
-    males = [(item, points) for item, points in breeders if item.sex == "m"]
-    scored_pairs = []
-    for female, female_points in females:
-        for male, male_points in males:
-            coefficient = stock.pedigree.calculate_inbreeding(
-                female.pedigree_key, male.pedigree_key
-            )
-            if coefficient < WARNED_COEFFICIENT:
-                variety_code = _classify_varieties(female.parent.variety, male.parent.variety)
-                score = VARIETY_POINTS[variety_code] + female_points + male_points
-                scored_pairs.append((score + POINTS_PER_COEFFICIENT * coefficient, female, male))
-    return scored_pairs
-
-
-def _score_maturity(parent: PairingParent) -> int:
-    is_old_enough = (parent.age_years or 0) >= PREFERRED_AGE_YEARS
-    return is_old_enough + ((parent.length_cm or 0) >= PREFERRED_LENGTH_CM)

@@ -6,8 +6,9 @@ from sqlalchemy import select
 from ikemori.accounts.models import Profile
 from ikemori.accounts.revisions import lock_profiles
 from ikemori.billing.credits import check_credit_balance, deduct_credit
-from ikemori.breeding.analysis import analyze_pair, rank_best_pairs
+from ikemori.breeding.analysis import analyze_pair
 from ikemori.breeding.models import PairingResult
+from ikemori.breeding.ranking import rank_best_pairs
 from ikemori.breeding.schemas import PairingAnalysis, PairingRequest, PairingResponse
 from ikemori.breeding.stock import Breeder, Stock, load_stock
 from ikemori.core.blocking import run_blocking
