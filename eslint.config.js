@@ -2,6 +2,8 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
+// Metro does not tree-shake, so these are imported by their subpaths.
+const BARREL_MODULES = ['@expo/vector-icons', 'date-fns', 'date-fns/locale'];
 const DEVELOPMENT_IMPORTS = ['@/dev/*', '@/testing/*', '@/e2e/*'];
 
 /** Forbids importing `patterns`, and all development code, from production `files`. */
@@ -13,7 +15,7 @@ function forbidImports(files, patterns) {
     rules: {
       'no-restricted-imports': [
         'error',
-        { paths: ['@expo/vector-icons'], patterns: [{ group }] },
+        { paths: BARREL_MODULES, patterns: [{ group }] },
       ],
       'no-restricted-globals': ['error', '__DEV__'],
       'no-console': 'error',

@@ -1,5 +1,6 @@
 /** Decides which files an export holds and what they are called. */
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import type { Profile } from '@/lib/api/types';
 import type {
   Photo,

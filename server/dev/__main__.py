@@ -56,7 +56,9 @@ def build_commands(settings: DevelopmentSettings) -> list[list[str]]:
 
 def run_processes(commands: list[list[str]]) -> None:
     """Run `commands` until one exits or this process is interrupted, then stop the others."""
-    signal.signal(signal.SIGTERM, signal.default_int_handler)
+    # A closed terminal sends SIGHUP, on which gunicorn would reload instead of stopping.
+    for signal_number in (signal.SIGTERM, signal.SIGHUP):
+        signal.signal(signal_number, signal.default_int_handler)
     processes = [subprocess.Popen([sys.executable, "-m", *command]) for command in commands]
     try:
         process_id, _status = os.wait()
