@@ -7,6 +7,15 @@ import { pressButton } from '@/testing/renderApp';
 
 // These throw on import without a phone.
 jest.mock('@react-native-community/datetimepicker', () => () => null);
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: () => null,
+  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
+}));
 jest.mock('@sentry/react-native', () => ({ captureException: jest.fn() }));
 
 test('the production entry shows the Ponds tab to a guest', async () => {
