@@ -108,6 +108,22 @@ test('a pond chip filters by that pond', async () => {
   expect(getListedNames()).toEqual(['Hana']);
 });
 
+test('many ponds share one chip, whose list filters by a pond', async () => {
+  const tanks = [1, 2, 3].map((number) =>
+    buildPond({ name: `Tank ${number}` })
+  );
+  const fry = tanks.map(({ id }) => buildKoi({ name: 'Fry', pondId: id }));
+  await renderList({
+    pond: [garden, quarantine, ...tanks],
+    koi: [hana, rene, ...fry],
+  });
+
+  await pressButton('Pond');
+  await pressButton(/Quarantine/, 'radio');
+
+  expect(getListedNames()).toEqual(['René']);
+});
+
 test('the stock row of a pond opens the list filtered by that pond', async () => {
   const records = { pond: [garden, quarantine], koi: [hana, rene] };
   await renderApp({

@@ -7,12 +7,16 @@ import type { KoiList } from '@/hooks/useKoiList';
 import { useVarietyName } from '@/hooks/useVarietyName';
 import { usePondFilterOptions, useVarietyFilterOptions } from './filterOptions';
 
+/** More ponds than this share one chip, which opens a searchable list. */
+const MAX_POND_CHIP_COUNT = 4;
+
 /** One tap selects a pond or the past koi. */
 export function KoiQuickFilters({ list }: { list: KoiList }) {
   const { t } = useTranslation('koi');
   const getVarietyName = useVarietyName();
   const pondOptions = usePondFilterOptions(list);
-  const [isVarietyOpen, setIsVarietyOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'pond' | 'variety'>();
+  const closeSheet = () => setOpenSheet(undefined);
   const { options, setOptions, currentKoi, pastKoi, pondCounts } = list;
   const { filter, showsPastKoi } = options;
 
@@ -32,7 +36,10 @@ export function KoiQuickFilters({ list }: { list: KoiList }) {
       onPress={() => selectGroup(null, true)}
     />
   );
-  const hasPondChips = pondOptions.length > 1 || filter.pondId !== null;
+  const hasPondMenu = pondOptions.length > MAX_POND_CHIP_COUNT;
+  const hasPondChips =
+    !hasPondMenu && (pondOptions.length > 1 || filter.pondId !== null);
+  const selectedPond = pondOptions.find(({ value }) => value === filter.pondId);
 
   return (
     <>
@@ -44,6 +51,14 @@ export function KoiQuickFilters({ list }: { list: KoiList }) {
           isSelected={!showsPastKoi && !filter.pondId}
           onPress={() => selectGroup(null)}
         />
+        {hasPondMenu && (
+          <Chip
+            hasMenu
+            label={selectedPond?.label ?? t('fields.pond')}
+            isSelected={selectedPond !== undefined}
+            onPress={() => setOpenSheet('pond')}
+          />
+        )}
         {hasPondChips &&
           pondOptions.map(({ value, label }) => (
             <Chip
@@ -61,15 +76,20 @@ export function KoiQuickFilters({ list }: { list: KoiList }) {
               : t('fields.variety')
           }
           isSelected={filter.variety !== null}
-          onPress={() => setIsVarietyOpen(true)}
+          onPress={() => setOpenSheet('variety')}
         />
         {!showsPastKoi && pastChip}
       </ChipRow>
-      {isVarietyOpen && (
-        <VarietyFilterSheet
-          list={list}
-          onClose={() => setIsVarietyOpen(false)}
-        />
+      <PickerSheet
+        isOpen={openSheet === 'pond'}
+        title={t('fields.pond')}
+        onClose={closeSheet}
+        options={pondOptions}
+        value={selectedPond?.value}
+        onChange={(pondId) => selectGroup(pondId)}
+      />
+      {openSheet === 'variety' && (
+        <VarietyFilterSheet list={list} onClose={closeSheet} />
       )}
     </>
   );
