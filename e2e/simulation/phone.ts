@@ -2,7 +2,7 @@
 import { callApi } from '@/e2e/support/accounts';
 import { ApiError } from '@/lib/api/errors';
 import { LocalStore } from '@/lib/sync/localStore';
-import { synchronize } from '@/lib/sync/synchronize';
+import { synchronizeStore } from '@/lib/sync/synchronize';
 import {
   createMemoryFiles,
   createMemoryKeyValueStorage,
@@ -78,7 +78,7 @@ export class Phone {
     });
     try {
       return await this.runUnlessCrashed(() =>
-        synchronize(this.store, transport)
+        synchronizeStore(this.store, transport)
       );
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;

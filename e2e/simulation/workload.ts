@@ -61,10 +61,12 @@ export class Workload {
       case 'editExclusiveField':
         return this.drawExclusiveEdit(phone);
       case 'editKoi':
-        return koiId ? [update('koi', koiId, this.drawKoiFields(phone))] : [];
+        return koiId
+          ? [buildUpdateWrite('koi', koiId, this.drawKoiFields(phone))]
+          : [];
       case 'archivePond': {
         const archivedAt = this.random.drawItem([TIME, null]);
-        return pondId ? [update('pond', pondId, { archivedAt })] : [];
+        return pondId ? [buildUpdateWrite('pond', pondId, { archivedAt })] : [];
       }
       case 'deleteRecord': {
         const recordType = this.random.drawWeighted(DELETION_WEIGHTS);
@@ -121,7 +123,7 @@ export class Workload {
     return [
       photo,
       { ...photo, action: 'upload', fields: {} },
-      update(ownerType, ownerId, { [photoField]: photo.recordId }),
+      buildUpdateWrite(ownerType, ownerId, { [photoField]: photo.recordId }),
     ];
   }
 
@@ -136,7 +138,7 @@ export class Workload {
     if (this.random.drawChance(0.7))
       return [this.create('measurement', { koiId, date: DAY, lengthCm: 42 })];
     return [
-      update('koi', koiId, { pondId }),
+      buildUpdateWrite('koi', koiId, { pondId }),
       this.create('historyEvent', { koiId, date: DAY, type: 'move', pondId }),
     ];
   }
@@ -146,7 +148,9 @@ export class Workload {
     const recordId = this.drawId(phone, recordType);
     const field = EXCLUSIVE_FIELDS[recordType]?.[phone.index];
     if (!recordId || !field) return [];
-    return [update(recordType, recordId, { [field]: this.drawValue() })];
+    return [
+      buildUpdateWrite(recordType, recordId, { [field]: this.drawValue() }),
+    ];
   }
 
   private drawKoiFields(phone: Phone): Fields {
@@ -162,7 +166,7 @@ export class Workload {
   }
 }
 
-function update(
+function buildUpdateWrite(
   recordType: WritableRecordType,
   recordId: string,
   fields: Fields

@@ -2,7 +2,7 @@
 import { INPUT_RANGES } from '@/lib/generated/inputRanges';
 import {
   calculateFishLength,
-  clamp,
+  clampValue,
   getDistance,
   rateReference,
   type Point,
@@ -66,8 +66,8 @@ export function createMarks(image: Size): Marks {
 
 function moveSelectedHandle(marks: Marks, origin: Point, offset: Point): Marks {
   const position = {
-    x: clamp(Math.round(origin.x + offset.x), 0, marks.image.width),
-    y: clamp(Math.round(origin.y + offset.y), 0, marks.image.height),
+    x: clampValue(Math.round(origin.x + offset.x), 0, marks.image.width),
+    y: clampValue(Math.round(origin.y + offset.y), 0, marks.image.height),
   };
   return {
     ...marks,

@@ -1,5 +1,5 @@
 /** Maps between the pixels of a zoomed image and the points of the frame that shows it. */
-import { clamp, type Point, type Size } from './photoMeasure';
+import { clampValue, type Point, type Size } from './photoMeasure';
 
 export const MAX_ZOOM = 8;
 
@@ -43,12 +43,12 @@ export function constrainViewport(
   viewport: Viewport,
   layout: Layout
 ): Viewport {
-  const zoom = clamp(viewport.zoom, 1, MAX_ZOOM);
+  const zoom = clampValue(viewport.zoom, 1, MAX_ZOOM);
   const scale = getScale(layout, zoom);
   function constrainAxis(position: number, side: keyof Size) {
     const length = layout.image[side];
     const margin = Math.min(layout.frame[side] / scale, length) / 2;
-    return clamp(position, margin, length - margin);
+    return clampValue(position, margin, length - margin);
   }
   const x = constrainAxis(viewport.center.x, 'width');
   const y = constrainAxis(viewport.center.y, 'height');
@@ -74,7 +74,7 @@ export function zoomViewport(
   focus: Point,
   layout: Layout
 ): Viewport {
-  const zoom = clamp(viewport.zoom * factor, 1, MAX_ZOOM);
+  const zoom = clampValue(viewport.zoom * factor, 1, MAX_ZOOM);
   const growth = zoom / viewport.zoom - 1;
   const offset = {
     x: (layout.frame.width / 2 - focus.x) * growth,

@@ -10,7 +10,7 @@ import type { Operation } from './operations';
 import { EMPTY_RECORD_STATE, useRecordStore } from './recordStore';
 import type { RecordChange } from './recordTypes';
 import { RetryScheduler } from './scheduler';
-import { synchronize } from './synchronize';
+import { synchronizeStore } from './synchronize';
 
 let current: { store: LocalStore; scheduler: RetryScheduler } | undefined;
 
@@ -28,7 +28,7 @@ export async function openAccount(accountId: string): Promise<void> {
   await store.load();
   const transport = createSyncTransport(accountId);
   const scheduler = new RetryScheduler(async () => {
-    await synchronize(store, transport).catch(reportUnexpectedError);
+    await synchronizeStore(store, transport).catch(reportUnexpectedError);
     if (current?.store === store) useRecordStore.setState({ hasPulled: true });
   });
   current = { store, scheduler };

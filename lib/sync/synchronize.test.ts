@@ -6,7 +6,7 @@ import {
 } from '@/testing/memoryStorage';
 import { LocalStore } from './localStore';
 import { RetryScheduler } from './scheduler';
-import { synchronize } from './synchronize';
+import { synchronizeStore } from './synchronize';
 
 const photoId = randomUUID();
 const UPLOAD = {
@@ -46,7 +46,9 @@ test('a response that is not ours leaves the operation queued', async () => {
   ]);
 
   await expect(
-    synchronize(store, { pushOperations: async () => ({ login: 'required' }) })
+    synchronizeStore(store, {
+      pushOperations: async () => ({ login: 'required' }),
+    })
   ).rejects.toMatchObject({ code: 'network' });
 
   expect(store.queue.operations).toEqual([
@@ -57,7 +59,7 @@ test('a response that is not ours leaves the operation queued', async () => {
 test('a refused upload fails and keeps the local file', async () => {
   const store = await createStore([UPLOAD]);
 
-  await synchronize(
+  await synchronizeStore(
     store,
     createTransport(() =>
       Promise.reject(new ApiError(413, 'imageTooLarge', ''))
@@ -73,7 +75,7 @@ test('a refused upload fails and keeps the local file', async () => {
 test('an acknowledged upload removes the local file', async () => {
   const store = await createStore([UPLOAD]);
 
-  await synchronize(
+  await synchronizeStore(
     store,
     createTransport(async () => ({ id: photoId, url: '/media/1' }))
   );

@@ -21,7 +21,7 @@ export interface SyncTransport {
  * Pushes, pulls and uploads until nothing sendable is left. Throws if the server cannot be reached;
  * the caller retries later, and never runs two calls at once.
  */
-export async function synchronize(
+export async function synchronizeStore(
   store: LocalStore,
   transport: SyncTransport
 ): Promise<void> {
