@@ -34,7 +34,7 @@ devices_group = AppGroup("devices", help="Manage pond controllers.")
     default=".",
     help="Where to write the pairing QR code.",
 )
-def provision(channels: tuple[Channel, ...], output_directory: Path) -> None:
+def provision_controller_command(channels: tuple[Channel, ...], output_directory: Path) -> None:
     """Create a controller's secret and pairing QR code. The secret is printed only once."""
     credentials = generate_credentials()
     provision_controller(credentials, channels)
