@@ -42,6 +42,11 @@ export class LocalStore {
     this.publishChanges([]);
   }
 
+  /** Returns the path of a file that `removeCache` removes with the records. */
+  getCachePath(fileName: string): string {
+    return `${this.getDirectory('records')}/${fileName}`;
+  }
+
   getPhotoPath(photoId: string): string {
     return `${this.getDirectory('photos')}/${photoId}.jpg`;
   }
