@@ -13,8 +13,7 @@ SMTP_TIMEOUT_SECONDS = 10
 def send_email(recipient: str, subject: str, body: str) -> None:
     """Send a plain-text message. Raises `OSError` if the SMTP server does not accept it."""
     settings = get_settings()
-    single_line_subject = " ".join(subject.split())
-    message = Message(single_line_subject, [recipient], body, sender=settings.smtp_sender)
+    message = Message(_sanitize_subject(subject), [recipient], body, sender=settings.smtp_sender)
     # Flask-Mail's own connection has no timeout and does not verify certificates.
     with _connect_to_smtp(settings) as connection:
         if settings.smtp_security == "starttls":
@@ -22,6 +21,14 @@ def send_email(recipient: str, subject: str, body: str) -> None:
         if settings.smtp_username and settings.smtp_password:
             connection.login(settings.smtp_username, settings.smtp_password.get_secret_value())
         connection.sendmail(settings.smtp_sender, [recipient], message.as_bytes())
+
+
+def _sanitize_subject(subject: str) -> str:
+    """Keep user text in `subject` from adding a header.
+
+    `=?` starts an RFC 2047 encoded word, which the email package decodes, line breaks included.
+    """
+    return " ".join(subject.split()).replace("=?", "= ?")
 
 
 def _connect_to_smtp(settings: Settings) -> smtplib.SMTP:
