@@ -13,6 +13,7 @@ Fault = Literal[
     "probeFault",
     "levelFault",
     "pumpStalled",
+    "relayTripped",
     "valveStuck",
     "leak",
     "configIgnored",
@@ -77,7 +78,8 @@ class Firmware:
         raise NotImplementedError
 
     def switch_relay(self, relay: Relay, is_on: bool) -> None:
-        relay.is_on = is_on or (relay.channel == "topup" and "valveStuck" in self.faults)
+        is_stuck_open = relay.channel == "topup" and "valveStuck" in self.faults
+        relay.is_on = is_stuck_open or (is_on and "relayTripped" not in self.faults)
 
     def measure_power(self, relay: Relay) -> float:
         if not relay.is_on or (relay.channel == "pump" and "pumpStalled" in self.faults):

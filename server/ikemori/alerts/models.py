@@ -72,7 +72,7 @@ class Alert(Base):
     at: Mapped[datetime]
     ack_at: Mapped[datetime | None]
     resolved_at: Mapped[datetime | None]
-    # Null once the push is delivered.
+    # Null once the push is delivered or the alert is acknowledged.
     next_delivery_at: Mapped[datetime | None]
 
     @property

@@ -81,6 +81,8 @@ def acknowledge_alert(owner_id: UUID, alert_id: UUID) -> Alert:
     if alert is None:
         raise NotFoundError("alert", alert_id)
     alert.ack_at = alert.ack_at or get_current_time()
+    # While the email keeps failing, each retry would notify the phone again.
+    alert.next_delivery_at = None
     _announce_alert(alert)
     db_session.commit()
     return alert

@@ -104,7 +104,9 @@ def _get_topup_remaining_l(state: PondState) -> float:
 
 def _track_low_power(device: Device, now: datetime) -> None:
     if device.channel in LIFE_SUPPORT_CHANNELS and safety.is_gateway_online(device.gateway, now):
-        is_low = safety.is_drawing_no_power(device.is_on, device.power_w)
+        # A relay with overload protection refuses the command and keeps reporting off.
+        is_tripped = device.commanded_state == "on" and device.is_on is False
+        is_low = is_tripped or safety.is_drawing_no_power(device.is_on, device.power_w)
         low_power_since = (device.low_power_since or now) if is_low else None
         _set_changed_fields(device, low_power_since=low_power_since)
 
@@ -154,8 +156,10 @@ def _send_command(device: Device, decision: Decision, now: datetime) -> None:
         expires_at=_get_expiry(device, decision, now),
     )
     if decision.starts_run or _is_command_needed(device, command, now):
+        # Repeating the closing command must not restart the time that a valve has to close.
+        if not (device.channel == "topup" and command.state == device.commanded_state == "off"):
+            device.commanded_at = now
         device.commanded_state = command.state
-        device.commanded_at = now
         device.commanded_until = command.expires_at
         send_after_commit(device.gateway, command)
 

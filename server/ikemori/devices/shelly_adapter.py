@@ -143,7 +143,9 @@ class ShellyAdapter:
             by_alias=True, exclude_unset=True
         )
         for name, values in components.items():
-            self._status[name] = values and (self._status.get(name) or {}) | values
+            # `values` is None for a removed component, and empty if only ignored keys changed.
+            previous_values = self._status.get(name) or {}
+            self._status[name] = None if values is None else previous_values | values
         return self._build_report() if components else None
 
     def _build_report(self) -> Report:

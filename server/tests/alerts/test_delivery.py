@@ -1,5 +1,6 @@
 from datetime import timedelta
 from typing import get_args
+from unittest.mock import Mock
 
 import pytest
 
@@ -58,17 +59,26 @@ def test_delivered_alert_is_not_sent_again(keeper, time_machine):
     assert len(deliver_alerts(keeper)) == 1
 
 
-def test_failed_delivery_is_retried(keeper, services, monkeypatch, time_machine):
-    def refuse_message(*_arguments):
-        raise OSError("SMTP is unavailable")
-
-    raise_alert(keeper)
+@pytest.fixture
+def undelivered_alert_id(keeper, services, monkeypatch, time_machine):
+    """An alert whose first delivery failed, and whose retry is due."""
+    alert_id = raise_alert(keeper)
     with monkeypatch.context() as patch:
-        patch.setattr(services.push_sender, "send", refuse_message)
+        patch.setattr(services.push_sender, "send", Mock(side_effect=OSError("SMTP is down")))
         assert deliver_alerts(keeper) == []
     time_machine.move_to(get_current_time() + timedelta(minutes=2))
+    return alert_id
 
+
+@pytest.mark.usefixtures("undelivered_alert_id")
+def test_failed_delivery_is_retried(keeper):
     assert len(deliver_alerts(keeper)) == 1
+
+
+def test_acknowledged_alert_is_not_retried(keeper, undelivered_alert_id):
+    keeper.client.post(f"/alerts/{undelivered_alert_id}/acknowledge")
+
+    assert deliver_alerts(keeper) == []
 
 
 def test_acknowledge_records_time(keeper):

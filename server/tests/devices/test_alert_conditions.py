@@ -56,6 +56,24 @@ def test_pump_without_power_alerts_after_2_minutes(rig, controller):
     assert rig.list_alert_causes() == ["pumpFault"]
 
 
+def test_pump_whose_relay_stays_off_alerts(rig):
+    plug = rig.add_plug("pump")
+    plug.firmware.faults.add("relayTripped")
+    plug.firmware.relay.is_on = False
+
+    rig.advance(minutes=3)
+
+    assert rig.list_alert_causes() == ["pumpFault"]
+
+
+def test_paused_pump_raises_no_alert(rig, controller):
+    rig.set_mode("pump", "off", pauseMinutes=3)
+
+    rig.advance(minutes=6)
+
+    assert rig.list_alerts() == []
+
+
 def test_silent_controller_raises_one_alert_after_5_minutes(rig, controller):
     rig.set_mode("heater", "auto")
     rig.update_device("topup", litresPerMinute=10)

@@ -49,6 +49,15 @@ def test_partial_status_keeps_other_values(adapter):
     assert report == {"tempC": 12.5, "channels": {"pump": {"isOn": True, "powerW": 3}}}
 
 
+def test_energy_counter_notification_keeps_output_and_power(adapter):
+    parse_notification(adapter, {"switch:0": METERED_SWITCH})
+    counter = {"id": 0, "aenergy": {"total": 12.5}}
+
+    report = parse_notification(adapter, {"switch:0": counter}, "NotifyStatus")
+
+    assert report == {"channels": {"pump": {"isOn": True, "powerW": 61.5}}}
+
+
 def test_unrelated_notification_is_ignored(adapter):
     assert parse_notification(adapter, {"wifi": {"rssi": -60}}, "NotifyStatus") is None
 

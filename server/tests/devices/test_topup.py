@@ -186,6 +186,16 @@ def test_valve_that_does_not_close_raises_alert(rig, controller):
     assert rig.list_alert_causes() == ["topupValveOpen"]
 
 
+def test_frequent_reports_do_not_hide_valve_that_does_not_close(rig, controller):
+    rig.set_water(level_pct=89)
+    controller.firmware.faults.add("valveStuck")
+
+    for level_pct in (92.1, 91.9, 92.1, 91.9):
+        rig.set_water(level_pct=level_pct)
+
+    assert rig.list_alert_causes() == ["topupValveOpen"]
+
+
 def test_switching_off_ends_run(rig, controller):
     rig.set_water(level_pct=85)
 
