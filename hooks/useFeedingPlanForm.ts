@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { clampValue } from '@/lib/format/numbers';
 import { INPUT_RANGES } from '@/lib/generated/inputRanges';
 import {
   calculateFeedingPlan,
@@ -25,7 +26,7 @@ import { useRecordsBy } from './useRecords';
 /** An estimate from count and length can lie outside the range that the API accepts. */
 function clampWeight(weightG: number): number {
   const { min, max } = INPUT_RANGES.totalWeightG;
-  return Math.min(Math.max(Math.round(weightG), min), max);
+  return clampValue(Math.round(weightG), min, max);
 }
 
 /** The pond's own temperature and koi come first; typed values fill in what it lacks. */

@@ -11,7 +11,7 @@ import {
   type PondEvent,
   type PondEventType,
 } from '@/lib/rules/journal';
-import { askConfirmation } from '@/lib/store/dialog';
+import { askDeleteConfirmation } from '@/lib/store/dialog';
 import { showToast } from '@/lib/store/toast';
 import { checkPondEditable } from '@/lib/sync/pondAccess';
 import { deleteRecord, updateRecord } from '@/lib/sync/writes';
@@ -22,7 +22,7 @@ type Schema = ReturnType<typeof createEventSchema>;
 
 /** Edits `event`, or adds an entry to `pondId` without one. A saved entry keeps its type. */
 export function useJournalEntryForm(pondId: string, event?: PondEvent) {
-  const { t } = useTranslation(['journal', 'common']);
+  const { t } = useTranslation('journal');
   const navigation = useNavigation();
   const formatter = useFormatter();
   const storedQuantity = event && EVENT_TYPES[event.type].quantity;
@@ -75,12 +75,9 @@ export function useJournalEntryForm(pondId: string, event?: PondEvent) {
   });
 
   async function deleteEntry(eventId: string) {
-    const isConfirmed = await askConfirmation({
-      icon: 'trash-can-outline',
+    const isConfirmed = await askDeleteConfirmation({
       title: t('form.deleteTitle'),
       message: t('form.deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteRecord('pondEvent', eventId);

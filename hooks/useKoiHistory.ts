@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildTimeline, type TimelineEntry } from '@/lib/rules/koiTimeline';
-import { askConfirmation } from '@/lib/store/dialog';
+import { askDeleteConfirmation } from '@/lib/store/dialog';
 import type { Koi } from '@/lib/sync/recordTypes';
 import { saveWrites, type Write } from '@/lib/sync/writes';
 import { useDiscardGuard } from './useDiscardGuard';
@@ -73,7 +73,7 @@ export function useEntryOpener(
 
 /** Guards the changes of an entry form, and closes it after a save or a confirmed deletion. */
 export function useEntryForm(hasChanges: boolean) {
-  const { t } = useTranslation(['koi', 'common']);
+  const { t } = useTranslation('koi');
   const navigation = useNavigation();
   const allowLeaving = useDiscardGuard(hasChanges);
 
@@ -84,12 +84,9 @@ export function useEntryForm(hasChanges: boolean) {
   }
 
   async function deleteEntry(writes: readonly Write[]): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      icon: 'trash-can-outline',
+    const isConfirmed = await askDeleteConfirmation({
       title: t('entry.deleteTitle'),
       message: t('entry.deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
     });
     if (isConfirmed) await saveEntry(writes);
   }

@@ -1,16 +1,13 @@
 import { subDays } from 'date-fns/subDays';
 import { useTranslation } from 'react-i18next';
-import {
-  formatEventTitle,
-  formatInterval,
-  formatWaterValues,
-  joinParts,
-} from '@/lib/journal/texts';
+import { joinParts } from '@/lib/format/text';
+import { formatEventTitle, formatInterval } from '@/lib/journal/texts';
 import { EVENT_TYPES } from '@/lib/rules/journal';
 import { calculateStocking } from '@/lib/rules/stocking';
 import { listWaterFindings } from '@/lib/rules/waterFindings';
 import { getReadingValues, getWorstStatus } from '@/lib/rules/waterStatus';
 import type { Pond } from '@/lib/sync/recordTypes';
+import { formatWaterValues } from '@/lib/water/texts';
 import { useFeedingToday } from './useFeedingToday';
 import { useFormatter } from './useFormatter';
 import { useNow } from './useNow';

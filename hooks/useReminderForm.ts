@@ -10,7 +10,7 @@ import {
   REMINDER_PRESETS,
   type ReminderType,
 } from '@/lib/rules/reminders';
-import { askConfirmation } from '@/lib/store/dialog';
+import { askDeleteConfirmation } from '@/lib/store/dialog';
 import { requestNotificationPermission } from '@/lib/store/notificationPermission';
 import { showToast } from '@/lib/store/toast';
 import { checkPondEditable } from '@/lib/sync/pondAccess';
@@ -40,7 +40,7 @@ export function useReminderForm({
   type,
   reminder,
 }: ReminderFormOptions) {
-  const { t } = useTranslation(['reminders', 'common']);
+  const { t } = useTranslation('reminders');
   const navigation = useNavigation();
   const formatter = useFormatter();
 
@@ -105,12 +105,10 @@ export function useReminderForm({
   );
 
   async function deleteReminder(reminderId: string) {
-    const isConfirmed = await askConfirmation({
+    const isConfirmed = await askDeleteConfirmation({
       icon: 'bell-remove-outline',
       title: t('form.deleteTitle'),
       message: t('form.deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteRecord('reminder', reminderId);

@@ -7,6 +7,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { App } from '@/app/App';
 import { queryClient } from '@/lib/api/queryClient';
 import { navigationRef } from '@/lib/navigation/navigationRef';
@@ -125,6 +126,13 @@ export async function pressButton(name, role = 'button') {
 export async function typeInto(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await flushUpdates();
+}
+
+/** Chooses `date` in the open date picker. */
+export async function pickDate(date) {
+  fireEvent(screen.getByTestId('date-picker'), 'pick', date);
+  // Android's own dialog has the confirming button.
+  await (Platform.OS === 'ios' ? pressButton('Done') : flushUpdates());
 }
 
 export function listRecords(recordType) {

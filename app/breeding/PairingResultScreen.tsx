@@ -5,7 +5,8 @@ import {
   PairingNotes,
   RelationWarning,
 } from '@/components/breeding/PairingNotes';
-import { ParentCard, ParentPair } from '@/components/breeding/ParentCard';
+import { ParentCard } from '@/components/breeding/ParentCard';
+import { ParentPair } from '@/components/breeding/ParentPair';
 import { Reasoning } from '@/components/breeding/Reasoning';
 import { IconButton } from '@/components/ui/IconButton';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
@@ -16,13 +17,13 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useDeletePairing, usePairings } from '@/hooks/usePairings';
 import type { Pairing } from '@/lib/api/services/pairings';
 import type { ScreenProps } from '@/lib/navigation/routes';
-import { askConfirmation } from '@/lib/store/dialog';
+import { askDeleteConfirmation } from '@/lib/store/dialog';
 
 export function PairingResultScreen({
   route,
   navigation,
 }: ScreenProps<'PairingResult'>) {
-  const { t } = useTranslation(['breeding', 'common']);
+  const { t } = useTranslation('breeding');
   const { formatDay } = useFormatter();
   const { pairingId } = route.params;
   const pairings = usePairings();
@@ -30,12 +31,9 @@ export function PairingResultScreen({
   const pairing = pairings.data?.find(({ id }) => id === pairingId);
 
   async function confirmDeletion() {
-    const isConfirmed = await askConfirmation({
-      icon: 'trash-can-outline',
+    const isConfirmed = await askDeleteConfirmation({
       title: t('delete.title'),
       message: t('delete.message'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deletion.mutateAsync();

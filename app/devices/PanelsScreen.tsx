@@ -14,7 +14,7 @@ import {
   selectDeviceContexts,
 } from '@/lib/devices/equipment';
 import type { Panel } from '@/lib/devices/types';
-import { askConfirmation } from '@/lib/store/dialog';
+import { askDeleteConfirmation } from '@/lib/store/dialog';
 
 export function PanelsScreen() {
   const { t } = useTranslation('devices');
@@ -64,12 +64,9 @@ function PanelSection({ panel }: { panel: Panel }) {
   const deletePanel = useDeletePanel();
 
   async function confirmDeletion() {
-    const isConfirmed = await askConfirmation({
-      icon: 'trash-can-outline',
+    const isConfirmed = await askDeleteConfirmation({
       title: t('panels.deleteTitle'),
       message: t('panels.deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
     });
     if (isConfirmed) await deletePanel(panel.id);
   }

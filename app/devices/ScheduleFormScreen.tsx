@@ -18,7 +18,7 @@ import { canFollowPrice, isLifeSupport } from '@/lib/devices/equipment';
 import { createScheduleSchema, getScheduleValues } from '@/lib/devices/forms';
 import type { DeviceContext } from '@/lib/devices/types';
 import type { ScreenProps } from '@/lib/navigation/routes';
-import { askConfirmation } from '@/lib/store/dialog';
+import { askDeleteConfirmation } from '@/lib/store/dialog';
 
 const ACTIONS = ['on', 'off'] as const;
 
@@ -60,12 +60,9 @@ function ScheduleForm({
   );
 
   async function confirmDeletion(id: string) {
-    const isConfirmed = await askConfirmation({
-      icon: 'trash-can-outline',
+    const isConfirmed = await askDeleteConfirmation({
       title: t('schedules.deleteTitle'),
       message: t('schedules.deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
     });
     if (isConfirmed) await deleteSchedule(id).then(closeForm);
   }

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { AddEntryButton } from '@/components/koi/history/AddEntryButton';
 import { TimelineRow } from '@/components/koi/history/TimelineRow';
 import { KoiGate } from '@/components/koi/KoiGate';
 import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, ScreenList } from '@/components/ui/Screen';
 import { useKoiAccess } from '@/hooks/useKoi';
@@ -60,26 +61,23 @@ function KoiHistory({
           />
         )}
         ListHeaderComponent={
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            className="-mx-1"
-            contentContainerClassName="gap-2 px-4 pb-4 pt-3"
-          >
-            <Chip
-              label={t('filter.all')}
-              isSelected={!kind}
-              onPress={() => setChosenKind(undefined)}
-            />
-            {kinds.map((name) => (
+          <View className="px-3 pb-4 pt-3">
+            <ChipRow>
               <Chip
-                key={name}
-                label={t(`history.filters.${name}`)}
-                isSelected={name === kind}
-                onPress={() => setChosenKind(name)}
+                label={t('filter.all')}
+                isSelected={!kind}
+                onPress={() => setChosenKind(undefined)}
               />
-            ))}
-          </ScrollView>
+              {kinds.map((name) => (
+                <Chip
+                  key={name}
+                  label={t(`history.filters.${name}`)}
+                  isSelected={name === kind}
+                  onPress={() => setChosenKind(name)}
+                />
+              ))}
+            </ChipRow>
+          </View>
         }
         ListEmptyComponent={
           <View className="px-3">

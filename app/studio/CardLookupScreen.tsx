@@ -9,7 +9,7 @@ import { useVarietyName } from '@/hooks/useVarietyName';
 import { hasErrorCode } from '@/lib/api/errors';
 import type { ScreenProps } from '@/lib/navigation/routes';
 
-/** Gives way to the keeper's own koi, and describes a card of anybody else. */
+/** Redirects to the keeper's own koi, and describes a card of anybody else. */
 export function CardLookupScreen({
   route,
   navigation,

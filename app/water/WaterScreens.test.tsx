@@ -1,15 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import {
   buildPond,
   buildWaterTest,
   getInstantDaysAgo,
 } from '@/testing/records';
 import {
-  flushUpdates,
   getCurrentRoute,
   listRecords,
+  pickDate,
   pressButton,
   renderApp,
   typeInto,
@@ -29,9 +28,7 @@ function renderScreen(route, { tests = [], params = {}, ...options } = {}) {
 
 async function pickTime(date) {
   await pressButton(/^Time of test/);
-  fireEvent(screen.getByTestId('date-picker'), 'pick', date);
-  // Android's own dialog has the confirming button.
-  await (Platform.OS === 'ios' ? pressButton('Done') : flushUpdates());
+  await pickDate(date);
 }
 
 describe('the form', () => {

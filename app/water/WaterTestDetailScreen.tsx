@@ -18,14 +18,14 @@ import { useOpenWaterTestForm } from '@/hooks/usePonds';
 import { useRecord } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/lib/navigation/routes';
 import { getWorstStatus } from '@/lib/rules/waterStatus';
-import { askConfirmation } from '@/lib/store/dialog';
+import { askDeleteConfirmation } from '@/lib/store/dialog';
 import { deleteRecord } from '@/lib/sync/writes';
 
 export function WaterTestDetailScreen({
   navigation,
   route,
 }: ScreenProps<'WaterTestDetail'>) {
-  const { t } = useTranslation(['water', 'common']);
+  const { t } = useTranslation('water');
   const formatter = useFormatter();
   const { testId } = route.params;
   const test = useRecord('waterTest', testId);
@@ -35,12 +35,9 @@ export function WaterTestDetailScreen({
   if (!test) return <MissingRecordScreen title={t('form.title')} />;
 
   async function deleteTest() {
-    const isConfirmed = await askConfirmation({
-      icon: 'trash-can-outline',
+    const isConfirmed = await askDeleteConfirmation({
       title: t('detail.deleteTitle'),
       message: t('detail.deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteRecord('waterTest', testId);

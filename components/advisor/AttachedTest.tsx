@@ -4,13 +4,13 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { LevelLabel } from '@/components/water/LevelLabel';
 import { useFormatter } from '@/hooks/useFormatter';
-import { WATER_QUANTITIES } from '@/lib/format/waterValues';
 import {
   classifyWaterValue,
   WATER_PARAMETERS,
   type DatedWaterValues,
   type WaterParameter,
 } from '@/lib/rules/waterStatus';
+import { PARAMETER_STYLES } from '@/lib/water/parameters';
 
 const TILE_PARAMETERS = WATER_PARAMETERS.filter(
   (parameter) => parameter !== 'tempC'
@@ -71,7 +71,7 @@ function ValueTile({
         {t(`parameters.${parameter}`)}
       </Text>
       <Text variant="bold" color={status}>
-        {splitQuantity(WATER_QUANTITIES[parameter], value).value}
+        {splitQuantity(PARAMETER_STYLES[parameter].quantity, value).value}
       </Text>
       <LevelLabel parameter={parameter} value={value} />
     </View>

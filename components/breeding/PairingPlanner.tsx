@@ -7,7 +7,7 @@ import { Section } from '@/components/ui/Section';
 import { useCurrentKoi } from '@/hooks/useKoi';
 import { useCreatePairing } from '@/hooks/usePairings';
 import { BestPairs } from './BestPairs';
-import { ParentPair } from './ParentCard';
+import { ParentPair } from './ParentPair';
 import { ParentPicker } from './ParentPicker';
 
 /** `initialKoiId` fills the slot of its sex. */

@@ -1,14 +1,13 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { KoiPortrait } from '@/components/koi/KoiPortrait';
 import { SexIcon } from '@/components/koi/SexIcon';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useKoi } from '@/hooks/useKoi';
 import { useVarietyName } from '@/hooks/useVarietyName';
 import type { PairingAnalysis } from '@/lib/api/services/pairings';
+import { joinParts } from '@/lib/format/text';
 
 type Parent = Pick<
   PairingAnalysis['female'],
@@ -59,23 +58,9 @@ export function ParentCard({
           <SexIcon sex={sex} />
         </View>
         <Text variant="small" color="textSecondary">
-          {[getVarietyName(parent.variety), length].filter(Boolean).join(' · ')}
+          {joinParts([getVarietyName(parent.variety), length])}
         </Text>
       </View>
     </Card>
-  );
-}
-
-/** Two parents side by side, joined by a heart. */
-export function ParentPair({ children }: { children: ReactNode }) {
-  return (
-    <View className="flex-row gap-3">
-      {children}
-      <View className="pointer-events-none absolute inset-x-0 top-9 items-center">
-        <View className="h-10 w-10 items-center justify-center rounded-full border-4 border-background bg-pinkTint">
-          <Icon name="heart" size={18} color="pink" />
-        </View>
-      </View>
-    </View>
   );
 }

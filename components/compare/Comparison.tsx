@@ -84,7 +84,7 @@ function ComparisonResults({
   const formatter = useFormatter();
   const plotted = compared.filter((series) => canPlotSeries(series, axis));
   const unmeasured = compared.filter(({ points }) => points.length === 0);
-  const ageless = compared.filter(
+  const withoutBirthYear = compared.filter(
     (series) => !plotted.includes(series) && !unmeasured.includes(series)
   );
   const joinNames = (list: readonly ComparedKoi[]) =>
@@ -98,10 +98,10 @@ function ComparisonResults({
           message={t('unmeasured', { names: joinNames(unmeasured) })}
         />
       )}
-      {ageless.length > 0 && (
+      {withoutBirthYear.length > 0 && (
         <Notice
           icon="calendar-question"
-          message={t('ageless', { names: joinNames(ageless) })}
+          message={t('ageless', { names: joinNames(withoutBirthYear) })}
         />
       )}
       <Section

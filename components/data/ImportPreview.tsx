@@ -4,7 +4,7 @@ import { ListCard } from '@/components/ui/Card';
 import { SelectField } from '@/components/ui/PickerSheet';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { WaterValueChips } from '@/components/water/WaterTestCard';
+import { WaterValueChips } from '@/components/water/WaterValueChips';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Schemas } from '@/lib/api/types';
 import type { OptionsProps } from './ImportChoices';

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLatestSize } from '@/hooks/useKoi';
 import { useVarietyName } from '@/hooks/useVarietyName';
+import { joinParts } from '@/lib/format/text';
 import {
   PARENT_FIELDS,
   type ParentRole,
@@ -167,7 +168,7 @@ function RelativeCard({
           numberOfLines={2}
           className={isCompact ? 'text-center' : ''}
         >
-          {details.filter(Boolean).join(' · ')}
+          {joinParts(details)}
         </Text>
       </View>
     </Card>

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLatestSize } from '@/hooks/useKoi';
 import { useVarietyName } from '@/hooks/useVarietyName';
+import { joinParts } from '@/lib/format/text';
 import type { Koi } from '@/lib/sync/recordTypes';
 
 export function RootNode({ koi, onPress }: { koi: Koi; onPress(): void }) {
@@ -36,7 +37,7 @@ export function RootNode({ koi, onPress }: { koi: Koi; onPress(): void }) {
         </View>
         <Text>{getVarietyName(koi.variety)}</Text>
         <Text variant="small" color="textSecondary">
-          {details.filter(Boolean).join(' · ')}
+          {joinParts(details)}
         </Text>
       </View>
     </Pressable>

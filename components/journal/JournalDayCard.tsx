@@ -9,7 +9,7 @@ import { StatusPill } from '@/components/ui/StatusPill';
 import { SyncMark } from '@/components/ui/SyncMark';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
-import { formatEventTitle, formatWaterValues } from '@/lib/journal/texts';
+import { formatEventTitle } from '@/lib/journal/texts';
 import {
   getEntryDate,
   isWaterTest,
@@ -17,6 +17,7 @@ import {
   type JournalEntry,
 } from '@/lib/rules/journal';
 import { getWorstStatus } from '@/lib/rules/waterStatus';
+import { formatWaterValues } from '@/lib/water/texts';
 import { EVENT_ICONS } from './eventIcons';
 
 export function JournalDayCard({ day }: { day: JournalDay }) {

@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
-import { Notice } from '@/components/ui/Notice';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { useKoi, useKoiAccess, type KoiAccess } from '@/hooks/useKoi';
-import { openUpgradeSheet } from '@/lib/store/upgrade';
 import type { Koi } from '@/lib/sync/recordTypes';
+import { ReadOnlyNotice } from './ReadOnlyNotice';
 
 interface KoiGateProps {
   koiId: string;
@@ -40,26 +37,5 @@ function AccessGate({
         <ReadOnlyNotice access={access} />
       </ScreenScroll>
     </Screen>
-  );
-}
-
-export function ReadOnlyNotice({ access }: { access: KoiAccess }) {
-  const { t } = useTranslation('koi');
-  if (access === 'editable') return null;
-  const text = {
-    title: t(`readOnly.${access}.title`),
-    message: t(`readOnly.${access}.message`),
-  };
-  if (access === 'transferred')
-    return <Notice icon="swap-horizontal" hue="slate" {...text} />;
-  return (
-    <Notice icon="lock-outline" hue="amber" {...text}>
-      <Button
-        isCompact
-        variant="outline"
-        label={t('readOnly.upgrade')}
-        onPress={() => openUpgradeSheet('readOnly')}
-      />
-    </Notice>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { PickerOption } from '@/components/ui/PickerSheet';
 import { useRecords } from '@/hooks/useRecords';
 import { useVarietyName } from '@/hooks/useVarietyName';
+import { joinParts } from '@/lib/format/text';
 import { VARIETIES } from '@/lib/generated/varieties';
 import { getVarietySearchText } from '@/lib/rules/varieties';
 import type { Koi } from '@/lib/sync/recordTypes';
@@ -47,9 +48,7 @@ export function useKoiOptions(koiList: readonly Koi[]): PickerOption<string>[] {
       koiList.map((koi) => ({
         value: koi.id,
         label: koi.name,
-        description: [getVarietyName(koi.variety), koi.birthYear]
-          .filter(Boolean)
-          .join(' · '),
+        description: joinParts([getVarietyName(koi.variety), koi.birthYear]),
         keywords: [getVarietySearchText(koi.variety)],
         leading: <KoiPortrait koi={koi} className="h-11 w-11 rounded-field" />,
       })),

@@ -4,7 +4,7 @@ import { ImageLabel } from '@/components/ui/ImageLabel';
 import { Notice } from '@/components/ui/Notice';
 import type { PhotoMeasure } from '@/hooks/usePhotoMeasure';
 import { getLineLengthPx } from '@/lib/rules/photoMarks';
-import { MIN_REFERENCE_PX, rateReference } from '@/lib/rules/photoMeasure';
+import { MIN_REFERENCE_PX, classifyReference } from '@/lib/rules/photoMeasure';
 
 type MeasureHintProps = Pick<PhotoMeasure, 'marks' | 'result'>;
 
@@ -42,7 +42,7 @@ function HintContent({ marks, result: { problem } }: MeasureHintProps) {
       />
     );
   return (
-    rateReference(refPx) === 'imprecise' && (
+    classifyReference(refPx) === 'imprecise' && (
       <Notice hue="amber" icon="alert" message={t('imprecise')} />
     )
   );

@@ -6,9 +6,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { usePermissionPrompt } from '@/hooks/usePermissionPrompt';
 import { getServices } from '@/lib/services/registry';
+import type { Coordinates } from '@/lib/services/types';
 import { showToast } from '@/lib/store/toast';
-
-export type Coordinates = { lat: number; lng: number };
 
 interface LocationFieldProps {
   value: Coordinates | null;

@@ -12,9 +12,10 @@ import type { Formatter } from '@/lib/format/formatter';
 import { pickChangedFields } from '@/lib/forms/changedFields';
 import { createNameSchema, createNumberSchema } from '@/lib/forms/schemas';
 import { INPUT_RANGES } from '@/lib/generated/inputRanges';
+import type { Coordinates } from '@/lib/services/types';
 import type { Pond } from '@/lib/sync/recordTypes';
 import { createRecord, updateRecord } from '@/lib/sync/writes';
-import { LocationField, type Coordinates } from './LocationField';
+import { LocationField } from './LocationField';
 
 const NO_LOCATION = { lat: null, lng: null };
 

@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { usePondHeadline } from '@/hooks/usePondHeadline';
 import { useOpenWaterTestForm } from '@/hooks/usePonds';
+import { joinParts } from '@/lib/format/text';
 import { STATUS_ICONS } from '@/lib/theme/icons';
 
 /** The pond's status, which opens the latest test, above the rows in `children`. */
@@ -44,7 +45,7 @@ export function PondStatusTile({
               : headline}
           </Text>
           <Text variant="small" color={status}>
-            {[testAge, rangeSummary].filter(Boolean).join(' · ')}
+            {joinParts([testAge, rangeSummary])}
           </Text>
         </View>
         <Icon name="chevron-right" size={22} color={status} />

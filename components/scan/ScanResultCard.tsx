@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useVarietyName } from '@/hooks/useVarietyName';
 import type { ScannedFish } from '@/lib/api/services/advisor';
+import { joinParts } from '@/lib/format/text';
 
 const MIN_HIGH_CONFIDENCE = 0.7;
 
@@ -43,7 +44,7 @@ export function ScanResultCard({ fish }: { fish: ScannedFish }) {
         <View className="flex-1 gap-0.5">
           <Text role="heading" variant="heading">
             {fish.isKoi
-              ? [getVarietyName(fish.variety), ...traitNames].join(' · ')
+              ? joinParts([getVarietyName(fish.variety), ...traitNames])
               : t('result.notKoi')}
           </Text>
           <Text variant="small" color="textSecondary">

@@ -9,6 +9,7 @@ import { Text, type TextProps } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useVarietyName } from '@/hooks/useVarietyName';
 import type { StudioCard } from '@/lib/api/services/studioCards';
+import { joinParts } from '@/lib/format/text';
 import { PALETTES } from '@/lib/theme/tokens';
 
 const QR_SIZE = 112;
@@ -93,7 +94,7 @@ function CardDetails({ card }: { card: CardValues }) {
         {card.name}
       </CardText>
       <CardText color="textSecondary">
-        {[getVarietyName(card.variety), sex].filter(Boolean).join(' · ')}
+        {joinParts([getVarietyName(card.variety), sex])}
       </CardText>
       <View className="flex-row flex-wrap gap-x-5">
         {card.lengthCm !== null && (

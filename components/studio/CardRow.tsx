@@ -7,6 +7,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useVarietyName } from '@/hooks/useVarietyName';
 import { getPrivateImageSource } from '@/lib/api/images';
 import type { StudioCard } from '@/lib/api/services/studioCards';
+import { joinParts } from '@/lib/format/text';
 
 export function CardRow({
   card,
@@ -38,7 +39,7 @@ export function CardRow({
         </Bowl>
       }
       title={card.name}
-      subtitle={`${facts.filter(Boolean).join(' · ')}\n${details.join(' · ')}`}
+      subtitle={`${joinParts(facts)}\n${joinParts(details)}`}
       onPress={onPress}
     />
   );

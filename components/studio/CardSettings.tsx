@@ -9,24 +9,21 @@ import {
   useSetCardVisibility,
 } from '@/hooks/useStudioCards';
 import type { StudioCard } from '@/lib/api/services/studioCards';
-import { askConfirmation } from '@/lib/store/dialog';
+import { askDeleteConfirmation } from '@/lib/store/dialog';
 import { showErrorToast } from '@/lib/store/toast';
 
 export function CardSettings({ card }: { card: StudioCard }) {
-  const { t } = useTranslation(['studio', 'common']);
+  const { t } = useTranslation('studio');
   const navigation = useNavigation();
   const visibility = useSetCardVisibility(card.id);
   const deletion = useDeleteStudioCard(card.id);
 
   async function confirmDeletion() {
-    const isConfirmed = await askConfirmation({
-      icon: 'trash-can-outline',
+    const isConfirmed = await askDeleteConfirmation({
       title: t('delete.title'),
       message: t(
         card.isTransferred ? 'delete.transferredMessage' : 'delete.message'
       ),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deletion.mutateAsync();

@@ -9,7 +9,7 @@ interface ChipGroupProps<Value> {
 }
 
 /** A single choice among wrapping chips, for more options than segments can hold. */
-export function ChipGroup<Value extends string>({
+export function ChipGroup<Value extends string | null>({
   options,
   value,
   onChange,

@@ -4,12 +4,12 @@ import { Card } from '@/components/ui/Card';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
-import { WATER_QUANTITIES } from '@/lib/format/waterValues';
 import type {
   FindingWithSteps,
   WaterAssessment,
 } from '@/lib/rules/waterFindings';
 import type { WaterTest } from '@/lib/sync/recordTypes';
+import { PARAMETER_STYLES } from '@/lib/water/parameters';
 import { FindingStepRow } from './FindingStepRow';
 
 interface FindingCardProps {
@@ -25,7 +25,7 @@ export function FindingCard({ finding, assessment, test }: FindingCardProps) {
   const { pH, tempC } = assessment.readings;
   // A finding's text names only the values that its own rule requires.
   const explanation = t(`explanation.${type}`, {
-    value: formatQuantity(WATER_QUANTITIES[parameter], reading.value),
+    value: formatQuantity(PARAMETER_STYLES[parameter].quantity, reading.value),
     freeAmmonia: formatQuantity(
       'concentration',
       assessment.freeAmmoniaMgL ?? NaN

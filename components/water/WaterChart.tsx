@@ -86,7 +86,7 @@ export function WaterChart({
   ].sort((a, b) => a.date.getTime() - b.date.getTime());
 
   /** A label sits in its band's top left corner, unless the line runs there. */
-  function hasRoomForLabel(from: number, to: number): boolean {
+  function canFitLabel(from: number, to: number): boolean {
     const labelBottom = to - LABEL_HEIGHT_SHARE * (max - min);
     const labelEnd =
       range.start + LABEL_WIDTH_SHARE * (range.end - range.start);
@@ -171,7 +171,7 @@ export function WaterChart({
           y2: convertValue(to),
           color: colors[`${color}Tint`],
           opacity: 0.8,
-          label: hasRoomForLabel(from, to)
+          label: canFitLabel(from, to)
             ? t(`common:status.${color}`)
             : undefined,
           labelColor: colors[color],

@@ -21,8 +21,8 @@ import {
 } from '@/lib/water/testForm';
 import { LevelLabel } from './LevelLabel';
 
-/** Below this width the row has no room for its icon and its aim. */
-const ROOMY_WIDTH = 360;
+/** Below this width the row omits its icon and its target range. */
+const MIN_WIDE_LAYOUT_WIDTH = 360;
 /** Text that more typing can still turn into a number. */
 const UNFINISHED_NUMBER_PATTERN = /^-?[.,]?$/;
 
@@ -50,7 +50,7 @@ export function WaterValueField({
   } = useController({ control, name: parameter });
   const [isFocused, setIsFocused] = useState(false);
   const { icon, hue, quantity } = PARAMETER_STYLES[parameter];
-  const isRoomy = width / fontScale >= ROOMY_WIDTH;
+  const isWideLayout = width / fontScale >= MIN_WIDE_LAYOUT_WIDTH;
 
   const result = createParameterSchema(formatter, parameter).safeParse(text);
   const value = result.data ?? null;
@@ -63,7 +63,7 @@ export function WaterValueField({
     (isUnfinished ? undefined : result.error?.issues[0]?.message);
   const valueAsPpm = findHardnessAsPpm(formatter, parameter, text);
 
-  function chooseBorder(): string {
+  function getBorderClasses(): string {
     if (error) return 'border-2 border-red';
     if (isFocused) return `border-2 border-${status ?? 'link'}`;
     return status
@@ -74,7 +74,7 @@ export function WaterValueField({
   return (
     <View className="gap-1.5 py-1.5 pl-3 pr-2">
       <View className="flex-row items-center gap-2">
-        {isRoomy && <IconCircle name={icon} hue={hue} size={32} />}
+        {isWideLayout && <IconCircle name={icon} hue={hue} size={32} />}
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-1">
           <View>
             <Text variant="strong">{t(`parameters.${parameter}`)}</Text>
@@ -89,15 +89,15 @@ export function WaterValueField({
           {value !== null && (
             <View aria-live="polite" className="max-w-full items-end">
               <LevelLabel parameter={parameter} value={value} isShort />
-              {status !== 'green' && isRoomy && (
-                <Aim parameter={parameter} value={value} />
+              {status !== 'green' && isWideLayout && (
+                <TargetRange parameter={parameter} value={value} />
               )}
             </View>
           )}
         </View>
         <View
           testID={`${parameter}-field`}
-          className={`min-h-11 flex-row items-center rounded-field px-2 ${chooseBorder()} ${status ? `bg-${status}Tint` : 'bg-surface'}`}
+          className={`min-h-11 flex-row items-center rounded-field px-2 ${getBorderClasses()} ${status ? `bg-${status}Tint` : 'bg-surface'}`}
           style={{ width: 100 * Math.min(fontScale, 1.4) }}
         >
           <TextInput
@@ -147,7 +147,7 @@ export function WaterValueField({
   );
 }
 
-function Aim({
+function TargetRange({
   parameter,
   value,
 }: {
@@ -160,7 +160,7 @@ function Aim({
   const formatLimit = (limit: number) =>
     formatter.splitQuantity(PARAMETER_STYLES[parameter].quantity, limit).value;
 
-  function describeAim(): string {
+  function describeRange(): string {
     if (getWaterLevel(parameter, value) === 'cold')
       return t('form.normalInWinter');
     if (range.min === null)
@@ -175,7 +175,7 @@ function Aim({
 
   return (
     <Text variant="caption" color="textSecondary">
-      {describeAim()}
+      {describeRange()}
     </Text>
   );
 }

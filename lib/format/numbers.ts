@@ -38,6 +38,10 @@ export function roundTo(value: number, fractionDigits: number): number {
   return Math.round(value * factor) / factor + 0;
 }
 
+export function clampValue(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max);
+}
+
 export interface NumberFormatOptions {
   minDigits?: number;
   maxDigits?: number;

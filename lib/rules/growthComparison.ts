@@ -65,7 +65,7 @@ function listSteps(first: number, last: number, step: number): number[] {
   return Array.from({ length }, (_item, index) => first + index * step);
 }
 
-function thinTicks(ticks: readonly number[]): number[] {
+function downsampleTicks(ticks: readonly number[]): number[] {
   const step = Math.ceil(ticks.length / MAX_TICK_COUNT);
   return ticks.filter((_tick, index) => index % step === 0);
 }
@@ -92,13 +92,13 @@ export function listAxisTicks(
     .map((year) => new Date(year, 0).getTime())
     .filter(isInRange);
   if (yearStarts.length >= 2)
-    return { unit: 'year', values: thinTicks(yearStarts) };
+    return { unit: 'year', values: downsampleTicks(yearStarts) };
   const monthStarts = years
     .flatMap((year) =>
       listSteps(0, 11, 1).map((month) => new Date(year, month).getTime())
     )
     .filter(isInRange);
   if (monthStarts.length >= 2)
-    return { unit: 'month', values: thinTicks(monthStarts) };
+    return { unit: 'month', values: downsampleTicks(monthStarts) };
   return { unit: 'day', values: [...new Set([min, max])] };
 }

@@ -1,10 +1,10 @@
 /** The four handles of a photo measurement. Their positions are image pixels. */
+import { clampValue } from '@/lib/format/numbers';
 import { INPUT_RANGES } from '@/lib/generated/inputRanges';
 import {
   calculateFishLength,
-  clampValue,
   getDistance,
-  rateReference,
+  classifyReference,
   type Point,
   type Size,
 } from './photoMeasure';
@@ -112,7 +112,7 @@ export function evaluateMarks(
 ): { lengthCm: number; problem?: never } | { problem: MeasureProblem } {
   const refPx = getLineLengthPx(marks, 'reference');
   if (!marks.isMoved.reference) return { problem: 'referenceNotMarked' };
-  if (rateReference(refPx) === 'tooShort')
+  if (classifyReference(refPx) === 'tooShort')
     return { problem: 'referenceTooShort' };
   if (refCm === null) return { problem: 'referenceLengthMissing' };
   if (!marks.isMoved.fish) return { problem: 'fishNotMarked' };

@@ -1,4 +1,4 @@
-import { calculateFishLength, rateReference } from './photoMeasure';
+import { calculateFishLength, classifyReference } from './photoMeasure';
 
 test.each([
   [{ fishPx: 420, refPx: 100, refCm: 10 }, 42],
@@ -16,5 +16,5 @@ test.each([
   [99, 'imprecise'],
   [100, 'precise'],
 ])('a reference of %d px is %s', (refPx, expected) => {
-  expect(rateReference(refPx)).toBe(expected);
+  expect(classifyReference(refPx)).toBe(expected);
 });

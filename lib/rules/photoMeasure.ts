@@ -36,11 +36,11 @@ export function calculateFishLength({
   refPx,
   refCm,
 }: MarkedLengths): number | null {
-  if (rateReference(refPx) === 'tooShort') return null;
+  if (classifyReference(refPx) === 'tooShort') return null;
   return roundTo((fishPx / refPx) * refCm, 1);
 }
 
-export function rateReference(
+export function classifyReference(
   refPx: number
 ): 'tooShort' | 'imprecise' | 'precise' {
   if (refPx < MIN_REFERENCE_PX) return 'tooShort';
@@ -49,8 +49,4 @@ export function rateReference(
 
 export function getDistance(first: Point, second: Point): number {
   return Math.hypot(second.x - first.x, second.y - first.y);
-}
-
-export function clampValue(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
 }

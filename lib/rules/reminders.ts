@@ -101,11 +101,11 @@ export function listOccurrences<Item extends Schedule>(
     index < maxCount && occurrences.length < maxCount;
     index++
   ) {
-    const round = reminders.flatMap((reminder) => {
+    const batch = reminders.flatMap((reminder) => {
       const at = getOccurrence(reminder, index, now);
       return at ? [{ reminder, at }] : [];
     });
-    occurrences.push(...round.sort((first, second) => +first.at - +second.at));
+    occurrences.push(...batch.sort((first, second) => +first.at - +second.at));
   }
   return occurrences.slice(0, maxCount);
 }

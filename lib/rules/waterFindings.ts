@@ -140,7 +140,7 @@ function listSteps(
   const isRed = severity === 'red';
   const aerate: FindingStep = { type: 'aerate' };
   const changeWater = getWaterChangeStep(readings, volumeL);
-  const feedLess = getFeedingStep(readings, 'halveFeeding');
+  const limitFeeding = getFeedingStep(readings, 'halveFeeding');
   const reduceStock: FindingStep[] =
     stocking && stocking.level !== 'normal' ? [{ type: 'reduceStock' }] : [];
 
@@ -151,7 +151,7 @@ function listSteps(
         ...(readings.pH && readings.tempC
           ? []
           : [{ type: 'measurePhAndTemp' } as const]),
-        feedLess,
+        limitFeeding,
         ...(isRed ? [aerate, { type: 'bindAmmonia' } as const] : []),
         changeWater,
         { type: 'checkFilter' },
@@ -161,7 +161,7 @@ function listSteps(
     case 'nitriteWarm':
     case 'nitriteHigh':
       return [
-        feedLess,
+        limitFeeding,
         aerate,
         changeWater,
         ...(isRed ? [getSaltStep(volumeL)] : []),
@@ -181,9 +181,13 @@ function listSteps(
         ...(isRed ? [changeWater] : []),
       ];
     case 'tempHigh':
-      return [aerate, { type: 'shade' }, ...(isRed ? [feedLess] : [])];
+      return [aerate, { type: 'shade' }, ...(isRed ? [limitFeeding] : [])];
     case 'tempFreezing':
-      return [{ type: 'keepIceHole' }, feedLess, { type: 'leaveUndisturbed' }];
+      return [
+        { type: 'keepIceHole' },
+        limitFeeding,
+        { type: 'leaveUndisturbed' },
+      ];
     case 'tempCold':
       return [
         getFeedingStep(readings, 'feedWheatgerm'),

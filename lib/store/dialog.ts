@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { i18n } from '@/lib/i18n';
 import type { IconName } from '@/lib/theme/icons';
 
 export interface DialogOptions {
@@ -27,5 +28,17 @@ export function askConfirmation(options: DialogOptions): Promise<boolean> {
       resolve(isConfirmed);
     }
     useDialogStore.setState({ dialog: { ...options, answer } });
+  });
+}
+
+/** Shows the destructive dialog, whose button says "Delete" unless `confirmLabel` is given. */
+export function askDeleteConfirmation(
+  options: Pick<DialogOptions, 'title' | 'message'> & Partial<DialogOptions>
+): Promise<boolean> {
+  return askConfirmation({
+    icon: 'trash-can-outline',
+    confirmLabel: i18n.t('actions.delete'),
+    isDestructive: true,
+    ...options,
   });
 }

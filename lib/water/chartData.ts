@@ -26,7 +26,7 @@ export function listTestsSince<Test extends DatedWaterValues>(
   return endIndex === -1 ? tests : tests.slice(0, endIndex);
 }
 
-/** Returns the points oldest first. A long series keeps the lowest and highest of each stretch. */
+/** Returns the points oldest first. A long series keeps the lowest and highest of each bucket. */
 export function listChartPoints(
   tests: readonly DatedWaterValues[],
   parameter: WaterParameter
@@ -38,13 +38,13 @@ export function listChartPoints(
     .reverse();
   if (points.length <= MAX_POINT_COUNT) return points;
 
-  const stretchLength = Math.ceil((2 * points.length) / MAX_POINT_COUNT);
+  const bucketLength = Math.ceil((2 * points.length) / MAX_POINT_COUNT);
   const keptPoints = new Set([points[0], points.at(-1)]);
-  for (let index = 0; index < points.length; index += stretchLength) {
-    const stretch = points
-      .slice(index, index + stretchLength)
+  for (let index = 0; index < points.length; index += bucketLength) {
+    const bucket = points
+      .slice(index, index + bucketLength)
       .sort((a, b) => a.value - b.value);
-    keptPoints.add(stretch[0]).add(stretch.at(-1));
+    keptPoints.add(bucket[0]).add(bucket.at(-1));
   }
   return points.filter((point) => keptPoints.has(point));
 }

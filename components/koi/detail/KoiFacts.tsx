@@ -6,6 +6,7 @@ import { Section } from '@/components/ui/Section';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecord, useRecordsBy } from '@/hooks/useRecords';
 import { useVarietyName } from '@/hooks/useVarietyName';
+import { joinParts } from '@/lib/format/text';
 import { getPondStays, type PondStay } from '@/lib/rules/pondStays';
 import { getVariety } from '@/lib/rules/varieties';
 import type { Koi } from '@/lib/sync/recordTypes';
@@ -32,12 +33,12 @@ export function KoiFacts({ koi }: { koi: Koi }) {
       <ListCard>
         <ListRow
           icon="fish"
-          title={[
+          title={joinParts([
             varietyName,
             ...koi.traits.map((trait) => t(`traits.${trait}`)),
-          ].join(' · ')}
+          ])}
           subtitle={
-            id === 'other' ? t('fields.variety') : varietyDetails.join(' · ')
+            id === 'other' ? t('fields.variety') : joinParts(varietyDetails)
           }
         />
         {koi.breeder ? (

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KoiStatusLabel } from '@/components/koi/KoiStatusLabel';
-import { FullPhoto, PhotoPager } from '@/components/koi/photos/PhotoPager';
+import { FullPhoto } from '@/components/koi/photos/FullPhoto';
+import { PhotoPager } from '@/components/koi/photos/PhotoPager';
 import { Bowl, Ripples } from '@/components/ui/Bowl';
 import { ImageLabel } from '@/components/ui/ImageLabel';
 import { SwimmingKoi } from '@/components/ui/SwimmingKoi';
@@ -15,13 +16,14 @@ import { useKoiPhotos } from '@/hooks/useKoi';
 import { useRecord } from '@/hooks/useRecords';
 import { useRecordSyncState } from '@/hooks/useSyncStatus';
 import { useVarietyName } from '@/hooks/useVarietyName';
+import { joinParts } from '@/lib/format/text';
 import { isPastKoi } from '@/lib/rules/koiFilter';
 import type { Koi } from '@/lib/sync/recordTypes';
 
 const HEIGHT_BELOW_STATUS_BAR = 296;
 const MAX_ARTWORK_LENGTH = 380;
 const MAX_DISPLAY_NAME_LENGTH = 14;
-const USUAL_CAPTION_HEIGHT = 94;
+const INITIAL_CAPTION_HEIGHT = 94;
 const SHADE_ABOVE_CAPTION = 48;
 
 const styles = StyleSheet.create({
@@ -40,7 +42,7 @@ export function KoiHero({ koi }: { koi: Koi }) {
   const isPending = useRecordSyncState(koi.id) === 'pending';
   const varietyName = useVarietyName()(koi.variety);
   const [pageIndex, setPageIndex] = useState(0);
-  const [captionHeight, setCaptionHeight] = useState(USUAL_CAPTION_HEIGHT);
+  const [captionHeight, setCaptionHeight] = useState(INITIAL_CAPTION_HEIGHT);
   const formatPosition = (index: number) =>
     t('photos.position', {
       number: Math.min(index + 1, photos.length),
@@ -108,7 +110,7 @@ export function KoiHero({ koi }: { koi: Koi }) {
       >
         <View className="flex-1">
           <Text variant="overline" color="onHeader">
-            {[varietyName, pond?.name].filter(Boolean).join(' · ')}
+            {joinParts([varietyName, pond?.name])}
           </Text>
           <Text
             role="heading"

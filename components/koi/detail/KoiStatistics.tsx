@@ -4,6 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLatestSize } from '@/hooks/useKoi';
+import { joinParts } from '@/lib/format/text';
 import { getAgeYears } from '@/lib/rules/koiSize';
 import type { Koi } from '@/lib/sync/recordTypes';
 
@@ -12,12 +13,10 @@ export function KoiStatistics({ koi }: { koi: Koi }) {
   const formatter = useFormatter();
   const size = useLatestSize(koi.id);
   const ageYears = getAgeYears(koi, new Date());
-  const ageCaption = [
+  const ageCaption = joinParts([
     koi.sex !== 'unknown' && t(`sex.${koi.sex}`),
     koi.birthYear,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 
   return (
     <Card className="flex-row py-3">

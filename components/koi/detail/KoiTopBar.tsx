@@ -7,7 +7,7 @@ import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useCoverPhoto, type KoiAccess } from '@/hooks/useKoi';
-import { askConfirmation } from '@/lib/store/dialog';
+import { askDeleteConfirmation } from '@/lib/store/dialog';
 import { showToast } from '@/lib/store/toast';
 import type { Koi } from '@/lib/sync/recordTypes';
 import { deleteRecord } from '@/lib/sync/writes';
@@ -80,12 +80,9 @@ function useMenuActions(
   const navigation = useNavigation();
 
   async function deleteKoi() {
-    const isConfirmed = await askConfirmation({
-      icon: 'trash-can-outline',
+    const isConfirmed = await askDeleteConfirmation({
       title: t('detail.deleteTitle', { name }),
       message: t('detail.deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteRecord('koi', koiId);

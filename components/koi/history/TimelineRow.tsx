@@ -4,10 +4,11 @@ import { Pressable, View } from 'react-native';
 import { IconCircle } from '@/components/ui/Icon';
 import { SyncMark } from '@/components/ui/SyncMark';
 import { Text } from '@/components/ui/Text';
-import { WaterValueChips } from '@/components/water/WaterTestCard';
+import { WaterValueChips } from '@/components/water/WaterValueChips';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePhotoSource } from '@/hooks/usePhotos';
 import { useRecords } from '@/hooks/useRecords';
+import { joinParts } from '@/lib/format/text';
 import type { TimelineEntry } from '@/lib/rules/koiTimeline';
 import type { Photo } from '@/lib/sync/recordTypes';
 import { ENTRY_STYLES } from './entryStyles';
@@ -113,7 +114,7 @@ function useEntryText(entry: TimelineEntry): {
         weightG && formatter.formatQuantity('weight', weightG),
       ];
       return {
-        title: values.filter(Boolean).join(' · '),
+        title: joinParts(values),
         detail: t(`methods.${method}`),
       };
     }

@@ -1,8 +1,7 @@
-import { useState } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { SelectField } from '@/components/ui/PickerSheet';
 import { Field } from '@/components/ui/Field';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -78,7 +77,7 @@ export function KoiFilterSheet({
           }
         />
       )}
-      <ChipChoice
+      <ChipField
         label={t('filter.sortBy')}
         options={KOI_SORT_ORDERS.map((value) => ({
           value,
@@ -87,13 +86,13 @@ export function KoiFilterSheet({
         value={draft.sortOrder}
         onChange={(sortOrder) => setDraft({ ...draft, sortOrder })}
       />
-      <ChipChoice
+      <ChipField
         label={t('fields.pond')}
         options={[anyOption, ...pondOptions]}
         value={draft.filter.pondId}
         onChange={(pondId) => changeFilter({ pondId })}
       />
-      <ChipChoice
+      <ChipField
         label={t('fields.sex')}
         options={[
           anyOption,
@@ -112,31 +111,13 @@ export function KoiFilterSheet({
   );
 }
 
-interface ChipChoiceProps<Value> {
-  label: string;
-  options: readonly { value: Value; label: string }[];
-  value: Value;
-  onChange(value: Value): void;
-}
-
-function ChipChoice<Value extends string | null>({
+function ChipField<Value extends string | null>({
   label,
-  options,
-  value,
-  onChange,
-}: ChipChoiceProps<Value>) {
+  ...choice
+}: { label: string } & ComponentProps<typeof ChipGroup<Value>>) {
   return (
     <Field label={label}>
-      <View className="flex-row flex-wrap gap-2">
-        {options.map((option) => (
-          <Chip
-            key={option.value}
-            label={option.label}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </View>
+      <ChipGroup {...choice} />
     </Field>
   );
 }

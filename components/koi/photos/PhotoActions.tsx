@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { DatePickerSheet } from '@/components/ui/DateField';
 import { IconButton } from '@/components/ui/IconButton';
 import { parseDate } from '@/lib/format/dates';
-import { askConfirmation } from '@/lib/store/dialog';
+import { askDeleteConfirmation } from '@/lib/store/dialog';
 import { showErrorToast } from '@/lib/store/toast';
 import type { Photo } from '@/lib/sync/recordTypes';
 import { deleteRecord, updateRecord } from '@/lib/sync/writes';
@@ -22,16 +22,13 @@ export function PhotoActions({
   isCover,
   onDeleted,
 }: PhotoActionsProps) {
-  const { t } = useTranslation(['koi', 'common']);
+  const { t } = useTranslation('koi');
   const [isDateOpen, setIsDateOpen] = useState(false);
 
   async function deletePhoto() {
-    const isConfirmed = await askConfirmation({
-      icon: 'trash-can-outline',
+    const isConfirmed = await askDeleteConfirmation({
       title: t('photos.deleteTitle'),
       message: t('entry.deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteRecord('photo', photo.id);

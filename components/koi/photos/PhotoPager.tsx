@@ -1,7 +1,5 @@
-import { Image, type ImageContentFit } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { usePhotoSource } from '@/hooks/usePhotos';
 import type { Photo } from '@/lib/sync/recordTypes';
 
 interface PhotoPagerProps {
@@ -49,29 +47,5 @@ export function PhotoPager({
         <View style={{ width, height }}>{renderPage(item, index)}</View>
       )}
     />
-  );
-}
-
-/** The full size over its thumbnail, which is cached and so also shows offline. */
-export function FullPhoto({
-  photo,
-  contentFit,
-}: {
-  photo: Photo;
-  contentFit: ImageContentFit;
-}) {
-  const thumbnailSource = usePhotoSource(photo, 'thumbnail');
-  const fullSource = usePhotoSource(photo, 'full');
-  const imageProps = {
-    contentFit,
-    alt: '',
-    accessible: false,
-    style: StyleSheet.absoluteFill,
-  };
-  return (
-    <>
-      <Image source={thumbnailSource} {...imageProps} />
-      <Image source={fullSource} {...imageProps} />
-    </>
   );
 }

@@ -6,7 +6,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import type { Photo } from '@/lib/sync/recordTypes';
-import { FullPhoto } from './PhotoPager';
+import { FullPhoto } from './FullPhoto';
 
 const MAX_SCALE = 5;
 

@@ -11,7 +11,7 @@ import type { PickedPhoto } from '@/lib/services/types';
 import type { Photo } from '@/lib/sync/recordTypes';
 import { preparePhoto, saveWrites } from '@/lib/sync/writes';
 
-interface PhotoChooserProps {
+interface CardPhotoChooserProps {
   koiId: string;
   photos: readonly Photo[];
   selectedPhotoId: string | undefined;
@@ -19,12 +19,12 @@ interface PhotoChooserProps {
 }
 
 /** The koi's photos, and a way to add one. */
-export function PhotoChooser({
+export function CardPhotoChooser({
   koiId,
   photos,
   selectedPhotoId,
   onSelect,
-}: PhotoChooserProps) {
+}: CardPhotoChooserProps) {
   const { t } = useTranslation(['studio', 'common']);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = () => setIsSheetOpen(true);
