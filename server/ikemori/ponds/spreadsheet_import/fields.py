@@ -1,5 +1,6 @@
 """The fields that a column can hold, and the error for a cell that cannot be read."""
 
+import re
 import unicodedata
 from typing import Literal, get_args
 
@@ -39,3 +40,9 @@ def normalize_text(text: str) -> str:
     """Return `text` trimmed and in lower case, with full-width forms and signs such as ℃ mapped."""
     # NFKC would turn the ordinal indicator, often typed for a degree sign, into the letter o.
     return unicodedata.normalize("NFKC", text.replace("º", "°")).replace("−", "-").lower().strip()
+
+
+def compile_word_pattern(pattern: str) -> re.Pattern[str]:
+    """Match `pattern` in normalized text, except as part of a longer word in Latin script."""
+    letter = "[a-zß-öø-ÿ]"
+    return re.compile(rf"(?<!{letter})(?:{pattern})(?!{letter})")

@@ -5,7 +5,12 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from ikemori.ponds.spreadsheet_import.dates import parse_date_cell
-from ikemori.ponds.spreadsheet_import.fields import VALUE_FIELDS, ImportField, normalize_text
+from ikemori.ponds.spreadsheet_import.fields import (
+    VALUE_FIELDS,
+    ImportField,
+    compile_word_pattern,
+    normalize_text,
+)
 from ikemori.ponds.spreadsheet_import.values import NUMBER_PATTERN, find_unit, parse_plain_number
 
 HEADER_SEARCH_ROW_COUNT = 30
@@ -29,8 +34,7 @@ FIELD_PATTERNS: dict[ImportField, str] = {
     "tempC": r"(water|vann|wasser)?temp(erature?|eratuur)?|水温|温度|^(t ?\(?)?°[cf]\)?$",
 }
 FIELD_EXPRESSIONS = {
-    field: re.compile(rf"(?<![a-z])(?:{pattern})(?![a-z])")
-    for field, pattern in FIELD_PATTERNS.items()
+    field: compile_word_pattern(pattern) for field, pattern in FIELD_PATTERNS.items()
 }
 # Columns that name a parameter but do not hold the pond's reading of it.
 EXCLUDED_PATTERN = re.compile(

@@ -6,7 +6,13 @@ from functools import cache
 from statistics import median
 
 from ikemori.core.schemas import TEXT_LIMITS
-from ikemori.ponds.spreadsheet_import.fields import CellError, Unit, ValueField, normalize_text
+from ikemori.ponds.spreadsheet_import.fields import (
+    CellError,
+    Unit,
+    ValueField,
+    compile_word_pattern,
+    normalize_text,
+)
 from ikemori.reference_data import load_table
 
 PPM_PER_DH = 17.848
@@ -39,10 +45,7 @@ UNIT_PATTERNS: dict[Unit, str] = {
     "meqL": r"(meq|mval)( ?/? ?l)?",
     "dh": r"°? ?d[kg]?h|° ?[dkg]h?",
 }
-UNIT_EXPRESSIONS = {
-    unit: re.compile(rf"(?<![a-z])(?:{pattern})(?![a-z])")
-    for unit, pattern in UNIT_PATTERNS.items()
-}
+UNIT_EXPRESSIONS = {unit: compile_word_pattern(pattern) for unit, pattern in UNIT_PATTERNS.items()}
 
 # A column without a unit whose median is above this is probably in °F or ppm.
 MAX_USUAL_MEDIANS: dict[ValueField, float] = {"tempC": 35, "khDh": 25, "ghDh": 35}

@@ -127,6 +127,16 @@ def test_fahrenheit_without_a_unit_is_not_read_as_celsius(preview):
     assert list_errors(result) == [(2, "ambiguousUnit"), (3, "ambiguousUnit")]
 
 
+@pytest.mark.parametrize(
+    ("header", "field"),
+    [("Nitrat nå", "nitrateMgL"), ("Nitrit (grün)", "nitriteMgL"), ("Temp før fôring", "tempC")],
+)
+def test_letter_of_an_accented_word_is_not_a_unit(preview, header, field):
+    content = f"Dato;{header}\n2025-06-16;10".encode("utf-8-sig")
+
+    assert preview(content)["waterTests"][0][field] == 10
+
+
 def test_units_option_resolves_a_doubtful_unit(preview):
     result = preview("Date;Temp\n2025-01-16;41", units={"tempC": "fahrenheit"})
 
