@@ -1,6 +1,6 @@
 """The facts about a pond and a koi that go into the advisor's prompt."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Any
 
 from sqlalchemy import select
@@ -20,6 +20,8 @@ MAX_HISTORY_ROWS = 5
 MAX_NOTE_LENGTH = 300
 # The pH toward which baking soda moves the water.
 BAKING_SODA_PH = 8.3
+# A filter stalls at low KH, so an older ammonia value does not show that a dose is safe.
+MAX_AMMONIA_AGE = timedelta(days=2)
 
 
 def describe_pond(pond: Pond, attached_test: WaterTest | None) -> dict[str, Any]:
@@ -46,7 +48,7 @@ def describe_pond(pond: Pond, attached_test: WaterTest | None) -> dict[str, Any]
         "freeAmmoniaMgL": None if free_ammonia is None else round(free_ammonia, 4),
         "highRiskFlags": water_rules.get_risk_flags(readings),
         "isFeedingSuspended": water_rules.is_feeding_suspended(readings),
-        "isBakingSodaSafe": _is_baking_soda_safe(readings),
+        "isBakingSodaSafe": _is_baking_soda_safe(readings, at),
         "maintenance": _describe_maintenance(pond, at),
     }
 
@@ -138,14 +140,17 @@ def _describe_maintenance(pond: Pond, at: datetime) -> list[dict[str, Any]]:
     ]
 
 
-def _is_baking_soda_safe(readings: water_rules.WaterReadings) -> bool | None:
+def _is_baking_soda_safe(readings: water_rules.WaterReadings, at: datetime) -> bool | None:
+    """Return None if `readings` cannot tell at the time `at`."""
     if "ammoniaMgL" not in readings or "tempC" not in readings:
         return None
     free_ammonia = water_rules.calculate_free_ammonia(
         ammonia_mg_l=readings["ammoniaMgL"].value, ph=BAKING_SODA_PH, temp_c=readings["tempC"].value
     )
     limit_mg_l: float = load_table("water_bands")["freeAmmonia"]["highRiskAboveMgL"]
-    return free_ammonia <= limit_mg_l
+    if free_ammonia > limit_mg_l:
+        return False
+    return True if at - readings["ammoniaMgL"].taken_at <= MAX_AMMONIA_AGE else None
 
 
 def _shorten_note(note: str | None) -> str | None:

@@ -72,6 +72,15 @@ def test_prompt_says_whether_baking_soda_is_safe(keeper, httpserver, ammonia_mg_
     assert read_test(keeper, httpserver, test)["isBakingSodaSafe"] is expected
 
 
+@pytest.mark.parametrize(("ammonia_mg_l", "expected"), [(0, None), (2, False)])
+def test_old_ammonia_value_never_clears_baking_soda(keeper, httpserver, ammonia_mg_l, expected):
+    pond = add_pond(keeper)
+    add_water_test(keeper, pond, age_days=3, ammonia_mg_l=ammonia_mg_l)
+    test = add_water_test(keeper, pond, ph=6.2, kh_dh=1, temp_c=20)
+
+    assert read_test(keeper, httpserver, test)["isBakingSodaSafe"] is expected
+
+
 def test_prompt_for_old_test_ignores_later_tests(keeper, httpserver):
     pond = add_pond(keeper)
     old_test = add_water_test(keeper, pond, age_days=30, nitrite_mg_l=0.8)
