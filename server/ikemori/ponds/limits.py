@@ -8,7 +8,6 @@ from sqlalchemy import select
 from ikemori.accounts.models import Profile
 from ikemori.billing.limits import (
     ReadOnlyRecordError,
-    check_plan_limit,
     find_read_only_ids,
     get_plan_limit,
 )
@@ -18,11 +17,6 @@ from ikemori.ponds.models import Pond
 
 def is_counted_pond(pond: Pond) -> bool:
     return pond.archived_at is None
-
-
-def check_pond_limit(profile: Profile) -> None:
-    """Raise 402 `planLimit` unless `profile`, which the caller has locked, may add a pond."""
-    check_plan_limit(profile.plan, "pondCount", len(_list_counted_ponds(profile)))
 
 
 def check_pond_editable(profile: Profile, pond_id: UUID) -> None:

@@ -10,7 +10,6 @@ from ikemori.reference_data import load_table
 
 WaterParameter = Literal["tempC", "pH", "ammoniaMgL", "nitriteMgL", "nitrateMgL", "khDh", "ghDh"]
 WaterColor = Literal["green", "amber", "red"]
-PondStatus = Literal["green", "amber", "red", "grey"]
 RiskFlag = Literal["freeAmmoniaHigh", "nitriteTooHigh", "phFalling", "khTooLow", "nitriteWarm"]
 StockingLevel = Literal["normal", "heavy", "overstocked"]
 
@@ -78,15 +77,9 @@ def get_recent_readings(tests: Iterable[WaterValueColumns], now: datetime) -> Wa
     return readings
 
 
-def _classify_reading(readings: WaterReadings, parameter: WaterParameter) -> PondStatus:
+def _classify_reading(readings: WaterReadings, parameter: WaterParameter) -> WaterColor | None:
     reading = readings.get(parameter)
-    return classify_water_value(parameter, reading.value) if reading else "grey"
-
-
-def get_pond_status(readings: WaterReadings) -> PondStatus:
-    colors = {_classify_reading(readings, parameter) for parameter in readings}
-    worst_first: list[PondStatus] = ["red", "amber", "green"]
-    return next((color for color in worst_first if color in colors), "grey")
+    return classify_water_value(parameter, reading.value) if reading else None
 
 
 def calculate_free_ammonia(*, ammonia_mg_l: float, ph: float, temp_c: float) -> float:

@@ -1,12 +1,8 @@
 from uuid import UUID
 
-from ikemori.accounts.models import Profile
-from ikemori.core.database import db_session
-from ikemori.core.errors import ApiError
-from ikemori.koi.limits import check_koi_editable, check_koi_limit
 from ikemori.koi.models import Koi
-from ikemori.ponds.limits import check_pond_editable, check_pond_limit
 from ikemori.ponds.models import Pond
+from tests.support.sync import build_create, build_update, push_one
 from tests.support.vectors import parametrize_with_vectors
 
 
@@ -15,24 +11,18 @@ def convert_to_uuid(vector_id):
     return UUID(bytes=vector_id.encode().ljust(16, b"\0"))
 
 
-def is_allowed(keeper, check, *arguments):
-    with keeper.app.app_context():
-        try:
-            check(db_session.get(Profile, keeper.id), *arguments)
-        except ApiError as error:
-            if error.status != 402:
-                raise
-            return False
-    return True
+def get_limit_outcome(keeper, vector, record_type):
+    """Return whether a record can be added, and the vector ids of those that cannot be renamed."""
 
+    def is_refused(operation):
+        return push_one(keeper, operation)["status"] == 402
 
-def get_limit_outcome(keeper, vector, check_limit, check_editable):
     beyond_limit_ids = [
         record["id"]
         for record in vector["records"]
-        if not is_allowed(keeper, check_editable, convert_to_uuid(record["id"]))
+        if is_refused(build_update(record_type, convert_to_uuid(record["id"]), name="B"))
     ]
-    return is_allowed(keeper, check_limit), beyond_limit_ids
+    return not is_refused(build_create(record_type)), beyond_limit_ids
 
 
 @parametrize_with_vectors("pond_limits")
@@ -42,7 +32,7 @@ def test_pond_limit_matches_vector(create_keeper, vector):
         values = {"created_at": record["createdAt"], "archived_at": record["archivedAt"]}
         keeper.add_record(Pond(id=convert_to_uuid(record["id"]), name="A", volume_l=100, **values))
 
-    outcome = get_limit_outcome(keeper, vector, check_pond_limit, check_pond_editable)
+    outcome = get_limit_outcome(keeper, vector, "pond")
 
     assert outcome == (vector["canAdd"], vector["beyondLimitIds"])
 
@@ -56,6 +46,6 @@ def test_koi_limit_matches_vector(create_keeper, vector):
             Koi(id=convert_to_uuid(record["id"]), name="A", variety="showa", **values)
         )
 
-    outcome = get_limit_outcome(keeper, vector, check_koi_limit, check_koi_editable)
+    outcome = get_limit_outcome(keeper, vector, "koi")
 
     assert outcome == (vector["canAdd"], vector["beyondLimitIds"])
