@@ -13,7 +13,7 @@ from ikemori.accounts.sessions import create_session_token
 from ikemori.alerts.models import Alert
 from ikemori.core.api import ApiApplication
 from ikemori.core.database import db_session, get_current_time
-from ikemori.devices.pairing import generate_credentials, provision_controller
+from ikemori.devices.credentials import generate_credentials, provision_controller
 from ikemori.koi.models import Koi
 from ikemori.media.models import Photo
 from ikemori.ponds.models import Pond, WaterTest

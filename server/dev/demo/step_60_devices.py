@@ -10,15 +10,10 @@ from dev.simulator.registry import DEMO_CONTROLLER, DEMO_PLUG_ID, DEMO_PLUG_SECR
 from ikemori.accounts.models import Profile
 from ikemori.accounts.revisions import save_records
 from ikemori.core.database import db_session, get_current_time
+from ikemori.devices.credentials import CONTROLLER_CHANNELS, hash_secret, provision_controller
 from ikemori.devices.cron import build_cron
 from ikemori.devices.models import Gateway, HourlyReading, Panel, Reading, Schedule, ScheduleAction
-from ikemori.devices.pairing import (
-    CONTROLLER_CHANNELS,
-    create_controller_gateway,
-    create_device,
-    hash_secret,
-    provision_controller,
-)
+from ikemori.devices.pairing import create_controller_gateway, create_device
 from ikemori.energy.schemas import EnergySettingsFields
 from ikemori.energy.service import store_energy_settings
 from ikemori.ponds.models import Pond

@@ -8,8 +8,12 @@ from flask import Blueprint, abort, request
 from dev.simulator.registry import SimulatedDevice, load_simulated_devices, store_simulated_device
 from ikemori.core.api import NO_CONTENT, NoContent
 from ikemori.core.database import db_session, get_current_time
+from ikemori.devices.credentials import (
+    authenticate_gateway,
+    generate_credentials,
+    provision_controller,
+)
 from ikemori.devices.models import Gateway
-from ikemori.devices.pairing import authenticate_gateway, generate_credentials, provision_controller
 
 blueprint = Blueprint("simulator", __name__, url_prefix="/simulator")
 

@@ -55,7 +55,7 @@ class SimulatedConnection(threading.Thread):
         """Connect and serve until the connection ends. Return whether to keep backing off."""
         started_at = time.monotonic()
         try:
-            with closing(self._connect()) as socket:
+            with closing(self._open_socket()) as socket:
                 self._exchange_frames(socket)
         except WebSocketBadStatusException as error:
             # An unpaired device keeps the shortest delay, because a keeper may be pairing it.
@@ -72,7 +72,7 @@ class SimulatedConnection(threading.Thread):
             self.firmware.run_timers()
             self.firmware.outbox.clear()
 
-    def _connect(self) -> WebSocket:
+    def _open_socket(self) -> WebSocket:
         if isinstance(self.firmware, ControllerFirmware):
             header = {"Authorization": f"Bearer {self._secret}"}
             url = f"{self._socket_url}/controller"

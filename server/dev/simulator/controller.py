@@ -46,7 +46,7 @@ class ControllerFirmware(Firmware):
 
     def run_timers(self) -> None:
         now = time.time()
-        self.pond.advance(is_leaking="leak" in self.faults)
+        self.pond.update_water(is_leaking="leak" in self.faults)
         previous_states = [relay.is_on for relay in self.relays.values()]
         if self._last_server_frame_at and now - self._last_server_frame_at > SERVER_TIMEOUT_SECONDS:
             self._apply_fallbacks()

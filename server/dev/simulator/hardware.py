@@ -44,7 +44,7 @@ class SimulatedPond:
     relays: list[Relay] = field(default_factory=list)
     updated_at: float = field(default_factory=lambda: time.time())
 
-    def advance(self, is_leaking: bool) -> None:
+    def update_water(self, is_leaking: bool) -> None:
         now = time.time()
         minutes, self.updated_at = (now - self.updated_at) / 60, now
         running = {relay.channel for relay in self.relays if relay.is_on}

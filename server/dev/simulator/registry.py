@@ -7,8 +7,8 @@ from pydantic import BaseModel
 
 from dev.simulator.hardware import Fault
 from ikemori.core.redis import build_redis_key, get_redis
+from ikemori.devices.credentials import CONTROLLER_CHANNELS, ControllerCredentials
 from ikemori.devices.models import Channel, GatewayKind
-from ikemori.devices.pairing import CONTROLLER_CHANNELS, ControllerCredentials
 
 DEMO_CONTROLLER = ControllerCredentials(UUID(int=1), "demo-controller-secret", "DEM0-P0ND-0001")
 # Provisioned but not paired, so that pairing can be tried.

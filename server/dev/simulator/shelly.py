@@ -25,7 +25,7 @@ class ShellyFirmware(Firmware):
         self._timer_duration: float | None = None
 
     def handle_connect(self) -> None:
-        self._notify("NotifyFullStatus", self._get_status())
+        self._send_notification("NotifyFullStatus", self._get_status())
 
     def handle_frame(self, frame: str) -> None:
         request = json.loads(frame)
@@ -36,7 +36,7 @@ class ShellyFirmware(Firmware):
             self._notify_switch()
 
     def run_timers(self) -> None:
-        self.pond.advance(is_leaking="leak" in self.faults)
+        self.pond.update_water(is_leaking="leak" in self.faults)
         if self.relay.expires_at is not None and time.time() >= self.relay.expires_at:
             self._set_switch(not self.relay.is_on, None)
             self._notify_switch()
@@ -76,7 +76,7 @@ class ShellyFirmware(Firmware):
 
     def _notify_switch(self) -> None:
         changes = {"id": 0, "output": self.relay.is_on, "apower": self.measure_power(self.relay)}
-        self._notify("NotifyStatus", {"switch:0": changes})
+        self._send_notification("NotifyStatus", {"switch:0": changes})
 
-    def _notify(self, method: str, params: dict[str, object]) -> None:
+    def _send_notification(self, method: str, params: dict[str, object]) -> None:
         self.outbox.append({"src": SOURCE, "dst": "ws", "method": method, "params": params})

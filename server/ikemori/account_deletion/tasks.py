@@ -15,6 +15,6 @@ def purge_closed_accounts() -> None:
         try:
             service.purge_account(profile_id)
         except (OSError, SQLAlchemyError):
-            # One account that cannot be purged must not hold back the others.
+            # One account that cannot be purged must not block the others.
             logger.exception("Purging profile %s failed", profile_id)
             db_session.rollback()

@@ -17,7 +17,7 @@ SOCKET_SET_LIFETIME = timedelta(days=30)
 
 def register_socket_handlers(socketio: SocketIO) -> None:
     socketio.on_event("connect", _accept_socket)
-    socketio.on_event("disconnect", _forget_socket)
+    socketio.on_event("disconnect", _unregister_socket)
 
 
 def _get_socket_id() -> str:
@@ -38,6 +38,6 @@ def _accept_socket(auth: object = None) -> None:
     join_room(get_profile_room(profile.id))
 
 
-def _forget_socket(_reason: object = None) -> None:
+def _unregister_socket(_reason: object = None) -> None:
     if key := session.get("socket_set_key"):
         get_redis().srem(key, _get_socket_id())

@@ -56,7 +56,7 @@ def _is_outdated(subscription: Subscription, purchase: Purchase) -> bool:
     if subscription.source == "googlePlay":
         return subscription.is_replaced
     # An App Store receipt is a snapshot that can be sent again, also after a refund. Only a later
-    # period, or the revocation of the current one, is news.
+    # period, or the revocation of the current one, updates the subscription.
     if purchase.expires_at == subscription.expires_at:
         return not purchase.is_revoked
     return subscription.expires_at is not None and purchase.expires_at < subscription.expires_at

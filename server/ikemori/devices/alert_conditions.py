@@ -89,7 +89,9 @@ def _check_device(device: Device, state: PondState, name: str) -> Iterator[Alert
     is_feeding = device.channel == "feeder" and device.mode == "auto" and device.schedules
     if is_heating or is_feeding:
         # The alert of a faulty probe already says that automation has lost its reading.
-        is_reported = any(_is_recent_fault(g.temp_fault_at, state.now) for g in state.gateways)
+        is_reported = any(
+            _is_recent_fault(gateway.temp_fault_at, state.now) for gateway in state.gateways
+        )
         is_checked = device.reason != "notReady" and not is_reported
         yield AlertCondition(
             "heaterTempUnknown" if is_heating else "feederTempUnknown",

@@ -7,13 +7,13 @@ import segno
 from flask.cli import AppGroup
 
 from ikemori.core.database import db_session
-from ikemori.devices.models import Channel
-from ikemori.devices.pairing import (
+from ikemori.devices.credentials import (
     CONTROLLER_CHANNELS,
     QR_PREFIX,
     generate_credentials,
     provision_controller,
 )
+from ikemori.devices.models import Channel
 
 devices_group = AppGroup("devices", help="Manage pond controllers.")
 

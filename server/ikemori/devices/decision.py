@@ -110,7 +110,7 @@ def _follow_schedules(
     device: Device, conditions: PondConditions
 ) -> tuple[Decision, Schedule | None]:
     """Return the state that the latest schedule set, and that schedule."""
-    # An `off` without any `on` would stop the equipment for good.
+    # An `off` without any `on` would stop the equipment permanently.
     if not any(schedule.action == "on" for schedule in device.schedules):
         is_on = device.channel not in ("light", "other")
         return Decision("on" if is_on else "off", "default"), None
@@ -149,7 +149,7 @@ def _decide_heater(device: Device, conditions: PondConditions) -> Decision:
         if device.mode == "on" and device.has_thermostat:
             return Decision("on", "thermostat")
         return Decision(regulated_state if is_self_regulating else "off", "tempUnknown")
-    if decision.reason == "price" and _is_too_cold_to_wait(device, temp_c):
+    if decision.reason == "price" and _should_override_price(device, temp_c):
         return Decision(regulated_state, "priceOverridden")
     if decision.state == "off":
         return decision
@@ -160,7 +160,7 @@ def _decide_heater(device: Device, conditions: PondConditions) -> Decision:
     return Decision("off", "targetReached")
 
 
-def _is_too_cold_to_wait(device: Device, temp_c: float) -> bool:
+def _should_override_price(device: Device, temp_c: float) -> bool:
     hysteresis_c = HEATER_HYSTERESIS_C if device.reason == "priceOverridden" else 0
     return temp_c <= device.target_temp_c - PRICE_OVERRIDE_MARGIN_C + hysteresis_c
 

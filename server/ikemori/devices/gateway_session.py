@@ -51,7 +51,7 @@ class GatewaySession:
 
     @hold_database_slot()
     def open(self, worker_channel: str) -> None:
-        """Take over from any earlier connection. Nothing that it confirmed still holds."""
+        """Replace any earlier connection, and discard its confirmed configuration and commands."""
         gateway = lock_pond_state(self._pond_id).get_gateway(self.gateway_id)
         relay.send_after_commit(gateway, relay.Disconnect())
         gateway.connection_id, gateway.worker_channel = self.connection_id, worker_channel
@@ -69,7 +69,7 @@ class GatewaySession:
         db_session.commit()
 
     def poll_plug(self) -> None:
-        """A plug is quiet while nothing changes. A controller reports by itself."""
+        """Request a plug's status, since it sends only changes. A controller reports on a timer."""
         if isinstance(self._adapter, ShellyAdapter):
             self._adapter.request_status()
 

@@ -1,11 +1,7 @@
-"""Provisions, pairs, authenticates and removes gateways."""
+"""Adds gateways to a pond, and removes them."""
 
-import hashlib
-import re
 import secrets
-import unicodedata
-from collections.abc import Collection, Sequence
-from dataclasses import dataclass
+from collections.abc import Collection
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
@@ -15,12 +11,12 @@ from ikemori.core.database import db_session
 from ikemori.core.errors import ApiError
 from ikemori.core.settings import get_settings
 from ikemori.devices.control import control_pond
+from ikemori.devices.credentials import hash_pairing_code, hash_secret
 from ikemori.devices.models import (
     Channel,
     Device,
     DeviceMode,
     Gateway,
-    GatewayKind,
     ProvisionedController,
 )
 from ikemori.devices.ownership import get_own_gateway, get_own_pond
@@ -30,57 +26,8 @@ from ikemori.devices.relay import Disconnect, send_after_commit
 from ikemori.devices.safety import get_channel_config
 from ikemori.devices.schemas import DeviceUpdate, PlugAddressResponse, PlugRequest, PondEquipment
 
-# Crockford's Base32, which has no letter that can be misread as a digit.
-CODE_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
-MISREAD_CHARACTERS = str.maketrans("OIL", "011")
-QR_PREFIX = "IKEMORI:"
 MAX_GATEWAYS_PER_POND = 30
-CONTROLLER_CHANNELS: tuple[Channel, ...] = (
-    "pump",
-    "aeration",
-    "uv",
-    "heater",
-    "light",
-    "feeder",
-    "topup",
-)
 INITIAL_MODES: dict[Channel, DeviceMode] = {"pump": "on", "aeration": "on", "uv": "on"}
-
-
-@dataclass(frozen=True)
-class ControllerCredentials:
-    id: UUID
-    secret: str
-    pairing_code: str
-
-
-def hash_secret(secret: str) -> str:
-    """Secrets and pairing codes are random, so an unsalted hash can serve as their lookup key."""
-    return hashlib.sha256(secret.encode()).hexdigest()
-
-
-def _hash_pairing_code(code: str) -> str:
-    code = unicodedata.normalize("NFKC", code).upper().strip().removeprefix(QR_PREFIX)
-    return hash_secret(re.sub(r"[^0-9A-Z]", "", code).translate(MISREAD_CHARACTERS))
-
-
-def generate_credentials() -> ControllerCredentials:
-    code = "-".join("".join(secrets.choice(CODE_ALPHABET) for _ in range(4)) for _ in range(3))
-    return ControllerCredentials(uuid4(), secrets.token_urlsafe(32), code)
-
-
-def provision_controller(
-    credentials: ControllerCredentials, channels: Sequence[Channel] = CONTROLLER_CHANNELS
-) -> ProvisionedController:
-    """Register a new controller. The caller commits."""
-    controller = ProvisionedController(
-        id=credentials.id,
-        secret_hash=hash_secret(credentials.secret),
-        pairing_code_hash=_hash_pairing_code(credentials.pairing_code),
-        channels=list(dict.fromkeys(channels)),
-    )
-    db_session.add(controller)
-    return controller
 
 
 def create_controller_gateway(controller: ProvisionedController) -> Gateway:
@@ -93,15 +40,6 @@ def create_controller_gateway(controller: ProvisionedController) -> Gateway:
     )
 
 
-def authenticate_gateway(kind: GatewayKind, secret: str) -> Gateway:
-    statement = select(Gateway).where(Gateway.secret_hash == hash_secret(secret))
-    gateway = db_session.scalar(statement.where(Gateway.kind == kind))
-    db_session.close()
-    if gateway is None:
-        raise ApiError(403, "notPaired", f"No paired {kind} has this secret")
-    return gateway
-
-
 def create_device(channel: Channel) -> Device:
     """Return a device that keeps water moving, and neither heats nor doses."""
     settings = DeviceUpdate().model_dump() | {"follows_price": channel == "heater"}
@@ -112,7 +50,7 @@ def create_device(channel: Channel) -> Device:
 def pair_controller(owner_id: UUID, pond_id: UUID, code: str) -> PondEquipment:
     lock_profiles(owner_id)
     state = lock_pond_state(get_own_pond(owner_id, pond_id).id)
-    statement = select(ProvisionedController).filter_by(pairing_code_hash=_hash_pairing_code(code))
+    statement = select(ProvisionedController).filter_by(pairing_code_hash=hash_pairing_code(code))
     # The row lock serializes two keepers who claim the same controller.
     controller = db_session.scalar(statement.with_for_update())
     if controller is None:
@@ -198,7 +136,7 @@ def release_pond_devices(pond_ids: Collection[UUID]) -> None:
 
 
 def release_account_devices(owner_id: UUID) -> None:
-    """Do the same for every gateway of `owner_id`."""
+    """Call `release_pond_devices` for every pond of `owner_id`."""
     statement = select(Gateway.pond_id).where(Gateway.owner_id == owner_id)
     release_pond_devices(set(db_session.scalars(statement)))
 

@@ -40,7 +40,7 @@ class Disconnect(BaseModel):
 RelayMessage = Configure | Command | Ping | Disconnect
 
 
-class Inbox(Queue[RelayMessage | str | bytes | None]):
+class ConnectionQueue(Queue[RelayMessage | str | bytes | None]):
     """The queue of one connection: relayed messages, its own frames, and None at its end."""
 
 
@@ -80,23 +80,23 @@ class RelayListener:
 
     def __init__(self, redis: Redis, channel: str) -> None:
         self._channel = channel
-        self._inboxes: dict[UUID, Inbox] = {}
+        self._queues: dict[UUID, ConnectionQueue] = {}
         subscription = redis.pubsub()
         subscription.subscribe(channel)
         # The confirmation proves that no later message can be missed.
         subscription.get_message(timeout=PING_TIMEOUT_SECONDS)
-        threading.Thread(target=self._listen, args=(subscription,), daemon=True).start()
+        threading.Thread(target=self._dispatch_messages, args=(subscription,), daemon=True).start()
 
     @contextmanager
-    def register_inbox(self, connection_id: UUID, inbox: Inbox) -> Iterator[str]:
-        """Deliver the messages for `connection_id` to `inbox`, and yield the Redis channel."""
-        self._inboxes[connection_id] = inbox
+    def register_queue(self, connection_id: UUID, queue: ConnectionQueue) -> Iterator[str]:
+        """Deliver the messages for `connection_id` to `queue`, and yield the Redis channel."""
+        self._queues[connection_id] = queue
         try:
             yield self._channel
         finally:
-            del self._inboxes[connection_id]
+            del self._queues[connection_id]
 
-    def _listen(self, subscription: PubSub) -> None:
+    def _dispatch_messages(self, subscription: PubSub) -> None:
         while True:
             try:
                 item = subscription.get_message(True, timeout=POLL_TIMEOUT_SECONDS)
@@ -107,8 +107,8 @@ class RelayListener:
                 continue
             if item:
                 envelope = Envelope.model_validate_json(item["data"])
-                if inbox := self._inboxes.get(envelope.connection_id):
-                    inbox.put(envelope.message)
+                if queue := self._queues.get(envelope.connection_id):
+                    queue.put(envelope.message)
 
 
 _listener_lock = threading.Lock()

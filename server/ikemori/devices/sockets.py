@@ -18,10 +18,10 @@ from ikemori.devices.admission import (
     hold_database_slot,
     hold_handshake_slot,
 )
+from ikemori.devices.credentials import authenticate_gateway
 from ikemori.devices.gateway_session import GatewaySession
 from ikemori.devices.models import GatewayKind
-from ikemori.devices.pairing import authenticate_gateway
-from ikemori.devices.relay import Disconnect, Inbox, get_relay_listener
+from ikemori.devices.relay import ConnectionQueue, Disconnect, get_relay_listener
 
 logger = logging.getLogger(__name__)
 blueprint = Blueprint("device_sockets", __name__)
@@ -77,7 +77,7 @@ class RateLimitedSocket:
         return data
 
     def close(self) -> None:
-        """Wake the reader. gunicorn closes the descriptor."""
+        """Unblock a pending `recv`. gunicorn closes the descriptor."""
         with suppress(OSError):
             self._connection.shutdown(socket.SHUT_RDWR)
 
@@ -136,13 +136,13 @@ def _run_session(
 
     No exception may escape, because Flask would log the path, which holds a plug's secret.
     """
-    inbox = Inbox()
+    queue = ConnectionQueue()
     try:
-        with get_relay_listener().register_inbox(session.connection_id, inbox) as worker_channel:
+        with get_relay_listener().register_queue(session.connection_id, queue) as worker_channel:
             session.open(worker_channel)
             end_handshake()
-            threading.Thread(target=_read_frames, args=(websocket, inbox), daemon=True).start()
-            _process_inbox(session, inbox)
+            threading.Thread(target=_read_frames, args=(websocket, queue), daemon=True).start()
+            _process_queue(session, queue)
     except (ConnectionClosed, OSError, NotFoundError):
         pass
     except ValueError as error:
@@ -154,14 +154,14 @@ def _run_session(
     return CLOSE_NORMAL
 
 
-def _read_frames(websocket: Server, inbox: Inbox) -> None:
+def _read_frames(websocket: Server, queue: ConnectionQueue) -> None:
     with suppress(ConnectionClosed):
         while True:
-            inbox.put(websocket.receive() or "")
-    inbox.put(None)
+            queue.put(websocket.receive() or "")
+    queue.put(None)
 
 
-def _process_inbox(session: GatewaySession, inbox: Inbox) -> None:
+def _process_queue(session: GatewaySession, queue: ConnectionQueue) -> None:
     frame_rate = RateWindow(MAX_FRAMES_PER_WINDOW)
     next_poll_at = time.monotonic()
     while True:
@@ -169,7 +169,7 @@ def _process_inbox(session: GatewaySession, inbox: Inbox) -> None:
             next_poll_at = time.monotonic() + POLL_INTERVAL_SECONDS
             session.poll_plug()
         try:
-            item = inbox.get(timeout=max(next_poll_at - time.monotonic(), 0))
+            item = queue.get(timeout=max(next_poll_at - time.monotonic(), 0))
         except Empty:
             continue
         if item is None:

@@ -101,7 +101,9 @@ class SignedTransactionVerifier:
     def _decode_jws(self, token: str) -> dict[str, Any]:
         header = JwsHeader.model_validate(jwt.get_unverified_header(token))
         # The third certificate is the sender's own claim of a root, so it is never read.
-        leaf, intermediate = (x509.load_der_x509_certificate(b64decode(c)) for c in header.x5c[:2])
+        leaf, intermediate = (
+            x509.load_der_x509_certificate(b64decode(encoded)) for encoded in header.x5c[:2]
+        )
         public_key = leaf.public_key()
         if not isinstance(public_key, EllipticCurvePublicKey):
             raise ValueError(f"leaf key must be an EC key, got {type(public_key).__name__}")

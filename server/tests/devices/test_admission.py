@@ -5,8 +5,8 @@ from contextlib import ExitStack, contextmanager
 
 from ikemori.devices import admission, sockets
 from ikemori.devices.admission import FifoSemaphore, database_slots, handshake_slots
+from ikemori.devices.credentials import authenticate_gateway
 from ikemori.devices.gateway_session import GatewaySession
-from ikemori.devices.pairing import authenticate_gateway
 from ikemori.devices.pond_state import lock_pond_state
 from tests.support.network import wait_until
 

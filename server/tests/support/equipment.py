@@ -12,7 +12,7 @@ from dev.simulator.hardware import Firmware, SimulatedPond
 from dev.simulator.shelly import ShellyFirmware
 from ikemori.core.database import db_session, get_current_time
 from ikemori.core.errors import NotFoundError
-from ikemori.devices import pairing, service
+from ikemori.devices import credentials, service
 from ikemori.devices.gateway_session import GatewaySession
 from ikemori.devices.relay import Disconnect, Envelope
 from ikemori.ponds.models import Pond, WaterTest
@@ -21,12 +21,12 @@ BARRIER = b"barrier"
 EVERY_DAY = [1, 2, 3, 4, 5, 6, 7]
 
 
-def provision_controller(app, channels=pairing.CONTROLLER_CHANNELS):
-    credentials = pairing.generate_credentials()
+def provision_controller(app, channels=credentials.CONTROLLER_CHANNELS):
+    controller = credentials.generate_credentials()
     with app.app_context():
-        pairing.provision_controller(credentials, channels)
+        credentials.provision_controller(controller, channels)
         db_session.commit()
-    return credentials
+    return controller
 
 
 def add_pond(keeper):
@@ -60,7 +60,7 @@ class Link:
 
 
 class PondRig:
-    """One keeper's pond. Each method returns once server and hardware have nothing left to say."""
+    """One keeper's pond. Each method returns once no frame or relayed message is pending."""
 
     def __init__(self, keeper, clock):
         self.keeper, self.clock, self.app = keeper, clock, keeper.app
@@ -74,11 +74,11 @@ class PondRig:
         self.subscription.get_message(timeout=10)
 
     def add_controller(self, *channels, faults=()):
-        channels = channels or pairing.CONTROLLER_CHANNELS
-        credentials = provision_controller(self.app, channels)
-        self.send("POST", f"/ponds/{self.pond.id}/controllers", code=credentials.pairing_code)
+        channels = channels or credentials.CONTROLLER_CHANNELS
+        controller = provision_controller(self.app, channels)
+        self.send("POST", f"/ponds/{self.pond.id}/controllers", code=controller.pairing_code)
         firmware = ControllerFirmware(self.water, channels)
-        return self._add_link(credentials.id, "controller", credentials.secret, firmware, faults)
+        return self._add_link(controller.id, "controller", controller.secret, firmware, faults)
 
     def add_plug(self, channel, has_probe=False, faults=(), **body):
         address = self.send("POST", f"/ponds/{self.pond.id}/plugs", channel=channel, **body).json
@@ -88,7 +88,7 @@ class PondRig:
 
     def connect(self, link):
         with self.app.app_context():
-            gateway = pairing.authenticate_gateway(link.kind, link.secret)
+            gateway = credentials.authenticate_gateway(link.kind, link.secret)
             link.session = GatewaySession(gateway, link.receive_frame)
             link.session.open(self._channel)
         link.firmware.outbox.clear()
@@ -167,7 +167,7 @@ class PondRig:
             self.exchange_frames()
 
     def jump_to(self, instant):
-        """Move the clock as if nothing had happened in between, and run one check."""
+        """Move the clock to `instant` without simulating the interval, and run one check."""
         self.clock.move_to(instant - timedelta(seconds=1), tick=False)
         self.water.updated_at = instant.timestamp()
         for link in self.links:

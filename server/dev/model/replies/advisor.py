@@ -28,7 +28,9 @@ def build_reply(prompt: ChatPrompt) -> dict[str, Any]:
         topic = _choose_water_topic(pond)
         numbers = {name: reading["value"] for name, reading in pond["readings"].items()}
         numbers["changeL"] = round(pond["volumeL"] * WATER_CHANGE_FRACTION)
-        values = {name: format_decimal(n, locale=prompt.language) for name, n in numbers.items()}
+        values = {
+            name: format_decimal(number, locale=prompt.language) for name, number in numbers.items()
+        }
     else:
         topic = keyword_topic or ("symptoms" if prompt.jpeg_images else "general")
     answer = answers[topic]
