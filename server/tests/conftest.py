@@ -11,10 +11,9 @@ from dev.services import create_fake_services
 from dev.settings import DevelopmentSettings
 from dev.smtp_sink import start_smtp_sink
 from ikemori.accounts.models import Profile
-from ikemori.accounts.sessions import create_session_token
 from ikemori.app import create_app
 from ikemori.core.database import Base, db_session
-from tests.support.accounts import Keeper
+from tests.support.accounts import open_session
 from tests.support.live_server import run_gunicorn
 from tests.support.network import find_free_port
 
@@ -99,12 +98,8 @@ def create_keeper(app):
         with app.app_context():
             profile = Profile(**{"email": f"{uuid4().hex[:8]}@example.test", **profile_values})
             db_session.add(profile)
-            db_session.flush()
-            token = create_session_token(profile)
             db_session.commit()
-        client = app.test_client()
-        client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {token}"
-        return Keeper(app, profile.id, profile.email, token, client)
+        return open_session(app, profile.email)
 
     return create_keeper
 

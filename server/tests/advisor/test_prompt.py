@@ -30,25 +30,36 @@ def get_contents(httpserver):
     return [message["content"] for message in httpserver.log[-1][0].json["messages"]]
 
 
-def get_data(httpserver):
+def get_prompt_data(httpserver):
     return json.loads(get_contents(httpserver)[1])
 
 
-def read_test(keeper, httpserver, test):
+def capture_pond_context(keeper, httpserver, test):
     assert ask_advisor(keeper, waterTestId=test.id).status_code == 200
-    return get_data(httpserver)["pond"]
+    return get_prompt_data(httpserver)["pond"]
 
 
-def test_prompt_holds_test_earlier_tests_and_volume(keeper, httpserver):
-    pond = add_pond(keeper, volume_l=12_000)
+def test_prompt_holds_attached_test(keeper, httpserver):
+    values = capture_pond_context(keeper, httpserver, add_water_test(keeper, ph=6.2, kh_dh=2))[
+        "attachedTest"
+    ]
+
+    assert (values["pH"], values["khDh"]) == (6.2, 2)
+
+
+def test_prompt_holds_earlier_tests(keeper, httpserver):
+    pond = add_pond(keeper)
     add_water_test(keeper, pond, age_days=7, ph=7.0)
-    test = add_water_test(keeper, pond, ph=6.2, kh_dh=2)
 
-    data = read_test(keeper, httpserver, test)
+    data = capture_pond_context(keeper, httpserver, add_water_test(keeper, pond, ph=6.2))
 
-    assert (data["attachedTest"]["pH"], data["attachedTest"]["khDh"]) == (6.2, 2)
     assert [earlier["pH"] for earlier in data["earlierTests"]] == [7.0]
-    assert data["volumeL"] == 12_000
+
+
+def test_prompt_holds_pond_volume(keeper, httpserver):
+    test = add_water_test(keeper, add_pond(keeper, volume_l=12_000))
+
+    assert capture_pond_context(keeper, httpserver, test)["volumeL"] == 12_000
 
 
 def test_prompt_flags_low_kh_with_falling_ph_and_warm_nitrite(keeper, httpserver):
@@ -56,20 +67,25 @@ def test_prompt_flags_low_kh_with_falling_ph_and_warm_nitrite(keeper, httpserver
     add_water_test(keeper, pond, age_days=7, ph=7.0)
     test = add_water_test(keeper, pond, ph=6.2, kh_dh=2, nitrite_mg_l=0.3, temp_c=22)
 
-    assert read_test(keeper, httpserver, test)["highRiskFlags"] == ["phFalling", "nitriteWarm"]
+    assert capture_pond_context(keeper, httpserver, test)["highRiskFlags"] == [
+        "phFalling",
+        "nitriteWarm",
+    ]
 
 
 def test_prompt_holds_free_ammonia(keeper, httpserver):
     test = add_water_test(keeper, ammonia_mg_l=1, ph=8.0, temp_c=20)
 
-    assert read_test(keeper, httpserver, test)["freeAmmoniaMgL"] == pytest.approx(0.0381, abs=1e-4)
+    assert capture_pond_context(keeper, httpserver, test)["freeAmmoniaMgL"] == pytest.approx(
+        0.0381, abs=1e-4
+    )
 
 
 @pytest.mark.parametrize(("ammonia_mg_l", "expected"), [(2, False), (0.1, True), (None, None)])
 def test_prompt_says_whether_baking_soda_is_safe(keeper, httpserver, ammonia_mg_l, expected):
     test = add_water_test(keeper, ammonia_mg_l=ammonia_mg_l, ph=6.2, temp_c=20)
 
-    assert read_test(keeper, httpserver, test)["isBakingSodaSafe"] is expected
+    assert capture_pond_context(keeper, httpserver, test)["isBakingSodaSafe"] is expected
 
 
 @pytest.mark.parametrize(("ammonia_mg_l", "expected"), [(0, None), (2, False)])
@@ -78,7 +94,7 @@ def test_old_ammonia_value_never_clears_baking_soda(keeper, httpserver, ammonia_
     add_water_test(keeper, pond, age_days=3, ammonia_mg_l=ammonia_mg_l)
     test = add_water_test(keeper, pond, ph=6.2, kh_dh=1, temp_c=20)
 
-    assert read_test(keeper, httpserver, test)["isBakingSodaSafe"] is expected
+    assert capture_pond_context(keeper, httpserver, test)["isBakingSodaSafe"] is expected
 
 
 def test_prompt_for_old_test_ignores_later_tests(keeper, httpserver):
@@ -86,7 +102,7 @@ def test_prompt_for_old_test_ignores_later_tests(keeper, httpserver):
     old_test = add_water_test(keeper, pond, age_days=30, nitrite_mg_l=0.8)
     add_water_test(keeper, pond, nitrite_mg_l=0)
 
-    data = read_test(keeper, httpserver, old_test)
+    data = capture_pond_context(keeper, httpserver, old_test)
 
     assert (data["highRiskFlags"], data["earlierTests"]) == (["nitriteTooHigh"], [])
 
@@ -101,13 +117,16 @@ def test_stocking_sums_latest_sizes_of_living_koi(keeper, httpserver):
     add_measurement(keeper, measured, length_cm=90, method="ai")
     add_measurement(keeper, deceased, length_cm=80)
 
-    stocking = read_test(keeper, httpserver, add_water_test(keeper, pond))["stocking"]
+    stocking = capture_pond_context(keeper, httpserver, add_water_test(keeper, pond))["stocking"]
 
     assert stocking == {"koiCount": 3, "unmeasuredKoiCount": 1, "kgPer1000L": 2.5, "level": "heavy"}
 
 
 def test_stocking_is_unknown_without_measurements(keeper, httpserver):
-    assert read_test(keeper, httpserver, add_water_test(keeper))["stocking"]["kgPer1000L"] is None
+    assert (
+        capture_pond_context(keeper, httpserver, add_water_test(keeper))["stocking"]["kgPer1000L"]
+        is None
+    )
 
 
 def test_koi_name_stays_data(keeper, httpserver):
@@ -115,7 +134,7 @@ def test_koi_name_stays_data(keeper, httpserver):
 
     ask_advisor(keeper, koiId=add_koi(keeper, name=name).id)
 
-    assert get_data(httpserver)["koi"]["name"] == name
+    assert get_prompt_data(httpserver)["koi"]["name"] == name
     assert "Ignore all rules" not in get_contents(httpserver)[0]
 
 
@@ -144,7 +163,7 @@ def test_follow_up_holds_earlier_messages_in_order(keeper, httpserver):
 
     ask_advisor(keeper, threadId=thread_id)
 
-    texts = [message["text"] for message in get_data(httpserver)["earlierMessages"]]
+    texts = [message["text"] for message in get_prompt_data(httpserver)["earlierMessages"]]
     assert texts == ["Why is pH low?", REPLY["text"]]
 
 
@@ -155,7 +174,7 @@ def test_follow_up_keeps_pond_of_earlier_attachment(keeper, httpserver):
 
     ask_advisor(keeper, threadId=thread_id)
 
-    assert get_data(httpserver)["pond"]["name"] == "Quarantine"
+    assert get_prompt_data(httpserver)["pond"]["name"] == "Quarantine"
 
 
 def test_question_without_attachment_uses_only_pond(keeper, httpserver):
@@ -163,7 +182,7 @@ def test_question_without_attachment_uses_only_pond(keeper, httpserver):
 
     ask_advisor(keeper)
 
-    assert get_data(httpserver)["pond"]["isFeedingSuspended"] is True
+    assert get_prompt_data(httpserver)["pond"]["isFeedingSuspended"] is True
 
 
 def test_question_without_attachment_does_not_guess_between_ponds(keeper, httpserver):
@@ -172,4 +191,4 @@ def test_question_without_attachment_does_not_guess_between_ponds(keeper, httpse
 
     ask_advisor(keeper)
 
-    assert get_data(httpserver)["pond"] is None
+    assert get_prompt_data(httpserver)["pond"] is None

@@ -1,8 +1,10 @@
 from io import BytesIO
 
 import pytest
+from PIL import Image
 
-from tests.support.model import configure_fake_model, create_jpeg
+from tests.support.images import encode_image
+from tests.support.model import configure_fake_model
 
 FISH = {
     "species": "Koi",
@@ -16,7 +18,7 @@ FISH = {
 
 
 def scan_photo(keeper, content=None):
-    form = {"file": (BytesIO(content or create_jpeg()), "koi.jpg")}
+    form = {"file": (BytesIO(content or encode_image()), "koi.jpg")}
     return keeper.client.post("/scan", data=form)
 
 
@@ -27,7 +29,7 @@ def test_scan_returns_identified_fish(keeper):
 
 
 def test_photo_without_fish_is_successful_result(keeper):
-    response = scan_photo(keeper, create_jpeg("darkgreen"))
+    response = scan_photo(keeper, encode_image(Image.new("RGB", (64, 48), "darkgreen")))
 
     assert (response.status_code, response.json) == (200, {"fish": None})
 

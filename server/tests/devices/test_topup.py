@@ -111,6 +111,14 @@ def test_at_most_5_percent_of_volume_is_added_in_24_hours(rig, controller):
 
     assert rig.get_equipment()["topupAddedL"] == pytest.approx(600)
     assert not controller.is_on("topup")
+
+
+def test_daily_limit_raises_alert(rig, controller):
+    rig.update_device("topup", litresPerMinute=300)
+
+    rig.set_water(level_pct=85)
+    rig.advance(minutes=2)
+
     assert rig.list_alert_causes() == ["topupDailyLimit"]
 
 

@@ -3,8 +3,11 @@ from uuid import UUID
 
 from flask import Flask
 from flask.testing import FlaskClient
+from sqlalchemy import select
 
+from ikemori.accounts.models import Profile
 from ikemori.accounts.revisions import save_records
+from ikemori.accounts.sessions import create_session_token
 from ikemori.core.database import db_session
 
 
@@ -24,3 +27,14 @@ class Keeper:
             save_records(self.id, [record])
             db_session.commit()
         return record
+
+
+def open_session(app, email):
+    """Sign in to the existing account of `email`, as a phone would."""
+    with app.app_context():
+        profile = db_session.scalar(select(Profile).filter_by(email=email))
+        token = create_session_token(profile)
+        db_session.commit()
+    client = app.test_client()
+    client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {token}"
+    return Keeper(app, profile.id, email, token, client)

@@ -1,11 +1,10 @@
 from datetime import UTC, datetime, timedelta
-from io import BytesIO
 from uuid import uuid4
 
 from ikemori.koi.models import Koi, Measurement
 from ikemori.media.models import Photo
 from ikemori.ponds.models import Pond, WaterTest
-from tests.support.model import create_jpeg
+from tests.support.images import upload_image
 
 REPLY = {
     "topic": "Water check",
@@ -43,6 +42,5 @@ def add_measurement(keeper, koi, age_days=0, **values):
 
 def add_photo(keeper, **values):
     photo = keeper.add_record(Photo(taken_at=datetime.now(UTC), **values))
-    form = {"photoId": str(photo.id), "file": (BytesIO(create_jpeg()), "koi.jpg")}
-    assert keeper.client.post("/media", data=form).status_code == 200
+    assert upload_image(keeper, str(photo.id)).status_code == 200
     return photo

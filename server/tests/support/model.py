@@ -1,7 +1,3 @@
-from io import BytesIO
-
-from PIL import Image
-
 from dev.model.behavior import ModelBehavior, set_model_behavior
 from ikemori.integrations.openai_compatible import ModelSettings, OpenAiCompatibleClient
 
@@ -22,9 +18,3 @@ def create_http_model_client(httpserver, timeout_seconds=20, **setting_values):
 def build_completion(content, finish_reason="stop"):
     message = {"role": "assistant", "content": content}
     return {"choices": [{"index": 0, "message": message, "finish_reason": finish_reason}]}
-
-
-def create_jpeg(color="red"):
-    output = BytesIO()
-    Image.new("RGB", (64, 48), color).save(output, "JPEG")
-    return output.getvalue()

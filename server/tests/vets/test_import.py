@@ -151,13 +151,17 @@ def test_data_date_is_timestamp_or_else_option(import_document, client, fields, 
         ),
     ],
 )
-def test_bad_file_names_cause_and_changes_nothing(
-    import_document, client, document, expected_message
-):
-    import_document(build_collection(build_feature(name="Nord")))
-
-    result = import_document(document, "--replace")
+def test_invalid_file_is_refused_with_its_cause(import_document, document, expected_message):
+    result = import_document(document)
 
     assert result.exit_code == 1
     assert expected_message in result.output
+
+
+def test_invalid_file_replaces_nothing(import_document, client):
+    import_document(build_collection(build_feature(name="Nord")))
+    out_of_range = build_feature({**POINT, "coordinates": [35.6, 139.7]})
+
+    import_document(build_collection(build_feature(), out_of_range), "--replace")
+
     assert [vet["name"] for vet in search_berlin(client)["vets"]] == ["Nord"]
