@@ -1,4 +1,5 @@
 import { useAccountLifecycle } from '@/hooks/useAccountLifecycle';
+import { usePhotoRecovery } from '@/hooks/usePhotoPicker';
 import { usePurchaseRecovery } from '@/hooks/useSubscription';
 import { useAlertUpdates } from '@/hooks/useAlerts';
 import { useEquipmentUpdates } from '@/hooks/useEquipment';
@@ -15,5 +16,6 @@ export function BackgroundEffects() {
   useEquipmentUpdates();
   useAlertUpdates();
   usePurchaseRecovery();
+  usePhotoRecovery();
   return null;
 }

@@ -1,17 +1,14 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { getServices } from '@/lib/services/registry';
+import { useOnForeground } from './useOnForeground';
 
 /** Asks for the camera, and checks again on return from the phone's settings. Null while asking. */
 export function useCameraPermission(): boolean | null {
   const [isGranted, setIsGranted] = useState<boolean | null>(null);
+  const { qrCamera } = getServices();
   useEffect(() => {
-    const { qrCamera } = getServices();
     qrCamera.requestPermission().then(setIsGranted, () => setIsGranted(false));
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void qrCamera.hasPermission().then(setIsGranted);
-    });
-    return () => subscription.remove();
-  }, []);
+  }, [qrCamera]);
+  useOnForeground(() => void qrCamera.hasPermission().then(setIsGranted));
   return isGranted;
 }

@@ -1,8 +1,20 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+import { i18n } from '@/lib/i18n';
 import { askConfirmation } from '@/lib/store/dialog';
 import { useSessionStore } from '@/lib/store/session';
+
+/** Resolves to whether the keeper gives up what they have typed. */
+export function askToDiscard(): Promise<boolean> {
+  return askConfirmation({
+    icon: 'pencil-off-outline',
+    title: i18n.t('discard.title'),
+    message: i18n.t('discard.message'),
+    confirmLabel: i18n.t('actions.discard'),
+    cancelLabel: i18n.t('discard.keep'),
+    isDestructive: true,
+  });
+}
 
 /**
  * Asks before the keeper leaves a form with changes. Returns `allowLeaving`, to be called after a
@@ -12,19 +24,11 @@ export function useDiscardGuard(
   hasChanges: boolean,
   onDiscard?: () => void
 ): () => void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
 
   async function confirmDiscard(): Promise<boolean> {
-    const isConfirmed = await askConfirmation({
-      icon: 'pencil-off-outline',
-      title: t('discard.title'),
-      message: t('discard.message'),
-      confirmLabel: t('actions.discard'),
-      cancelLabel: t('discard.keep'),
-      isDestructive: true,
-    });
+    const isConfirmed = await askToDiscard();
     if (isConfirmed) onDiscard?.();
     return isConfirmed;
   }

@@ -39,9 +39,10 @@ export function useLiveNumbers<Name extends string>(
 
   function getFieldProps(name: Name) {
     const { value, error } = parseField(name);
-    const { quantity } = rules[name];
+    const { quantity, range } = rules[name];
     return {
       quantity,
+      isSigned: range.min < 0,
       value: texts[name] ?? formatter.formatInput(quantity, value),
       error:
         error ??

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { formatIsoDay } from '@/lib/format/dates';
 import {
@@ -13,6 +12,7 @@ import {
 } from '@/lib/store/notificationPermission';
 import { useRecordStore } from '@/lib/sync/recordStore';
 import { useNow } from './useNow';
+import { useOnForeground } from './useOnForeground';
 import { useRecords } from './useRecords';
 import { useReminders } from './useReminders';
 
@@ -42,12 +42,9 @@ export function useReminderNotifications(): void {
     )
   );
 
+  useEffect(checkPermission, []);
   // The keeper can change the permission in the phone's settings.
-  useEffect(() => {
-    checkPermission();
-    const subscription = AppState.addEventListener('change', checkPermission);
-    return () => subscription.remove();
-  }, []);
+  useOnForeground(checkPermission);
 
   // `ponds` supplies the names, and `today` tops the schedule up as occurrences pass.
   useEffect(() => {

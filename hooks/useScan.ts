@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { useEffect, useEffectEvent } from 'react';
 import { ApiError } from '@/lib/api/errors';
 import { scanPhoto } from '@/lib/api/services/advisor';
 import { getServices } from '@/lib/services/registry';
@@ -34,6 +35,11 @@ export function useScan() {
 /** Returns a function that opens the Scan screen, which calls `onAccept` with a confirmed result. */
 export function useOpenScan(onAccept: ScanHandler): () => void {
   const navigation = useNavigation();
+  const handleAccept = useEffectEvent(onAccept);
+  // After an interrupted photo pick, the Scan screen reopens above the form without a press.
+  useEffect(() => {
+    useScanStore.setState({ onAccept: (...result) => handleAccept(...result) });
+  }, []);
   return () => {
     useScanStore.setState({ onAccept });
     navigation.navigate('Scan');

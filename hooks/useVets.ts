@@ -4,6 +4,7 @@ import { searchCities, searchVets, type City } from '@/lib/api/services/vets';
 import { getServices } from '@/lib/services/registry';
 import type { Coordinates, PositionResult } from '@/lib/services/types';
 import { useSettingsStore } from '@/lib/store/settings';
+import { useOnForeground } from './useOnForeground';
 
 const SEARCH_RADII_KM = [50, 100, 200] as const;
 
@@ -20,6 +21,12 @@ function usePosition() {
     setPosition(result);
     return result;
   }
+
+  useOnForeground(async () => {
+    if (position?.status !== 'denied') return;
+    if (await getServices().hasLocationPermission()) await refreshPosition();
+  });
+
   return { position, refreshPosition };
 }
 
@@ -42,6 +49,8 @@ export function useSearchCenter() {
     isChoosingCity:
       isCitySearchRequested || (position !== undefined && !center),
     openCitySearch: () => setIsCitySearchRequested(true),
+    /** Undefined while there are no results to return to. */
+    closeCitySearch: center && (() => setIsCitySearchRequested(false)),
     chooseCity,
 
     async choosePosition(): Promise<PositionResult['status']> {

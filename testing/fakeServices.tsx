@@ -42,6 +42,7 @@ export function createFakeServices() {
     photoPicker: {
       takePhoto: jest.fn(pickPhoto),
       choosePhotos: jest.fn(pickPhoto),
+      recoverPhotos: async () => ({ status: 'cancelled' }),
     },
     DatePicker: FakeDatePicker,
     qrCamera: createFakeQrCamera(true),
@@ -56,6 +57,7 @@ export function createFakeServices() {
       lat: 52.52,
       lng: 13.405,
     })),
+    hasLocationPermission: async () => true,
     openSettings: jest.fn(async () => undefined),
     shareText: jest.fn(async () => undefined),
     shareLink: jest.fn(async () => undefined),

@@ -17,6 +17,7 @@ import { useConnectionStore } from '@/lib/store/connection';
 import { useDialogStore } from '@/lib/store/dialog';
 import { useSessionStore } from '@/lib/store/session';
 import { useSettingsStore } from '@/lib/store/settings';
+import { useToastStore } from '@/lib/store/toast';
 import { useUpgradeStore } from '@/lib/store/upgrade';
 import { closeAccount } from '@/lib/sync/accountSync';
 import { RecordCache } from '@/lib/sync/recordCache';
@@ -31,6 +32,7 @@ const STORES = [
   useDialogStore,
   useSessionStore,
   useSettingsStore,
+  useToastStore,
   useUpgradeStore,
 ];
 

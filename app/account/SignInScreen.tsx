@@ -9,7 +9,9 @@ import { SignInHero } from '@/components/account/SignInHero';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useProfile } from '@/hooks/useSession';
+import { useTopBarPadding } from '@/hooks/useTopBarPadding';
 import type { ScreenProps } from '@/lib/navigation/routes';
 import { useSessionStore } from '@/lib/store/session';
 
@@ -19,10 +21,13 @@ const BUTTON_CLEARANCE = 110;
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation(['account', 'common']);
   const insets = useSafeAreaInsets();
+  const topPadding = useTopBarPadding();
   const profile = useProfile();
   const [email, setEmail] = useState(profile?.email ?? '');
   const [isCodeSent, setIsCodeSent] = useState(false);
+  const showEmailStep = () => setIsCodeSent(false);
 
+  useAndroidBack(isCodeSent ? showEmailStep : undefined);
   useEffect(() => () => useSessionStore.setState({ afterSignIn: null }), []);
 
   function showCodeStep(recipient: string) {
@@ -51,7 +56,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           {isCodeSent ? (
             <CodeStep
               email={email}
-              onChangeEmail={() => setIsCodeSent(false)}
+              onChangeEmail={showEmailStep}
               onSignedIn={returnToPreviousScreen}
             />
           ) : (
@@ -92,10 +97,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           )}
         </View>
       </KeyboardAwareScrollView>
-      <View
-        className="absolute left-4"
-        style={{ top: Math.max(insets.top, 8) + 4 }}
-      >
+      <View className="absolute left-4" style={{ top: topPadding }}>
         <IconButton
           variant="overImage"
           icon="close"

@@ -33,6 +33,7 @@ function ThresholdForm({ pond }: { pond: Pond }) {
         control={control}
         name="alertTempHighC"
         quantity="temperature"
+        isSigned
         icon="thermometer-high"
         label={t('thresholds.tempHigh')}
       />
@@ -40,6 +41,7 @@ function ThresholdForm({ pond }: { pond: Pond }) {
         control={control}
         name="alertTempLowC"
         quantity="temperature"
+        isSigned
         icon="snowflake-thermometer"
         label={t('thresholds.tempLow')}
       />

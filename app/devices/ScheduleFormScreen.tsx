@@ -128,6 +128,7 @@ function ScheduleForm({
           <FormNumberField
             control={control}
             name="maxPricePerKwh"
+            isSigned
             quantity="decimal"
             suffix={equipment.currency}
             label={t('schedules.maxPrice')}

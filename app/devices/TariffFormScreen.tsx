@@ -88,6 +88,7 @@ function TariffForm({
       <FormNumberField
         control={control}
         name="maxPricePerKwh"
+        isSigned
         quantity="decimal"
         suffix={currency}
         label={t('energy.limit')}

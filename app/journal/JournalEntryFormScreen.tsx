@@ -63,7 +63,7 @@ function JournalEntryForm({ pond, event }: { pond: Pond; event?: PondEvent }) {
         control={control}
         name="at"
         label={t('form.at')}
-        maximumDate={new Date()}
+        isPastOnly
       />
       {quantity && (
         <FormNumberField

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useRequireSignIn } from '@/hooks/useSession';
 import { TEXT_LIMITS } from '@/lib/generated/textLimits';
@@ -21,6 +22,7 @@ export function MarketScreen() {
   const [search, setSearch] = useState<string | null>(null);
   const settledSearch = useDebouncedValue(search ?? '');
   const isSearching = search !== null;
+  useAndroidBack(isSearching ? () => setSearch(null) : undefined);
 
   return (
     <Screen

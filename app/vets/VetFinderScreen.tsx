@@ -9,6 +9,7 @@ import { CityResults } from '@/components/vets/CityResults';
 import { MapsAppButton } from '@/components/vets/MapsAppButton';
 import { PositionPrompt } from '@/components/vets/PositionPrompt';
 import { VetResults } from '@/components/vets/VetResults';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useSearchCenter } from '@/hooks/useVets';
 import { TEXT_LIMITS } from '@/lib/generated/textLimits';
 import { getServices } from '@/lib/services/registry';
@@ -30,10 +31,12 @@ function CityStep({ search }: StepProps) {
   const { t } = useTranslation('vets');
   const [text, setText] = useState('');
   const name = text.trim().slice(0, TEXT_LIMITS.name);
+  useAndroidBack(search.closeCitySearch);
   return (
     <Screen
       overline={t('overline.chooseCity')}
       title={t('title')}
+      onBack={search.closeCitySearch}
       headerContent={
         <SearchField
           placeholder={t('city.search')}

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MessageInput } from '@/components/ui/ChatScreen';
 import { IconButton } from '@/components/ui/IconButton';
+import { MessageInput } from '@/components/ui/MessageInput';
 import { PhotoOriginSheet } from '@/components/ui/PhotoOriginSheet';
 import type { AdvisorChat } from '@/hooks/useAdvisorChat';
 import { DraftAttachments } from './DraftAttachments';

@@ -8,7 +8,12 @@ export function DisclaimerBanner() {
   return (
     <View className="flex-row items-center gap-2 bg-primaryTint px-4 py-2.5">
       <Icon name="information-outline" color="primary" />
-      <Text variant="small" color="primary" className="flex-1">
+      <Text
+        variant="small"
+        color="primary"
+        className="flex-1"
+        maxFontSizeMultiplier={1.4}
+      >
         {t('disclaimer')}
       </Text>
     </View>

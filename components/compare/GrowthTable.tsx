@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { ListCard } from '@/components/ui/Card';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ComparedKoi } from '@/hooks/useKoiComparison';
@@ -29,26 +30,32 @@ export function GrowthTable({
     (first, second) => getRate(second) - getRate(first)
   );
   return (
-    <ListCard>
-      <View aria-hidden className={`${ROW_CLASSES} bg-surfaceMuted py-2`}>
-        <Text variant="captionStrong" color="textSecondary" className="flex-1">
-          {t('table.koi')}
-        </Text>
-        {(['recent', 'overall'] as const).map((column) => (
+    <FontScaleLimit>
+      <ListCard>
+        <View aria-hidden className={`${ROW_CLASSES} bg-surfaceMuted py-2`}>
           <Text
-            key={column}
             variant="captionStrong"
             color="textSecondary"
-            className={CELL_CLASSES}
+            className="flex-1"
           >
-            {t(`table.${column}`)}
+            {t('table.koi')}
           </Text>
+          {(['recent', 'overall'] as const).map((column) => (
+            <Text
+              key={column}
+              variant="captionStrong"
+              color="textSecondary"
+              className={CELL_CLASSES}
+            >
+              {t(`table.${column}`)}
+            </Text>
+          ))}
+        </View>
+        {ranked.map((series) => (
+          <GrowthRow key={series.koiId} series={series} />
         ))}
-      </View>
-      {ranked.map((series) => (
-        <GrowthRow key={series.koiId} series={series} />
-      ))}
-    </ListCard>
+      </ListCard>
+    </FontScaleLimit>
   );
 }
 

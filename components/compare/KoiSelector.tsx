@@ -53,6 +53,7 @@ export function KoiSelector({ pondKoi, compared, onToggle }: KoiSelectorProps) {
               variant={series ? 'label' : 'small'}
               color={series ? 'text' : 'textSecondary'}
               numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
             >
               {koi.name}
             </Text>

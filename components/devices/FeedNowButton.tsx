@@ -63,7 +63,6 @@ function PortionForm({
       ),
     },
   });
-  // A toast would be hidden behind the sheet, so a refusal appears below the field.
   const startFeed = handleSubmit(({ grams }) =>
     startRun(grams).then(onDone, (error) =>
       setError('grams', { message: translateError(error) })

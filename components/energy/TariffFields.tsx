@@ -56,6 +56,7 @@ export function TariffPeriodFields({ control, currency }: TariffFieldsProps) {
               <FormNumberField
                 control={control}
                 name={`tariffPeriods.${index}.pricePerKwh`}
+                isSigned
                 quantity="decimal"
                 suffix={currency}
                 label={t('tariff.price')}
@@ -140,6 +141,7 @@ export function PriceAreaFields({
       <FormNumberField
         control={control}
         name="surchargePerKwh"
+        isSigned
         quantity="decimal"
         suffix={currency}
         label={t('tariff.surcharge')}

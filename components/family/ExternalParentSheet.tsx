@@ -29,7 +29,7 @@ export function ExternalParentSheet({
   const { t } = useTranslation(['family', 'common']);
   const varietyOptions = useVarietyOptions();
   const current = child[PARENT_FIELDS[role].external];
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     defaultValues: {
       name: current?.name ?? '',
       variety: current?.variety ?? null,
@@ -53,6 +53,7 @@ export function ExternalParentSheet({
       isOpen
       title={title}
       onClose={onClose}
+      hasChanges={formState.isDirty}
       footer={
         <Button
           label={t('common:actions.save')}

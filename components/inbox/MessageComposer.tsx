@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MessageInput } from '@/components/ui/ChatScreen';
 import { IconButton } from '@/components/ui/IconButton';
+import { MessageInput } from '@/components/ui/MessageInput';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSendMessage } from '@/hooks/useInbox';
 

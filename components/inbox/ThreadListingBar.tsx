@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListingPortrait } from '@/components/market/ListingPortrait';
 import { Button } from '@/components/ui/Button';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { ListRow } from '@/components/ui/ListRow';
 import { useKoi } from '@/hooks/useKoi';
 import { useMarketText } from '@/hooks/useMarketText';
@@ -21,28 +22,30 @@ export function ThreadListingBar({ thread }: ThreadProps) {
   const { listing } = thread;
   const isActive = listing.status === 'active';
   return (
-    <View className="border-b border-border bg-surface px-1">
-      <ListRow
-        leading={
-          <ListingPortrait
-            listing={listing}
-            className="h-11 w-11 rounded-field"
-          />
-        }
-        title={listing.name}
-        subtitle={
-          isActive
-            ? formatPrice(listing.price, listing.currency)
-            : t(`status.${listing.status}`)
-        }
-        onPress={
-          isActive
-            ? () => navigation.navigate('Listing', { listingId: listing.id })
-            : undefined
-        }
-      />
-      <TransferButton thread={thread} />
-    </View>
+    <FontScaleLimit>
+      <View className="border-b border-border bg-surface px-1">
+        <ListRow
+          leading={
+            <ListingPortrait
+              listing={listing}
+              className="h-11 w-11 rounded-field"
+            />
+          }
+          title={listing.name}
+          subtitle={
+            isActive
+              ? formatPrice(listing.price, listing.currency)
+              : t(`status.${listing.status}`)
+          }
+          onPress={
+            isActive
+              ? () => navigation.navigate('Listing', { listingId: listing.id })
+              : undefined
+          }
+        />
+        <TransferButton thread={thread} />
+      </View>
+    </FontScaleLimit>
   );
 }
 

@@ -10,7 +10,7 @@ interface FormDateTimeFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, Date>;
   label: string;
-  maximumDate?: Date;
+  isPastOnly?: boolean;
 }
 
 export function FormDateTimeField<Values extends FieldValues, Output>({

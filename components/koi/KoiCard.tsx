@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLatestSize } from '@/hooks/useKoi';
@@ -57,20 +58,22 @@ export const KoiCard = memo(function KoiCard({
             <KoiStatusLabel status={koi.status} />
           </View>
         </KoiPortrait>
-        <View className="px-3 py-2">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-1">
-            <View className="max-w-full flex-row items-center gap-0.5">
-              <Text variant="heading" numberOfLines={1} className="shrink">
-                {koi.name}
-              </Text>
-              <SexIcon sex={koi.sex} />
+        <FontScaleLimit>
+          <View className="px-3 py-2">
+            <View className="flex-row flex-wrap items-center justify-between gap-x-1">
+              <View className="max-w-full flex-row items-center gap-0.5">
+                <Text variant="heading" numberOfLines={1} className="shrink">
+                  {koi.name}
+                </Text>
+                <SexIcon sex={koi.sex} />
+              </View>
+              {lengthText ? <Text variant="strong">{lengthText}</Text> : null}
             </View>
-            {lengthText ? <Text variant="strong">{lengthText}</Text> : null}
+            <Text variant="small" color="textSecondary" numberOfLines={2}>
+              {varietyName}
+            </Text>
           </View>
-          <Text variant="small" color="textSecondary" numberOfLines={1}>
-            {varietyName}
-          </Text>
-        </View>
+        </FontScaleLimit>
       </Card>
     </Pressable>
   );

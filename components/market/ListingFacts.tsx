@@ -11,6 +11,7 @@ import { StatusPill } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useMarketText } from '@/hooks/useMarketText';
+import { useHasLargeText } from '@/hooks/useTextSpace';
 import { useVarietyName } from '@/hooks/useVarietyName';
 import type { Schemas } from '@/lib/api/types';
 
@@ -28,6 +29,7 @@ export function ListingSummaryCard({ listing }: ListingProps) {
   const { t } = useTranslation(['market', 'koi']);
   const { formatAge, formatQuantity } = useFormatter();
   const { formatPrice } = useMarketText();
+  const factWidth = useHasLargeText() ? 'w-full' : 'w-1/2 pr-2';
   const latest = listing.measurements.at(-1);
   const length = latest && formatQuantity('length', latest.lengthCm);
   const facts = [
@@ -88,7 +90,7 @@ export function ListingSummaryCard({ listing }: ListingProps) {
                 key={fact.caption}
                 {...fact}
                 value={value}
-                className="w-1/2 pr-2"
+                className={factWidth}
               />
             )
         )}

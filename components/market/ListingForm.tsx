@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Columns } from '@/components/ui/Columns';
 import { FormTextField } from '@/components/ui/FormFields';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Notice } from '@/components/ui/Notice';
@@ -80,24 +80,20 @@ export function ListingForm({ koi, listing, defaults }: ListingFormProps) {
         ...(!listing && { label: t('form.publish') }),
       }}
     >
-      <View className="flex-row gap-3">
-        <View className="flex-[3]">
-          <FormTextField
-            control={control}
-            name="price"
-            inputMode="decimal"
-            label={t('form.price')}
-          />
-        </View>
-        <View className="flex-[2]">
-          <FormSelectField
-            control={control}
-            name="currency"
-            label={t('form.currency')}
-            options={CURRENCY_OPTIONS}
-          />
-        </View>
-      </View>
+      <Columns weights={[3, 2]}>
+        <FormTextField
+          control={control}
+          name="price"
+          inputMode="decimal"
+          label={t('form.price')}
+        />
+        <FormSelectField
+          control={control}
+          name="currency"
+          label={t('form.currency')}
+          options={CURRENCY_OPTIONS}
+        />
+      </Columns>
       <FormTextField
         control={control}
         name="town"

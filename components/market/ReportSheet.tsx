@@ -36,6 +36,7 @@ export function ReportSheet({ report, hint, onClose }: ReportSheetProps) {
       isOpen
       title={t('report.title')}
       onClose={onClose}
+      hasChanges={text.trim() !== ''}
       footer={
         <Button
           label={t('report.send')}

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Button } from '@/components/ui/Button';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen, ScreenFooter } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormatter } from '@/hooks/useFormatter';
 import {
@@ -50,6 +52,7 @@ export function MeasureEditor({
     marks.isMoved.reference || marks.isMoved.fish
   );
   const line = getLineName(marks.selectedHandle);
+  useAndroidBack(line === 'fish' ? () => selectLine('reference') : undefined);
 
   function selectLine(nextLine: LineName) {
     Keyboard.dismiss();
@@ -111,20 +114,22 @@ export function MeasureEditor({
           />
           <MeasureHint marks={marks} result={result} />
         </View>
-        <View className="gap-2 bg-surface px-4 py-2">
-          <NudgeControls
-            selectedHandle={marks.selectedHandle}
-            dispatch={dispatch}
-          />
-          {line === 'reference' ? (
-            <ReferenceFields reference={reference} />
-          ) : (
-            <MeasurementOptions
-              measure={measure}
-              isNewPhoto={photo.pickedUri !== undefined}
+        <FontScaleLimit max={1.2}>
+          <View className="gap-2 bg-surface px-4 py-2">
+            <NudgeControls
+              selectedHandle={marks.selectedHandle}
+              dispatch={dispatch}
             />
-          )}
-        </View>
+            {line === 'reference' ? (
+              <ReferenceFields reference={reference} />
+            ) : (
+              <MeasurementOptions
+                measure={measure}
+                isNewPhoto={photo.pickedUri !== undefined}
+              />
+            )}
+          </View>
+        </FontScaleLimit>
         <ScreenFooter>
           <LengthReadout lengthCm={result.problem ? null : result.lengthCm} />
           {line === 'reference' ? (
@@ -167,7 +172,6 @@ function LengthReadout({ lengthCm }: { lengthCm: number | null }) {
       <Text
         variant="display"
         color={lengthCm === null ? 'textSecondary' : 'text'}
-        maxFontSizeMultiplier={1.3}
       >
         {value}
         <Text color="textSecondary"> {unit.symbol}</Text>

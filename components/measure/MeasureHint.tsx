@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { ImageLabel } from '@/components/ui/ImageLabel';
 import { Notice } from '@/components/ui/Notice';
 import type { PhotoMeasure } from '@/hooks/usePhotoMeasure';
@@ -15,7 +16,9 @@ export function MeasureHint(props: MeasureHintProps) {
       aria-live="polite"
       className="pointer-events-none absolute inset-x-2 bottom-2"
     >
-      <HintContent {...props} />
+      <FontScaleLimit>
+        <HintContent {...props} />
+      </FontScaleLimit>
     </View>
   );
 }

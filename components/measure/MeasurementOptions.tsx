@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
-import { DatePickerSheet } from '@/components/ui/DateField';
+import { DatePickerSheet } from '@/components/ui/DatePickerSheet';
 import { Switch } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -45,7 +45,7 @@ export function MeasurementOptions({
           title={t('date')}
           mode="date"
           value={measure.date}
-          maximumDate={new Date()}
+          isPastOnly
           onChange={measure.setDate}
           onClose={() => setIsDateOpen(false)}
         />

@@ -11,11 +11,8 @@ import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useKoiPhotos } from '@/hooks/useKoi';
 import type { MeasuredPhoto } from '@/hooks/usePhotoMeasure';
-import {
-  usePhotoSource,
-  usePickPhotos,
-  type PhotoOrigin,
-} from '@/hooks/usePhotos';
+import { usePhotoPicker } from '@/hooks/usePhotoPicker';
+import { usePhotoSource } from '@/hooks/usePhotos';
 import { usePressHandler } from '@/hooks/usePressHandler';
 import { parseDate } from '@/lib/format/dates';
 import { showToast } from '@/lib/store/toast';
@@ -36,15 +33,10 @@ interface PhotoChooserProps {
 export function PhotoChooser({ koi, onChoose }: PhotoChooserProps) {
   const { t } = useTranslation(['measure', 'common']);
   const navigation = useNavigation();
-  const pickPhotos = usePickPhotos();
   const photos = useKoiPhotos(koi);
-
-  async function pickFrom(origin: PhotoOrigin) {
-    const [picked] = await pickPhotos(origin);
-    if (!picked) return;
-    const { uri, ...size } = picked;
-    onChoose({ source: { uri }, size, takenAt: new Date(), pickedUri: uri });
-  }
+  const { takePhoto, choosePhotos } = usePhotoPicker(([{ uri, ...size }]) =>
+    onChoose({ source: { uri }, size, takenAt: new Date(), pickedUri: uri })
+  );
 
   return (
     <>
@@ -62,13 +54,13 @@ export function PhotoChooser({ koi, onChoose }: PhotoChooserProps) {
       <Button
         icon="camera-outline"
         label={t('common:photos.camera')}
-        onPress={() => pickFrom('camera')}
+        onPress={takePhoto}
       />
       <Button
         variant="tinted"
         icon="image-multiple-outline"
         label={t('common:photos.gallery')}
-        onPress={() => pickFrom('gallery')}
+        onPress={choosePhotos}
       />
       {photos.length > 0 && (
         <Section title={t('ownPhotos', { name: koi.name })}>

@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePondHeadline } from '@/hooks/usePondHeadline';
 import { useIsPondEditable, useOpenWaterTestForm } from '@/hooks/usePonds';
+import { useHasLargeText } from '@/hooks/useTextSpace';
 import type { Pond } from '@/lib/sync/recordTypes';
 import { PARAMETER_STYLES } from '@/lib/water/parameters';
 import { PondBanner } from './PondBanner';
@@ -24,6 +25,7 @@ export const PondCard = memo(function PondCard({ pond }: { pond: Pond }) {
   const { status, headline, testAge, topFinding } = usePondHeadline(pond.id);
   const isEditable = useIsPondEditable(pond.id);
   const openTestForm = useOpenWaterTestForm(pond.id);
+  const nameWidth = useHasLargeText() ? 'w-full' : 'flex-1';
   const { icon, hue } = topFinding
     ? PARAMETER_STYLES[topFinding.parameter]
     : ({ icon: 'test-tube', hue: 'blue' } as const);
@@ -36,9 +38,11 @@ export const PondCard = memo(function PondCard({ pond }: { pond: Pond }) {
         className="active:opacity-80"
       >
         <View
-          className={`min-h-12 flex-row items-center gap-1 py-1.5 pl-3 pr-2 bg-${status}Tint`}
+          className={`min-h-12 flex-row flex-wrap items-center justify-between gap-1 py-1.5 pl-3 pr-2 bg-${status}Tint`}
         >
-          <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+          <View
+            className={`flex-row flex-wrap items-baseline gap-x-2 ${nameWidth}`}
+          >
             <Text variant="heading" numberOfLines={2} className="shrink">
               {pond.name}
             </Text>

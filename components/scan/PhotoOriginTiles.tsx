@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActionTile, ActionTiles } from '@/components/ui/ActionTiles';
-import { usePickPhotos, type PhotoOrigin } from '@/hooks/usePhotos';
+import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import type { PickedPhoto } from '@/lib/services/types';
 
 export function PhotoOriginTiles({
@@ -9,24 +9,20 @@ export function PhotoOriginTiles({
   onPicked(photo: PickedPhoto): void;
 }) {
   const { t } = useTranslation();
-  const pickPhotos = usePickPhotos();
-
-  async function pickFrom(origin: PhotoOrigin) {
-    const [photo] = await pickPhotos(origin);
-    if (photo) onPicked(photo);
-  }
-
+  const { takePhoto, choosePhotos } = usePhotoPicker(([photo]) =>
+    onPicked(photo)
+  );
   return (
     <ActionTiles>
       <ActionTile
         icon="camera-outline"
         label={t('photos.camera')}
-        onPress={() => pickFrom('camera')}
+        onPress={takePhoto}
       />
       <ActionTile
         icon="image-multiple-outline"
         label={t('photos.gallery')}
-        onPress={() => pickFrom('gallery')}
+        onPress={choosePhotos}
       />
     </ActionTiles>
   );

@@ -53,10 +53,11 @@ export function ScanResultCard({ fish }: { fish: ScannedFish }) {
         </View>
       </View>
       <Divider />
-      <View className="flex-row gap-2 p-3">
+      <View className="flex-row flex-wrap gap-2 p-3">
         <Fact
           icon="fish"
           hue="blue"
+          className="max-w-full grow"
           value={fish.species}
           caption={t('result.species')}
         />
@@ -69,6 +70,7 @@ export function ScanResultCard({ fish }: { fish: ScannedFish }) {
               : `≈ ${formatQuantity('length', fish.lengthCm)}`
           }
           caption={t('result.length')}
+          className="max-w-full grow"
         />
       </View>
     </Card>

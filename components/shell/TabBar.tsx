@@ -34,7 +34,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     <View
       role="tablist"
       className="flex-row border-t border-border bg-surface"
-      style={{ paddingBottom: Math.max(insets.bottom - 6, 6) }}
+      style={{ paddingBottom: Math.max(insets.bottom, 6) }}
     >
       {state.routes.map((route, index) => {
         const name = route.name as TabName;
@@ -50,7 +50,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             className="flex-1 items-center gap-0.5 pt-2 active:opacity-80"
           >
             {name === 'Advisor' ? (
-              <CentreButton />
+              <CenterButton />
             ) : (
               <View
                 className={`h-[30px] w-14 items-center justify-center rounded-full ${isSelected ? 'bg-primaryTint' : ''}`}
@@ -78,11 +78,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 /** The ring in the background colour cuts the notch into the bar. */
-function CentreButton() {
+function CenterButton() {
   return (
     <View className="-mt-[38px] rounded-full bg-background p-[5px]">
       <Bowl
-        gradient="centreTab"
+        gradient="centerTab"
         className="h-[58px] w-[58px] items-center justify-center rounded-full"
       >
         <View>

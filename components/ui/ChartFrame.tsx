@@ -3,8 +3,8 @@ import { useColorScheme, useWindowDimensions, View } from 'react-native';
 import { ChartKitProvider } from 'react-native-chart-kit/v2';
 import { useColors } from '@/hooks/useColors';
 
-/** The screen's gutters, and a card's border and padding. */
-const USUAL_HORIZONTAL_INSET = 58;
+/** Until the first layout: the screen's gutters, and a card's border and padding. */
+const INITIAL_HORIZONTAL_INSET = 58;
 
 /** Gives a chart the app's theme and the width of its parent. */
 export function ChartFrame({
@@ -15,7 +15,7 @@ export function ChartFrame({
   const colors = useColors();
   const mode = useColorScheme() === 'dark' ? 'dark' : 'light';
   const window = useWindowDimensions();
-  const [width, setWidth] = useState(window.width - USUAL_HORIZONTAL_INSET);
+  const [width, setWidth] = useState(window.width - INITIAL_HORIZONTAL_INSET);
   const theme = {
     background: colors.surface,
     plotBackground: colors.surface,

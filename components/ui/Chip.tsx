@@ -22,7 +22,7 @@ export function Chip({ label, onPress, isSelected, icon, hasMenu }: ChipProps) {
       aria-checked={isToggle ? isSelected : undefined}
       aria-label={label}
       onPress={onPress}
-      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 active:opacity-70 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-surface'}`}
+      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-[22px] border px-3.5 py-1 active:opacity-70 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-surface'}`}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
       <Text variant="label" color={color} className="shrink">

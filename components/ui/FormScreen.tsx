@@ -9,8 +9,8 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type ButtonProps } from './Button';
+import { FieldStepper } from './FieldStepper';
 import type { HeaderProps } from './Header';
-import { IconButton } from './IconButton';
 import { Screen, ScreenFooter } from './Screen';
 
 /** Room between the focused field and the footer, for the field's error. */
@@ -79,30 +79,5 @@ export function FormScreen({
         </KeyboardStickyView>
       )}
     </Screen>
-  );
-}
-
-/** The iOS number keypad has no return key, so every form offers these. */
-export function FieldStepper({
-  onStep,
-}: {
-  onStep(direction: 'prev' | 'next'): void;
-}) {
-  const { t } = useTranslation();
-  return (
-    <>
-      <IconButton
-        variant="tinted"
-        icon="chevron-up"
-        label={t('actions.previousField')}
-        onPress={() => onStep('prev')}
-      />
-      <IconButton
-        variant="tinted"
-        icon="chevron-down"
-        label={t('actions.nextField')}
-        onPress={() => onStep('next')}
-      />
-    </>
   );
 }

@@ -16,7 +16,12 @@ export function ImageLabel({ icon, label, className = '' }: ImageLabelProps) {
       className={`min-h-7 flex-row items-center gap-1.5 rounded-full bg-imageLabel px-2.5 ${className}`}
     >
       <Icon name={icon} size={16} color="onHeader" />
-      <Text variant="label" color="onHeader" className="shrink">
+      <Text
+        variant="label"
+        color="onHeader"
+        className="shrink"
+        maxFontSizeMultiplier={1.4}
+      >
         {label}
       </Text>
     </View>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { usePressHandler, type PressHandler } from '@/hooks/usePressHandler';
+import { useHasLargeText } from '@/hooks/useTextSpace';
 import type { IconName } from '@/lib/theme/icons';
 import type { Hue } from '@/lib/theme/tokens';
 import { Icon, IconCircle } from './Icon';
@@ -22,8 +23,6 @@ export interface ListRowProps {
   isDestructive?: boolean;
 }
 
-const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 px-3 py-2';
-
 export function ListRow({
   title,
   subtitle,
@@ -38,11 +37,24 @@ export function ListRow({
 }: ListRowProps) {
   const { handlePress } = usePressHandler(onPress);
   const isOption = isSelected !== undefined;
+  const hasLargeText = useHasLargeText();
+  // At a large font size the value goes below the title, and so does a wide trailing view.
+  const canWrap = hasLargeText && Boolean(trailing);
+  const rowClasses = `min-h-14 flex-row items-center justify-end gap-x-3 px-3 py-2 ${canWrap ? 'flex-wrap' : ''}`;
+  const valueText = value ? (
+    <Text
+      variant="small"
+      color="textSecondary"
+      className={hasLargeText ? '' : 'max-w-[45%] text-right'}
+    >
+      {value}
+    </Text>
+  ) : null;
   const content = (
     <>
       {leading ??
         (icon && <IconCircle name={icon} hue={isDestructive ? 'red' : hue} />)}
-      <View className="flex-1">
+      <View className={`flex-1 ${canWrap ? 'min-w-[65%]' : ''}`}>
         <Text variant="strong" color={isDestructive ? 'red' : 'text'}>
           {title}
         </Text>
@@ -51,29 +63,22 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {hasLargeText && valueText}
       </View>
-      {value ? (
-        <Text
-          variant="small"
-          color="textSecondary"
-          className="max-w-[45%] text-right"
-        >
-          {value}
-        </Text>
-      ) : null}
+      {!hasLargeText && valueText}
       {trailing ??
         (onPress && !isOption && <Icon name="chevron-right" size={22} />)}
       {isSelected && <Icon name="check" size={22} color="link" />}
     </>
   );
 
-  if (!onPress) return <View className={ROW_CLASSES}>{content}</View>;
+  if (!onPress) return <View className={rowClasses}>{content}</View>;
   return (
     <Pressable
       role={isOption ? 'radio' : 'button'}
       aria-checked={isSelected}
       onPress={handlePress}
-      className={`${ROW_CLASSES} active:bg-surfaceMuted`}
+      className={`${rowClasses} active:bg-surfaceMuted`}
     >
       {content}
     </Pressable>

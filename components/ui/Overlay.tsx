@@ -7,6 +7,8 @@ import {
   VirtualizedList,
 } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { FontScaleLimit, MAX_FONT_SCALE } from './FontScaleLimit';
+import { ToastHost } from './ToastHost';
 
 interface OverlayProps {
   /** Called for Android's back button and VoiceOver's escape gesture. */
@@ -16,6 +18,13 @@ interface OverlayProps {
 
 /** Covers the whole window while it is mounted. */
 export function Overlay({ onClose, children }: OverlayProps) {
+  // An overlay that a bar opens does not share the bar's font size limit.
+  const content = (
+    <FontScaleLimit max={MAX_FONT_SCALE}>
+      {children}
+      <ToastHost />
+    </FontScaleLimit>
+  );
   // iOS presents one modal at a time, which would lose a dialog or camera opened from a sheet.
   if (Platform.OS === 'ios') {
     return (
@@ -25,7 +34,7 @@ export function Overlay({ onClose, children }: OverlayProps) {
           className="flex-1"
           onAccessibilityEscape={onClose}
         >
-          <ScrollContextReset>{children}</ScrollContextReset>
+          <ScrollContextReset>{content}</ScrollContextReset>
         </View>
       </FullWindowOverlay>
     );
@@ -37,7 +46,7 @@ export function Overlay({ onClose, children }: OverlayProps) {
       navigationBarTranslucent
       onRequestClose={onClose}
     >
-      {children}
+      {content}
     </Modal>
   );
 }

@@ -1,17 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { usePickPhotos, type PhotoOrigin } from '@/hooks/usePhotos';
-import type { PickedPhoto } from '@/lib/services/types';
+import {
+  usePhotoPicker,
+  type PickedPhotosHandler,
+} from '@/hooks/usePhotoPicker';
 import { ActionSheet } from './ActionSheet';
 
 interface PhotoOriginSheetProps {
   isOpen: boolean;
   onClose(): void;
   maxCount?: number;
-  /** Called with at least one photo. */
-  onPicked(photos: [PickedPhoto, ...PickedPhoto[]]): unknown;
+  onPicked: PickedPhotosHandler;
 }
 
-/** Offers the camera and the gallery, and handles a denied permission or an unreadable file. */
+/** Offers the camera and the gallery. Keep it mounted while closed, for `usePhotoPicker`'s recovery. */
 export function PhotoOriginSheet({
   isOpen,
   onClose,
@@ -19,13 +20,7 @@ export function PhotoOriginSheet({
   onPicked,
 }: PhotoOriginSheetProps) {
   const { t } = useTranslation();
-  const pickPhotos = usePickPhotos();
-
-  async function pickFrom(origin: PhotoOrigin) {
-    const [firstPhoto, ...otherPhotos] = await pickPhotos(origin, maxCount);
-    if (firstPhoto) await onPicked([firstPhoto, ...otherPhotos]);
-  }
-
+  const { takePhoto, choosePhotos } = usePhotoPicker(onPicked, maxCount);
   return (
     <ActionSheet
       isOpen={isOpen}
@@ -35,13 +30,13 @@ export function PhotoOriginSheet({
         {
           icon: 'camera-outline',
           title: t('photos.camera'),
-          onPress: () => pickFrom('camera'),
+          onPress: takePhoto,
         },
         {
           icon: 'image-multiple-outline',
           hue: 'purple',
           title: t('photos.gallery'),
-          onPress: () => pickFrom('gallery'),
+          onPress: choosePhotos,
         },
       ]}
     />

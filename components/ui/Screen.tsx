@@ -7,6 +7,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FontScaleLimit } from './FontScaleLimit';
 import { Header, type HeaderProps } from './Header';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -24,7 +25,9 @@ export function Screen({ footer, children, ...header }: ScreenProps) {
   return (
     <View className="flex-1 bg-background">
       <Header {...header} />
-      <OfflineBanner />
+      <FontScaleLimit>
+        <OfflineBanner />
+      </FontScaleLimit>
       <View className="flex-1">{children}</View>
       {footer && <ScreenFooter>{footer}</ScreenFooter>}
     </View>
@@ -38,7 +41,7 @@ export function ScreenFooter({ children }: { children: ReactNode }) {
       className="flex-row items-center gap-2 border-t border-border bg-surface px-4 pt-2"
       style={{ paddingBottom: insets.bottom + 8 }}
     >
-      {children}
+      <FontScaleLimit>{children}</FontScaleLimit>
     </View>
   );
 }

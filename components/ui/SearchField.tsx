@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useColors } from '@/hooks/useColors';
+import { useMaxFontScale } from './FontScaleLimit';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -18,6 +19,7 @@ export function SearchField({
 }: SearchFieldProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const maxFontScale = useMaxFontScale();
   return (
     <View
       className={`min-h-11 flex-row items-center gap-2 rounded-control bg-background pl-3 ${className}`}
@@ -29,7 +31,7 @@ export function SearchField({
         placeholderTextColor={colors.textSecondary}
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={maxFontScale}
         className="min-h-11 min-w-0 flex-1 text-input text-text outline-none"
         {...inputProps}
       />

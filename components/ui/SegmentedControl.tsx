@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+import { useHasLargeText } from '@/hooks/useTextSpace';
 import type { IconName } from '@/lib/theme/icons';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -35,11 +36,12 @@ export function SegmentedControl<Value extends string | number>({
   variant = 'surface',
 }: SegmentedControlProps<Value>) {
   const { track, thumb, selected, idle } = VARIANTS[variant];
+  const wrap = useHasLargeText() ? 'flex-wrap' : '';
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      className={`flex-row rounded-control ${track}`}
+      className={`flex-row rounded-control ${wrap} ${track}`}
     >
       {options.map((option) => {
         const isSelected = option.value === value;

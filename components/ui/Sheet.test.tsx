@@ -1,7 +1,41 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { FlatList, Platform, ScrollView, TextInput } from 'react-native';
-import '@/lib/i18n';
+import { navigationRef } from '@/lib/navigation/navigationRef';
+import { renderDetail } from '@/testing/koi';
+import { pressButton } from '@/testing/renderApp';
+import { Dialog } from './Dialog';
+import { Overlay } from './Overlay';
 import { Sheet } from './Sheet';
+
+test('a sheet closes when another screen opens', async () => {
+  await renderDetail();
+  await pressButton('More actions');
+
+  await act(async () => navigationRef.navigate('Units'));
+
+  expect(screen.UNSAFE_queryByType(Overlay)).toBeNull();
+});
+
+test.each([
+  ['Discard', 1],
+  ['Keep editing', 0],
+])(
+  'after "%s", a sheet with changes has closed %i times',
+  async (answer, closeCount) => {
+    const onClose = jest.fn();
+    render(
+      <>
+        <Sheet isOpen hasChanges title="Report" onClose={onClose} />
+        <Dialog />
+      </>
+    );
+
+    await pressButton('Close');
+    await pressButton(answer);
+
+    expect(onClose).toHaveBeenCalledTimes(closeCount);
+  }
+);
 
 describe('on iOS', () => {
   beforeEach(() => {

@@ -1,9 +1,12 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Keyboard, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { askToDiscard } from '@/hooks/useDiscardGuard';
+import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { SheetScroll } from './SheetScroll';
@@ -21,6 +24,8 @@ interface SheetProps {
   footer?: ReactNode;
   /** Pass false when `children` is a list that scrolls by itself. */
   isScrollable?: boolean;
+  /** Makes the sheet ask before it is dismissed. */
+  hasChanges?: boolean;
   children: ReactNode;
 }
 
@@ -35,9 +40,12 @@ function OpenSheet({
   header,
   footer,
   isScrollable = true,
+  hasChanges,
   children,
 }: Omit<SheetProps, 'isOpen'>) {
   const { t } = useTranslation();
+  // Undefined for a sheet that belongs to no screen.
+  const navigation = use(NavigationContext);
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const [offset] = useState(
@@ -53,12 +61,22 @@ function OpenSheet({
     }).start();
   }, [offset]);
 
+  // The sheet would cover a screen that a notification or a link opens.
+  useEffect(
+    () => navigation?.addListener('blur', () => onClose()),
+    [navigation, onClose]
+  );
+
+  async function dismissSheet() {
+    if (!hasChanges || (await askToDiscard())) onClose();
+  }
+
   return (
-    <Overlay onClose={onClose}>
+    <Overlay onClose={dismissSheet}>
       <Pressable
         aria-hidden
         accessible={false}
-        onPress={onClose}
+        onPress={dismissSheet}
         className="absolute inset-0 bg-scrim"
       />
       <KeyboardAvoidingView
@@ -79,21 +97,28 @@ function OpenSheet({
           >
             {title ? (
               <View className="flex-row items-center pb-1 pl-4 pr-2 pt-3">
-                <Text role="heading" variant="heading" className="flex-1">
+                <Text
+                  role="heading"
+                  variant="heading"
+                  maxFontSizeMultiplier={1.4}
+                  className="flex-1"
+                >
                   {title}
                 </Text>
                 <IconButton
                   variant="plain"
                   icon="close"
                   label={t('actions.close')}
-                  onPress={onClose}
+                  onPress={() => void dismissSheet()}
                 />
               </View>
             ) : null}
-            {header}
+            <FontScaleLimit>{header}</FontScaleLimit>
             {isScrollable ? <SheetScroll>{children}</SheetScroll> : children}
             {footer && (
-              <View className="flex-row gap-2 px-4 pt-2">{footer}</View>
+              <View className="flex-row gap-2 px-4 pt-2">
+                <FontScaleLimit>{footer}</FontScaleLimit>
+              </View>
             )}
           </View>
         </Animated.View>

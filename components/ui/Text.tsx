@@ -3,6 +3,7 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 import type { ColorToken } from '@/lib/theme/tokens';
+import { useMaxFontScale } from './FontScaleLimit';
 
 const VARIANT_CLASSES = {
   display: 'text-display font-bold',
@@ -18,6 +19,10 @@ const VARIANT_CLASSES = {
   overline: 'text-caption font-bold uppercase tracking-overline',
 };
 
+/** The phone's own text styles also grow less, the larger they start. */
+const LARGE_VARIANTS = ['display', 'title'];
+const MAX_LARGE_VARIANT_SCALE = 1.6;
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANT_CLASSES;
   color?: ColorToken;
@@ -29,9 +34,14 @@ export function Text({
   className = '',
   ...props
 }: TextProps) {
+  const maxFontScale = useMaxFontScale();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={
+        LARGE_VARIANTS.includes(variant)
+          ? Math.min(maxFontScale, MAX_LARGE_VARIANT_SCALE)
+          : maxFontScale
+      }
       className={`${VARIANT_CLASSES[variant]} text-${color} ${className}`}
       {...props}
     />

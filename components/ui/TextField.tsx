@@ -1,10 +1,11 @@
 import { useState, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { useColors } from '@/hooks/useColors';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Quantity } from '@/lib/format/units';
 import type { IconName } from '@/lib/theme/icons';
 import { Field, FIELD_BOX_CLASSES, type FieldProps } from './Field';
+import { useMaxFontScale } from './FontScaleLimit';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -25,6 +26,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const colors = useColors();
+  const maxFontScale = useMaxFontScale();
   const [isFocused, setIsFocused] = useState(false);
   const idleBorder = isFocused ? 'border-link' : 'border-inputBorder';
 
@@ -37,7 +39,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.textSecondary}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={maxFontScale}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           onFocus={(event) => {
             setIsFocused(true);
@@ -62,14 +64,23 @@ export function TextField({
 
 export interface NumberFieldProps extends TextFieldProps {
   quantity: Quantity;
+  /** Opens a keypad with a minus key, which the decimal keypad lacks. */
+  isSigned?: boolean;
 }
 
 /** Holds the text as typed, in the keeper's unit. Parse it with a schema from `lib/forms`. */
-export function NumberField({ quantity, ...props }: NumberFieldProps) {
+export function NumberField({
+  quantity,
+  isSigned,
+  ...props
+}: NumberFieldProps) {
   const formatter = useFormatter();
+  const signedKeypad =
+    Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
   return (
     <TextField
-      inputMode="decimal"
+      keyboardType={isSigned ? signedKeypad : 'decimal-pad'}
+      autoCorrect={false}
       suffix={formatter.getUnitSymbol(quantity)}
       {...props}
     />

@@ -1,10 +1,16 @@
+import { useEffect, useId } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { addToastHost, clearToast, useToastStore } from '@/lib/store/toast';
 import type { IconName } from '@/lib/theme/icons';
 import type { Hue } from '@/lib/theme/tokens';
 import { IconCircle } from './Icon';
 import { Text } from './Text';
+
+const VISIBILITY_MS = { success: 3000, info: 3000, error: 6000 };
+/** Keeps a toast below the header's buttons, which stay within reach. */
+const HEADER_CLEARANCE = 72;
 
 function ToastCard({
   icon,
@@ -19,7 +25,7 @@ function ToastCard({
   return (
     <View className="w-[92%] flex-row items-center gap-3 rounded-card border border-border bg-surface p-3">
       <IconCircle name={icon} hue={hue} size={32} />
-      <Text variant="strong" className="flex-1">
+      <Text variant="strong" maxFontSizeMultiplier={1.4} className="flex-1">
         {message}
       </Text>
     </View>
@@ -38,10 +44,32 @@ const TOAST_CONFIG: ToastConfig = {
   ),
 };
 
-/** Shows the messages of `showToast`. Mounted once, at the root. */
+/**
+ * Shows the message of `showToast`. The root and each overlay mount one. The topmost shows it, and
+ * hands it on when its overlay closes.
+ */
 export function ToastHost() {
-  // Below the header's buttons, which stay within reach.
+  const hostId = useId();
+  const isTopmost = useToastStore(({ hostIds }) => hostIds.at(-1) === hostId);
+  useEffect(() => addToastHost(hostId), [hostId]);
+  return isTopmost && <CurrentToast />;
+}
+
+function CurrentToast() {
+  const insets = useSafeAreaInsets();
+  const toast = useToastStore((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    Toast.show({
+      type: toast.type,
+      text1: toast.message,
+      visibilityTime: VISIBILITY_MS[toast.type],
+      onHide: clearToast,
+    });
+  }, [toast]);
+
   return (
-    <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + 72} />
+    <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_CLEARANCE} />
   );
 }

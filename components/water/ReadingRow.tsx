@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { IconCircle } from '@/components/ui/Icon';
 import { QuantityText } from '@/components/ui/QuantityText';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/hooks/useTextSpace';
 import type { WaterParameter } from '@/lib/rules/waterStatus';
 import { PARAMETER_STYLES } from '@/lib/water/parameters';
 import { LevelLabel } from './LevelLabel';
@@ -30,6 +31,7 @@ export function ReadingRow({
 }: ReadingRowProps) {
   const { t } = useTranslation('water');
   const { width, fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const { icon, hue, quantity } = PARAMETER_STYLES[parameter];
   const sparklineWidth = Math.min(
     width - TEXT_WIDTH * fontScale,
@@ -39,10 +41,10 @@ export function ReadingRow({
   return (
     <View
       accessible
-      className="min-h-[52px] flex-row items-center gap-2.5 px-3 py-1.5"
+      className="min-h-[52px] flex-row flex-wrap items-center justify-end gap-x-2.5 px-3 py-1.5"
     >
-      <IconCircle name={icon} hue={hue} />
-      <View className="flex-1">
+      {!hasLargeText && <IconCircle name={icon} hue={hue} />}
+      <View className={`flex-1 ${hasLargeText ? 'min-w-[60%]' : ''}`}>
         <Text variant="strong">{t(`parameters.${parameter}`)}</Text>
         {value == null ? (
           <Text variant="small" color="textSecondary">

@@ -3,7 +3,7 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { DatePickerSheet } from '@/components/ui/DateField';
+import { DatePickerSheet } from '@/components/ui/DatePickerSheet';
 import { FieldError } from '@/components/ui/Field';
 import { PhotoOriginSheet } from '@/components/ui/PhotoOriginSheet';
 import { ImageTile } from '@/components/ui/PhotoTile';
@@ -57,7 +57,7 @@ export function WaterTestTopRow({ onChangePhoto }: StripPhotoProps) {
           title={t('form.takenAt')}
           mode="datetime"
           value={takenAt}
-          maximumDate={new Date()}
+          isPastOnly
           onChange={(date) => field.onChange(date.toISOString())}
           onClose={closeSheet}
         />

@@ -1,13 +1,11 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
-import { FieldStepper } from '@/components/ui/FormScreen';
+import { FieldStepper } from '@/components/ui/FieldStepper';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/hooks/useTextSpace';
 import { WATER_PARAMETERS, type WaterParameter } from '@/lib/rules/waterStatus';
 import type { WaterTestInput } from '@/lib/water/testForm';
-
-const MIN_WIDTH_FOR_COUNT = 360;
 
 interface WaterTestToolbarProps {
   focusedParameter: WaterParameter | undefined;
@@ -19,7 +17,7 @@ export function WaterTestToolbar({
   onStep,
 }: WaterTestToolbarProps) {
   const { t } = useTranslation('water');
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const { control, getValues, setValue } = useFormContext<WaterTestInput>();
   const enteredCount = useWatch({ control, name: WATER_PARAMETERS }).filter(
     (text) => text.trim()
@@ -44,7 +42,7 @@ export function WaterTestToolbar({
           onPress={toggleTemperatureSign}
         />
       ) : (
-        width / fontScale >= MIN_WIDTH_FOR_COUNT && (
+        !isNarrow && (
           <Text variant="small" color="textSecondary" className="px-1">
             {t('form.entered', {
               entered: enteredCount,

@@ -18,6 +18,7 @@ export const browserServices: Partial<Services> = {
   DatePicker: BrowserDatePicker,
   MapView: BrowserMapView,
   getPosition: getBrowserPosition,
+  hasLocationPermission: async () => !isPermissionDenied('location'),
   qrCamera: browserQrCamera,
   snapshots: browserSnapshots,
   tokenStorage: {

@@ -37,6 +37,8 @@ export type PhotoPickResult =
 export interface PhotoPicker {
   takePhoto(): Promise<PhotoPickResult>;
   choosePhotos(maxCount: number): Promise<PhotoPickResult>;
+  /** Returns the result of a pick during which Android ended the app. */
+  recoverPhotos(): Promise<PhotoPickResult>;
 }
 
 export interface PickedDocument {
@@ -140,7 +142,9 @@ export interface Services {
   DatePicker: ComponentType<DatePickerProps>;
   /** Null on a phone that cannot show a map. */
   MapView: ComponentType<MapViewProps> | null;
+  /** Asks for the permission if the phone still allows it. */
   getPosition(): Promise<PositionResult>;
+  hasLocationPermission(): Promise<boolean>;
   openSettings(): Promise<void>;
   /** Opens the share sheet with a web address. */
   shareLink(url: string): Promise<void>;

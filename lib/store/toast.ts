@@ -1,18 +1,37 @@
 import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
 import { ApiError } from '@/lib/api/errors';
 import { translateError } from '@/lib/i18n/errorMessages';
 import { getServices } from '@/lib/services/registry';
 
-export function showToast(
-  message: string,
-  type: 'success' | 'error' | 'info' = 'success'
-): void {
-  Toast.show({
-    type,
-    text1: message,
-    visibilityTime: type === 'error' ? 6000 : 3000,
-  });
+type ToastType = 'success' | 'error' | 'info';
+
+interface ToastState {
+  toast: { message: string; type: ToastType } | null;
+  /** The mounted `ToastHost`s, topmost last. */
+  hostIds: string[];
+}
+
+export const useToastStore = create<ToastState>(() => ({
+  toast: null,
+  hostIds: [],
+}));
+
+/** Makes `hostId` the host that shows toasts. Returns the function that removes it. */
+export function addToastHost(hostId: string): () => void {
+  useToastStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+  return () =>
+    useToastStore.setState(({ hostIds }) => ({
+      hostIds: hostIds.filter((id) => id !== hostId),
+    }));
+}
+
+export function clearToast(): void {
+  useToastStore.setState({ toast: null });
+}
+
+export function showToast(message: string, type: ToastType = 'success'): void {
+  useToastStore.setState({ toast: { message, type } });
   AccessibilityInfo.announceForAccessibility(message);
 }
 

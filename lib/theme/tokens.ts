@@ -56,7 +56,7 @@ export const COLOR_TOKENS = {
 } as const;
 
 export const GRADIENTS = {
-  centreTab: { colors: ['#2479B8', '#0A3D62'], locations: [0, 1] },
+  centerTab: { colors: ['#2479B8', '#0A3D62'], locations: [0, 1] },
   bowl: { colors: ['#2C8AD6', '#1868B4', '#0E4A8C'], locations: [0, 0.55, 1] },
   deepWater: { colors: ['#0A3D62', '#1868B4'], locations: [0, 1] },
 } as const;

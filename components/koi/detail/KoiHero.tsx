@@ -109,7 +109,7 @@ export function KoiHero({ koi }: { koi: Koi }) {
         className="pointer-events-none flex-row items-end gap-2 px-4 pb-10"
       >
         <View className="flex-1">
-          <Text variant="overline" color="onHeader">
+          <Text variant="overline" color="onHeader" maxFontSizeMultiplier={1.4}>
             {joinParts([varietyName, pond?.name])}
           </Text>
           <Text

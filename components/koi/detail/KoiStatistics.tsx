@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLatestSize } from '@/hooks/useKoi';
@@ -56,28 +57,24 @@ interface StatisticProps {
 
 function Statistic({ reading, caption }: StatisticProps) {
   return (
-    <View accessible className="flex-1 items-center px-1">
-      <Text
-        variant="title"
-        color={reading ? 'text' : 'textSecondary'}
-        maxFontSizeMultiplier={1.4}
-        className="text-center"
-      >
-        {reading?.value ?? '–'}
-        {reading && (
-          <Text variant="small" color="textSecondary" className="font-normal">
-            {` ${reading.unit}`}
-          </Text>
-        )}
-      </Text>
-      <Text
-        variant="small"
-        color="textSecondary"
-        maxFontSizeMultiplier={1.4}
-        className="text-center"
-      >
-        {caption}
-      </Text>
-    </View>
+    <FontScaleLimit>
+      <View accessible className="flex-1 items-center px-1">
+        <Text
+          variant="title"
+          color={reading ? 'text' : 'textSecondary'}
+          className="text-center"
+        >
+          {reading?.value ?? '–'}
+          {reading && (
+            <Text variant="small" color="textSecondary" className="font-normal">
+              {` ${reading.unit}`}
+            </Text>
+          )}
+        </Text>
+        <Text variant="small" color="textSecondary" className="text-center">
+          {caption}
+        </Text>
+      </View>
+    </FontScaleLimit>
   );
 }

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useCoverPhoto, type KoiAccess } from '@/hooks/useKoi';
+import { useTopBarPadding } from '@/hooks/useTopBarPadding';
 import { askDeleteConfirmation } from '@/lib/store/dialog';
 import { showToast } from '@/lib/store/toast';
 import type { Koi } from '@/lib/sync/recordTypes';
@@ -23,7 +23,7 @@ interface KoiTopBarProps {
 export function KoiTopBar({ koi, access, hasTitle }: KoiTopBarProps) {
   const { t } = useTranslation(['koi', 'common']);
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
+  const topPadding = useTopBarPadding();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const menuActions = useMenuActions(koi, access);
   const variant = useCoverPhoto(koi) && !hasTitle ? 'overImage' : 'header';
@@ -31,7 +31,7 @@ export function KoiTopBar({ koi, access, hasTitle }: KoiTopBarProps) {
   return (
     <View
       className={`absolute inset-x-0 top-0 z-10 flex-row items-center gap-2 px-4 pb-2 ${hasTitle ? 'bg-header' : 'bg-transparent'}`}
-      style={{ paddingTop: Math.max(insets.top, 8) + 4 }}
+      style={{ paddingTop: topPadding }}
     >
       <IconButton
         variant={variant}

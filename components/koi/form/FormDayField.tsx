@@ -33,7 +33,7 @@ export function FormDayField<Values extends FieldValues, Output>({
           mode="date"
           label={label}
           error={fieldState.error?.message}
-          maximumDate={new Date()}
+          isPastOnly
           value={field.value ? parseDate(field.value) : null}
           onChange={(date) => field.onChange(formatIsoDay(date))}
         />

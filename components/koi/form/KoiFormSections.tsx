@@ -8,6 +8,7 @@ import {
   useVarietyOptions,
 } from '@/components/koi/pickerOptions';
 import { Chip } from '@/components/ui/Chip';
+import { Columns } from '@/components/ui/Columns';
 import { Field } from '@/components/ui/Field';
 import { FormNumberField, FormTextField } from '@/components/ui/FormFields';
 import { SelectField } from '@/components/ui/PickerSheet';
@@ -99,26 +100,22 @@ export function KoiSizeSection() {
   const markAsManual = () => setValue('sizeMethod', 'manual');
   return (
     <Section title={t('form.size')} detail={t('form.optional')}>
-      <View className="flex-row gap-3">
-        <View className="flex-1">
-          <FormNumberField
-            control={control}
-            name="lengthCm"
-            quantity="length"
-            label={t('fields.length')}
-            hint={watch('sizeMethod') === 'ai' ? t('methods.ai') : undefined}
-            onChange={markAsManual}
-          />
-        </View>
-        <View className="flex-1">
-          <FormNumberField
-            control={control}
-            name="weightG"
-            quantity="weight"
-            label={t('fields.weight')}
-          />
-        </View>
-      </View>
+      <Columns>
+        <FormNumberField
+          control={control}
+          name="lengthCm"
+          quantity="length"
+          label={t('fields.length')}
+          hint={watch('sizeMethod') === 'ai' ? t('methods.ai') : undefined}
+          onChange={markAsManual}
+        />
+        <FormNumberField
+          control={control}
+          name="weightG"
+          quantity="weight"
+          label={t('fields.weight')}
+        />
+      </Columns>
     </Section>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { DatePickerSheet } from '@/components/ui/DateField';
+import { DatePickerSheet } from '@/components/ui/DatePickerSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { parseDate } from '@/lib/format/dates';
 import { askDeleteConfirmation } from '@/lib/store/dialog';
@@ -61,7 +61,7 @@ export function PhotoActions({
           mode="date"
           title={t('photos.changeDate')}
           value={parseDate(photo.takenAt)}
-          maximumDate={new Date()}
+          isPastOnly
           onChange={(date) =>
             updateRecord('photo', photo.id, {
               takenAt: date.toISOString(),

@@ -1,9 +1,7 @@
 import * as Sentry from '@sentry/react-native';
 
 /** Drops the parts of `event` that can quote a request, a record or an address. */
-export function removePersonalData(
-  event: Sentry.ErrorEvent
-): Sentry.ErrorEvent {
+function removePersonalData(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
   const values = event.exception?.values?.map((exception) => ({
     ...exception,
     value: undefined,

@@ -5,7 +5,7 @@ import { startCrashReports } from './crashReports';
 import { NativeDatePicker } from './DatePicker';
 import { nativeDocuments } from './documents';
 import { nativeFiles } from './files';
-import { getPosition } from './location';
+import { getPosition, hasLocationPermission } from './location';
 import { findNativeMapView } from './map';
 import { subscribeToNetwork } from './network';
 import { createNativeNotifications } from './notifications';
@@ -31,6 +31,7 @@ export function createNativeServices(apiUrl: string): Services {
     DatePicker: NativeDatePicker,
     MapView: findNativeMapView(),
     getPosition,
+    hasLocationPermission,
     openSettings: () => Linking.openSettings(),
     shareLink: shareText,
     shareText,

@@ -3,6 +3,10 @@ import type { PositionResult } from '@/lib/services/types';
 
 const MAX_POSITION_AGE_MS = 5 * 60_000;
 
+export async function hasLocationPermission(): Promise<boolean> {
+  return (await Location.getForegroundPermissionsAsync()).granted;
+}
+
 export async function getPosition(): Promise<PositionResult> {
   try {
     const { granted } = await Location.requestForegroundPermissionsAsync();

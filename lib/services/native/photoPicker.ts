@@ -27,13 +27,17 @@ async function resizePhoto(uri: string): Promise<PickedPhoto> {
 }
 
 async function collectPhotos(
-  request: Promise<ImagePicker.ImagePickerResult>
+  request: Promise<
+    ImagePicker.ImagePickerResult | ImagePicker.ImagePickerErrorResult | null
+  >
 ): Promise<PhotoPickResult> {
   try {
-    const { assets } = await request;
-    if (!assets) return { status: 'cancelled' };
+    const result = await request;
+    if (result && 'code' in result) return { status: 'unreadable' };
+    if (!result?.assets) return { status: 'cancelled' };
     const photos: PickedPhoto[] = [];
-    for (const asset of assets) photos.push(await resizePhoto(asset.uri));
+    for (const asset of result.assets)
+      photos.push(await resizePhoto(asset.uri));
     return { status: 'picked', photos };
   } catch {
     return { status: 'unreadable' };
@@ -54,4 +58,6 @@ export const nativePhotoPicker: PhotoPicker = {
         selectionLimit: maxCount,
       })
     ),
+
+  recoverPhotos: () => collectPhotos(ImagePicker.getPendingResultAsync()),
 };
