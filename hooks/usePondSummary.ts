@@ -27,7 +27,7 @@ export interface SummarySection {
 }
 
 function useOverviewSections(pond: Pond): SummarySection[] {
-  const { t } = useTranslation(['summary', 'findings', 'common']);
+  const { t } = useTranslation(['summary', 'findings', 'ponds', 'common']);
   const { formatQuantity } = useFormatter();
   const getVarietyName = useVarietyName();
   const readings = usePondReadings(pond.id);
@@ -38,7 +38,7 @@ function useOverviewSections(pond: Pond): SummarySection[] {
     t('koiCount', { count: koi.length }),
     totalWeightG > 0 &&
       t('stockWeight', { weight: formatQuantity('weight', totalWeightG) }),
-    totalWeightG > 0 && t(`stocking.${level}`),
+    totalWeightG > 0 && t(`ponds:stocking.${level}`),
   ]);
   const water = joinParts([
     status === 'grey' ? t('noRecentTest') : t(`common:status.${status}`),
@@ -101,7 +101,7 @@ function useHistorySections(pondId: string): SummarySection[] {
 
 function useFeedingLines(pondId: string): SummarySection['lines'] {
   const { t } = useTranslation(['summary', 'feeding']);
-  const { formatQuantity } = useFormatter();
+  const { formatDate, formatQuantity } = useFormatter();
   const feeding = useFeedingToday(pondId);
   const temperature = usePondTemperature(pondId);
   const [plan] = useRecordsBy('feedingPlan', 'pondId', pondId);
@@ -138,7 +138,10 @@ function useFeedingLines(pondId: string): SummarySection['lines'] {
       ? [
           {
             label: t('feeding:temperature'),
-            text: formatQuantity('temperature', temperature.value),
+            text: joinParts([
+              formatQuantity('temperature', temperature.value),
+              formatDate(temperature.takenAt),
+            ]),
           },
         ]
       : []),

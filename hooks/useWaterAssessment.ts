@@ -6,6 +6,7 @@ import {
 } from '@/lib/rules/waterFindings';
 import { hasChemistryValue, RECENT_MS } from '@/lib/rules/waterStatus';
 import type { WaterTest } from '@/lib/sync/recordTypes';
+import { useLatestPondEvent } from './useLatestPondEvent';
 import { useNow } from './useNow';
 import { usePondStock } from './usePondStock';
 import { useRecord, useRecordsBy } from './useRecords';
@@ -19,7 +20,8 @@ export function useWaterAssessment(
   const volumeL = useRecord('pond', test.pondId)?.volumeL;
   const tests = useRecordsBy('waterTest', 'pondId', test.pondId);
   const { totalWeightG } = usePondStock(test.pondId);
-  const isOutdated = useNow().getTime() - Date.parse(test.takenAt) > RECENT_MS;
+  const lastBakingSodaAt = useLatestPondEvent(test.pondId, 'bakingSoda')?.at;
+  const now = useNow();
 
   return useMemo(() => {
     const index = tests.findIndex(({ id }) => id === test.id);
@@ -29,9 +31,12 @@ export function useWaterAssessment(
       earlierTests: tests.slice(index + 1),
       volumeL,
       stocking: calculateStocking({ totalWeightG, volumeL }),
+      now,
+      lastBakingSodaAt,
     });
     if (tests.slice(0, index).some(hasChemistryValue))
       return { ...assessment, validity: 'superseded' };
+    const isOutdated = now.getTime() - Date.parse(test.takenAt) > RECENT_MS;
     return { ...assessment, validity: isOutdated ? 'outdated' : 'current' };
-  }, [test, tests, volumeL, totalWeightG, isOutdated]);
+  }, [test, tests, volumeL, totalWeightG, now, lastBakingSodaAt]);
 }

@@ -40,7 +40,7 @@ export function CalculatorListScreen({
           <ListRow
             icon="grain"
             hue="orange"
-            title={t('feeding:calculatorTitle')}
+            title={t(pondId ? 'feeding:planTitle' : 'feeding:calculatorTitle')}
             subtitle={t('feeding.description')}
             onPress={() =>
               pondId

@@ -10,7 +10,10 @@ import { useComparedPond } from '@/hooks/useKoiComparison';
 import { useHasPulled } from '@/hooks/useRecords';
 import { useProfile } from '@/hooks/useSession';
 import type { ScreenProps } from '@/lib/navigation/routes';
-import type { ComparisonAxis } from '@/lib/rules/growthComparison';
+import {
+  MIN_COMPARED_KOI,
+  type ComparisonAxis,
+} from '@/lib/rules/growthComparison';
 
 export function KoiCompareScreen({ route }: ScreenProps<'KoiCompare'>) {
   const { t } = useTranslation('compare');
@@ -37,16 +40,19 @@ export function KoiCompareScreen({ route }: ScreenProps<'KoiCompare'>) {
         )
       }
       headerContent={
-        <SegmentedControl<ComparisonAxis>
-          variant="header"
-          label={t('axis.label')}
-          options={[
-            { value: 'date', label: t('axis.date') },
-            { value: 'age', label: t('axis.age') },
-          ]}
-          value={axis}
-          onChange={setAxis}
-        />
+        pond &&
+        countKoi(pond.id) >= MIN_COMPARED_KOI && (
+          <SegmentedControl<ComparisonAxis>
+            variant="header"
+            label={t('axis.label')}
+            options={[
+              { value: 'date', label: t('axis.date') },
+              { value: 'age', label: t('axis.age') },
+            ]}
+            value={axis}
+            onChange={setAxis}
+          />
+        )
       }
     >
       <ScreenScroll>

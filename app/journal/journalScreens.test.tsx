@@ -41,7 +41,7 @@ describe('the journal', () => {
   test('shows tests and entries together', async () => {
     await openScreen('Journal', records);
 
-    expect(screen.getByText('pH 7.6')).toBeOnTheScreen();
+    expect(screen.getByLabelText('pH 7.6, Good')).toBeOnTheScreen();
     expect(screen.getByText('Water change · 1,200 L')).toBeOnTheScreen();
   });
 
@@ -137,6 +137,14 @@ describe('the pond overview', () => {
     await pressButton('Log feed');
 
     expect(screen.getByText('25 g of 50 g')).toBeOnTheScreen();
+  });
+
+  test('says that the ration follows an old temperature', async () => {
+    await openScreen('PondOverview', { feedingPlan, waterTest: [earlierTest] });
+
+    expect(
+      screen.getByText('Feeding still follows 9.0 °C, measured 10 days ago')
+    ).toBeOnTheScreen();
   });
 
   test('gives spring advice for cool water that is warming', async () => {

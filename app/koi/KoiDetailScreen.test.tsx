@@ -88,6 +88,17 @@ test('a relative opens from the family tab', async () => {
   expect(getCurrentRoute().params).toEqual({ koiId: child.id });
 });
 
+test('the family tab lists offspring that arrived by transfer', async () => {
+  const externalMother = { name: 'Hana', lineageId: hana.lineageId };
+  await renderDetail({
+    koi: [hana, buildKoi({ name: 'Momiji', externalMother })],
+  });
+
+  await pressButton('Family', 'tab');
+
+  expect(screen.getByText('Momiji')).toBeOnTheScreen();
+});
+
 test('a koi is deleted after a confirmation', async () => {
   await renderDetail();
   await chooseFromMenu(/Delete koi/);

@@ -12,6 +12,7 @@ import { KoiTabs, type KoiTab } from '@/components/koi/detail/KoiTabs';
 import { KoiTopBar } from '@/components/koi/detail/KoiTopBar';
 import { KoiGate } from '@/components/koi/KoiGate';
 import { ReadOnlyNotice } from '@/components/koi/ReadOnlyNotice';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { useKoiAccess } from '@/hooks/useKoi';
 import type { ScreenProps } from '@/lib/navigation/routes';
 import type { Koi } from '@/lib/sync/recordTypes';
@@ -49,6 +50,7 @@ function KoiDetail({ koi }: { koi: Koi }) {
           style={{ paddingBottom: insets.bottom + 16 }}
         >
           <KoiStatistics koi={koi} />
+          <OfflineBanner className="rounded-card" />
           <ReadOnlyNotice access={access} />
           <KoiSyncNotice koi={koi} />
           <KoiActionTiles koi={koi} access={access} />

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { FeedingTodayRow } from '@/components/feeding/FeedingTodayRow';
-import { PondCareSection } from '@/components/journal/PondCareSection';
+import { StaleTemperatureRow } from '@/components/feeding/StaleTemperatureRow';
 import { SeasonalAdvice } from '@/components/journal/SeasonalAdvice';
 import { PondActionTiles } from '@/components/ponds/PondActionTiles';
+import { PondCareSection } from '@/components/ponds/PondCareSection';
 import { PondHeaderReadings } from '@/components/ponds/PondHeaderReadings';
-import { PondLinks } from '@/components/ponds/PondLinks';
+import { PondManageSection } from '@/components/ponds/PondManageSection';
 import { PondNotices } from '@/components/ponds/PondNotices';
 import { PondStatusTile } from '@/components/ponds/PondStatusTile';
 import { PondStockRow } from '@/components/ponds/PondStockRow';
@@ -68,12 +69,13 @@ export function PondOverviewScreen({
           <PondStockRow pond={pond} />
           <Divider />
           <FeedingTodayRow pondId={pondId} />
+          <StaleTemperatureRow pondId={pondId} />
         </PondStatusTile>
         <PondActionTiles pondId={pondId} />
         <LatestReadings pondId={pondId} />
         <SeasonalAdvice pondId={pondId} />
         <PondCareSection pondId={pondId} />
-        <PondLinks pond={pond} />
+        <PondManageSection pond={pond} />
       </ScreenScroll>
     </Screen>
   );

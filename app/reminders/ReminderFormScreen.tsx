@@ -2,8 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { EVENT_ICONS } from '@/components/journal/eventIcons';
 import { FormDateTimeField } from '@/components/journal/FormDateTimeField';
 import { Button } from '@/components/ui/Button';
-import { ChipGroup } from '@/components/ui/ChipGroup';
-import { Field } from '@/components/ui/Field';
 import { FormNumberField, FormTextField } from '@/components/ui/FormFields';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
@@ -46,17 +44,16 @@ function ReminderForm(options: ReminderFormOptions) {
       submit={{ label: t('form.save'), onPress: form.saveReminder }}
     >
       {!reminder && (
-        <Field label={t('form.type')}>
-          <ChipGroup
-            options={REMINDER_TYPES.map((value) => ({
-              value,
-              label: t(`presets.${value}`),
-              icon: EVENT_ICONS[value].icon,
-            }))}
-            value={form.selectedType}
-            onChange={form.selectPreset}
-          />
-        </Field>
+        <SelectField
+          label={t('form.type')}
+          options={REMINDER_TYPES.map((value) => ({
+            value,
+            label: t(`presets.${value}`),
+            ...EVENT_ICONS[value],
+          }))}
+          value={form.selectedType}
+          onChange={form.selectPreset}
+        />
       )}
       <FormTextField control={control} name="title" label={t('form.name')} />
       {!reminder && ponds.length > 1 && (

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { EVENT_ICONS } from '@/components/journal/eventIcons';
+import { DueReminderRow } from '@/components/reminders/DueReminderRow';
 import { NotificationNotice } from '@/components/reminders/NotificationNotice';
-import {
-  DueReminderRow,
-  ReminderRow,
-} from '@/components/reminders/ReminderRow';
+import { ReminderRow } from '@/components/reminders/ReminderRow';
 import { ListCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
@@ -79,7 +77,11 @@ export function ReminderListScreen({
           >
             <ListCard>
               {due.map((reminder) => (
-                <DueReminderRow key={reminder.id} reminder={reminder} />
+                <DueReminderRow
+                  key={reminder.id}
+                  reminder={reminder}
+                  showsPond={!pondId}
+                />
               ))}
             </ListCard>
           </Section>
@@ -88,7 +90,11 @@ export function ReminderListScreen({
           <Section title={t('upcoming')}>
             <ListCard>
               {upcoming.map((reminder) => (
-                <ReminderRow key={reminder.id} reminder={reminder} />
+                <ReminderRow
+                  key={reminder.id}
+                  reminder={reminder}
+                  showsPond={!pondId}
+                />
               ))}
             </ListCard>
           </Section>

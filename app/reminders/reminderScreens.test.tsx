@@ -65,6 +65,17 @@ describe('Today', () => {
     expect(getDaysUntilDue()).toBe(14);
   });
 
+  test('asks for the temperature before a feed if it is old', async () => {
+    await openScreen('Ponds', {
+      reminder: [buildReminder({ type: 'feeding', title: 'Feed' })],
+      waterTest: [
+        buildWaterTest(pond, { tempC: 22, takenAt: getInstantDaysAgo(60) }),
+      ],
+    });
+
+    expect(screen.getByText(/Measure the temperature/)).toBeOnTheScreen();
+  });
+
   test('offers no feed while nitrite is red', async () => {
     await openScreen('Ponds', {
       reminder: [buildReminder({ type: 'feeding', title: 'Feed' })],
@@ -118,7 +129,8 @@ describe('the reminder form', () => {
     await openScreen('ReminderForm');
 
     await typeInto('Title', 'Second dose');
-    await pressButton('Repeat the treatment', 'checkbox');
+    await pressButton(/^Remind me to/);
+    await pressButton('Repeat the treatment', 'radio');
     await pressButton('Save reminder');
 
     expect(listRecords('reminder')).toMatchObject([

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useKoiOptions } from '@/components/koi/pickerOptions';
 import { CardRow } from '@/components/studio/CardRow';
 import { CreditBalance } from '@/components/subscription/CreditBalance';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -22,6 +23,7 @@ export function StudioCardListScreen({
   const openKoiForm = useOpenKoiForm();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const hasKoi = koiOptions.length > 0;
+  const hasCards = Boolean(cards.data?.length);
   const startCard = () => (hasKoi ? setIsPickerOpen(true) : openKoiForm());
 
   return (
@@ -29,20 +31,22 @@ export function StudioCardListScreen({
       overline={t('list.overline')}
       title={t('list.title')}
       actions={
-        <>
-          <IconButton
-            icon="qrcode-scan"
-            label={t('scan.title')}
-            onPress={() => navigation.navigate('ScanCard')}
+        <IconButton
+          icon="qrcode-scan"
+          label={t('scan.title')}
+          onPress={() => navigation.navigate('ScanCard')}
+        />
+      }
+      footer={
+        hasKoi &&
+        hasCards && (
+          <Button
+            icon="plus"
+            label={t('create.title')}
+            className="flex-1"
+            onPress={startCard}
           />
-          {hasKoi && (
-            <IconButton
-              icon="plus"
-              label={t('create.title')}
-              onPress={startCard}
-            />
-          )}
-        </>
+        )
       }
     >
       <ScreenList

@@ -44,7 +44,7 @@ export function WaterChartsScreen({ route }: ScreenProps<'WaterCharts'>) {
   if (!pond) return <MissingRecordScreen title={t('charts.title')} />;
 
   const period = [start, end]
-    .map((time) => formatter.formatDate(new Date(time)))
+    .map((time) => formatter.formatDate(new Date(time), 'dayWithYear'))
     .join(' – ');
   return (
     <Screen

@@ -79,6 +79,15 @@ describe('the form', () => {
     expect(listRecords('waterTest')).toEqual([]);
   });
 
+  test('clears the error of an empty test once any value is typed', async () => {
+    await renderScreen('WaterTestForm');
+    await pressButton('Save test');
+
+    await typeInto('pH', '7.5');
+
+    expect(screen.queryByText(/Enter at least one value/)).toBeNull();
+  });
+
   test('offers to read a very high KH as ppm', async () => {
     await renderScreen('WaterTestForm');
     await typeInto('KH', '107');
@@ -208,7 +217,7 @@ test('the history opens a test', async () => {
     tests: [buildWaterTest(pond, { pH: 7 })],
   });
 
-  await pressButton(/pH 7.0/);
+  await pressButton(/pH\s7.0/);
 
   expect(getCurrentRoute().name).toBe('WaterTestDetail');
 });

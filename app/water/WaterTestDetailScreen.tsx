@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { WaterTestRead } from '@/components/advisor/WaterTestRead';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -8,7 +7,6 @@ import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
 import { PhotoTile } from '@/components/ui/PhotoTile';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { StatusPill } from '@/components/ui/StatusPill';
 import { SyncMark } from '@/components/ui/SyncMark';
 import { Text } from '@/components/ui/Text';
 import { FindingList } from '@/components/water/FindingList';
@@ -17,7 +15,6 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useOpenWaterTestForm } from '@/hooks/usePonds';
 import { useRecord } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/lib/navigation/routes';
-import { getWorstStatus } from '@/lib/rules/waterStatus';
 import { askDeleteConfirmation } from '@/lib/store/dialog';
 import { deleteRecord } from '@/lib/sync/writes';
 
@@ -57,10 +54,7 @@ export function WaterTestDetailScreen({
       }
     >
       <ScreenScroll>
-        <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <StatusPill status={getWorstStatus(test)} />
-          <SyncMark recordId={testId} />
-        </View>
+        <SyncMark recordId={testId} />
         <FindingList test={test} />
         <WaterTestRead test={test} />
         <TestReadings test={test} />

@@ -7,7 +7,6 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useKoi } from '@/hooks/useKoi';
 import { useVarietyName } from '@/hooks/useVarietyName';
 import type { PairingAnalysis } from '@/lib/api/services/pairings';
-import { joinParts } from '@/lib/format/text';
 
 type Parent = Pick<
   PairingAnalysis['female'],
@@ -51,14 +50,17 @@ export function ParentCard({
     <Card className="flex-1">
       <ParentPortrait parent={parent} sex={sex} pose="wide" className="h-28" />
       <View className="px-3 py-2">
-        <View className="flex-row items-center gap-1">
-          <Text variant="bold" numberOfLines={1} className="shrink">
-            {parent.name}
-          </Text>
-          <SexIcon sex={sex} />
+        <View className="flex-row flex-wrap items-center justify-between gap-x-1">
+          <View className="max-w-full flex-row items-center gap-1">
+            <Text variant="bold" numberOfLines={1} className="shrink">
+              {parent.name}
+            </Text>
+            <SexIcon sex={sex} />
+          </View>
+          {length ? <Text variant="label">{length}</Text> : null}
         </View>
         <Text variant="small" color="textSecondary">
-          {joinParts([getVarietyName(parent.variety), length])}
+          {getVarietyName(parent.variety)}
         </Text>
       </View>
     </Card>

@@ -16,7 +16,7 @@ import {
   DEFAULT_TARGET_KH_DH,
   type BakingSodaResult,
 } from '@/lib/rules/doses';
-import { findFreshAmmonia } from '@/lib/rules/findingSteps';
+import { findCurrentKh, findFreshAmmonia } from '@/lib/rules/findingSteps';
 import type { Pond } from '@/lib/sync/recordTypes';
 import { CALCULATOR_ICONS } from './calculatorIcons';
 import { DoseResult } from './DoseResult';
@@ -28,12 +28,7 @@ export function BakingSodaCalculator({ pond }: { pond?: Pond }) {
   const { readings, getAgeHint } = useCalculatorPond(pond);
   const lastDose = useLatestPondEvent(pond?.id, 'bakingSoda');
   const ammonia = findFreshAmmonia(readings, useNow());
-  // A KH from before the last dose would repeat that dose.
-  const isKhOutdated =
-    lastDose &&
-    readings.khDh &&
-    Date.parse(lastDose.at) > Date.parse(readings.khDh.takenAt);
-  const kh = isKhOutdated ? undefined : readings.khDh;
+  const kh = findCurrentKh(readings, lastDose?.at);
   const { completeValues, getFieldProps, isEdited } = useLiveNumbers(
     {
       volumeL: RULES.volumeL,

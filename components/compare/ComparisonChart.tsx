@@ -11,11 +11,19 @@ import { Text } from '@/components/ui/Text';
 import { useColors } from '@/hooks/useColors';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ComparedKoi } from '@/hooks/useKoiComparison';
-import { convertFromMetric, getUnit } from '@/lib/format/units';
-import { getLengthDomain } from '@/lib/rules/growthAxes';
+import {
+  convertFromMetric,
+  convertToMetric,
+  getUnit,
+} from '@/lib/format/units';
+import {
+  formatAxisTick,
+  getLengthDomain,
+  listAxisTicks,
+} from '@/lib/rules/growthAxes';
 import {
   buildComparisonRows,
-  listAxisTicks,
+  findBadgePositions,
   type ComparisonAxis,
   type ComparisonRow,
 } from '@/lib/rules/growthComparison';
@@ -57,15 +65,14 @@ export function ComparisonChart({ plotted, axis }: ComparisonChartProps) {
     points.map(({ lengthCm }) => convertFromMetric(lengthCm, unit))
   );
 
-  function formatTick(x: number): string {
-    if (!ticks.values.includes(x)) return '';
-    if (ticks.unit === 'age')
-      return formatter.formatNumber(x, { maxDigits: 2 });
-    if (ticks.unit === 'year') return String(new Date(x).getFullYear());
-    return formatter.formatDate(new Date(x), 'shortDay');
-  }
+  const [minLength, maxLength] = getLengthDomain(allLengths);
+  const badgePositions = findBadgePositions(
+    measuredRows,
+    plotted.map(({ koiId }) => koiId),
+    convertToMetric(maxLength - minLength, unit)
+  );
 
-  /** The last dot of a line carries the koi's number. */
+  /** One dot of each line carries the koi's number. */
   function renderDot({
     seriesKey,
     dataIndex,
@@ -73,12 +80,10 @@ export function ComparisonChart({ plotted, axis }: ComparisonChartProps) {
     y,
     color,
   }: LineChartDotRenderProps) {
-    const isLast = rows
-      .slice(dataIndex + 1)
-      .every((row) => !(seriesKey in row));
+    const hasBadge = rows[dataIndex]?.x === badgePositions.get(seriesKey);
     const colorIndex =
       plotted.find(({ koiId }) => koiId === seriesKey)?.colorIndex ?? 0;
-    if (!isLast) return <Circle cx={x} cy={y} r={2.5} fill={color} />;
+    if (!hasBadge) return <Circle cx={x} cy={y} r={2.5} fill={color} />;
     return (
       <G>
         <Circle
@@ -134,9 +139,9 @@ export function ComparisonChart({ plotted, axis }: ComparisonChartProps) {
             legend={false}
             renderDot={renderDot}
             showHorizontalGridLines
-            yDomain={getLengthDomain(allLengths)}
+            yDomain={[minLength, maxLength]}
             labelStrategy="show"
-            formatXLabel={(x) => formatTick(Number(x))}
+            formatXLabel={(x) => formatAxisTick(Number(x), ticks, formatter)}
             formatYLabel={(value) =>
               formatter.formatNumber(value, { maxDigits: 1 })
             }

@@ -1,4 +1,3 @@
-import { differenceInDays } from 'date-fns/differenceInDays';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -8,8 +7,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
 import type { PondTemperature } from '@/hooks/usePondReadings';
 import type { PondStock } from '@/hooks/usePondStock';
-
-const STALE_AFTER_DAYS = 7;
+import { isTemperatureStale } from '@/lib/rules/feeding';
 
 interface FeedingBasisProps {
   temperature: PondTemperature | null;
@@ -22,9 +20,7 @@ export function FeedingBasis({ temperature, stock }: FeedingBasisProps) {
   const { formatQuantity, formatAge } = useFormatter();
   const now = useNow();
   const { koi, totalWeightG, unmeasuredNames } = stock;
-  const isStale =
-    temperature &&
-    differenceInDays(now, new Date(temperature.takenAt)) > STALE_AFTER_DAYS;
+  const isStale = temperature && isTemperatureStale(temperature.takenAt, now);
 
   return (
     <>

@@ -1,8 +1,8 @@
-import { daysInYear, millisecondsInDay } from 'date-fns/constants';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
+import { Circle } from 'react-native-svg';
 import { ChartFrame } from '@/components/ui/ChartFrame';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -11,7 +11,12 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { parseDate } from '@/lib/format/dates';
 import { convertFromMetric, getUnit } from '@/lib/format/units';
 import { calculateRecentGrowth, type GrowthPoint } from '@/lib/rules/growth';
-import { buildTimeLabels, getLengthDomain } from '@/lib/rules/growthAxes';
+import {
+  buildGrowthRows,
+  formatAxisTick,
+  getLengthDomain,
+  listAxisTicks,
+} from '@/lib/rules/growthAxes';
 
 const CHART_HEIGHT = 170;
 
@@ -29,18 +34,13 @@ export function GrowthChart({ points }: GrowthChartProps) {
   const selectedPoint = points.find(({ date }) => date === selectedDate);
 
   const unit = getUnit('length', formatter.preferences);
-  const rows = points.map(({ date, lengthCm }) => ({
-    date: parseDate(date),
-    length: convertFromMetric(lengthCm, unit),
+  const times = points.map(({ date }) => parseDate(date).getTime());
+  const ticks = listAxisTicks(Math.min(...times), Math.max(...times), 'date');
+  const rows = buildGrowthRows(points, ticks.values).map((row) => ({
+    ...row,
+    length: convertFromMetric(row.lengthCm, unit),
   }));
-  const times = rows.map(({ date }) => date.getTime());
-  const spansYears =
-    Math.max(...times) - Math.min(...times) > daysInYear * millisecondsInDay;
-  const labels = buildTimeLabels(times, (time) =>
-    spansYears
-      ? String(new Date(time).getFullYear())
-      : formatter.formatDate(new Date(time), 'shortDay')
-  );
+  const activePoint = selectedPoint ?? points.at(-1);
   const describePoint = ({ date, lengthCm }: GrowthPoint) =>
     `${formatter.formatQuantity('length', lengthCm)} · ${formatter.formatDate(date)}`;
 
@@ -62,38 +62,47 @@ export function GrowthChart({ points }: GrowthChartProps) {
         {(width) => (
           <LineChart
             data={rows}
-            xKey="date"
+            xKey="time"
             yKey="length"
             width={width}
             height={CHART_HEIGHT}
             accessibilityLabel={points.map(describePoint).join(', ')}
             area
             areaFill={{ fromOpacity: 0.28, toOpacity: 0.02 }}
-            dots={{
-              radius: 3,
-              fill: 'background',
-              stroke: 'series',
-              strokeWidth: 2,
-            }}
+            decimation={false}
+            renderDot={({ dataIndex, x, y, color }) =>
+              rows[dataIndex]?.isMeasured && (
+                <Circle
+                  cx={x}
+                  cy={y}
+                  r={3}
+                  fill={colors.surface}
+                  stroke={color}
+                  strokeWidth={2}
+                />
+              )
+            }
             activeDot={{
               radius: 6,
               fill: colors.accent,
               stroke: 'background',
               strokeWidth: 2,
             }}
-            selectedIndex={
-              selectedPoint ? points.indexOf(selectedPoint) : points.length - 1
-            }
+            selectedIndex={rows.findIndex(
+              ({ point, isMeasured }) => isMeasured && point === activePoint
+            )}
             interaction={{
               mode: 'tap',
-              onSelect: ({ index }) => setSelectedDate(points[index]?.date),
+              onSelect: ({ index }) => setSelectedDate(rows[index]?.point.date),
             }}
             tooltip={false}
             crosshair={false}
             showHorizontalGridLines
             yDomain={getLengthDomain(rows.map(({ length }) => length))}
             labelStrategy="show"
-            formatXLabel={(_value, index) => labels[index] ?? ''}
+            formatXLabel={(time) =>
+              formatAxisTick(Number(time), ticks, formatter)
+            }
             formatYLabel={(value) =>
               formatter.formatNumber(value, { maxDigits: 1 })
             }

@@ -14,10 +14,10 @@ export function ReadOnlyNotice({ access }: { access: KoiAccess }) {
   if (access === 'transferred')
     return <Notice icon="swap-horizontal" hue="slate" {...text} />;
   return (
-    <Notice icon="lock-outline" hue="amber" {...text}>
+    <Notice icon="lock-outline" {...text}>
       <Button
         isCompact
-        variant="outline"
+
         label={t('readOnly.upgrade')}
         onPress={() => openUpgradeSheet('readOnly')}
       />

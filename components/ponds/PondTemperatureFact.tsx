@@ -24,7 +24,7 @@ export function PondTemperatureFact({ pondId }: { pondId: string }) {
       hue="pink"
       value={formatter.formatQuantity('temperature', tempC)}
       caption={live.tempC === null ? t('atLastTest') : liveCaption}
-      className=""
+      className="min-w-[148px] max-w-full"
     />
   );
 }

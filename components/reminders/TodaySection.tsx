@@ -4,7 +4,7 @@ import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useRemindersByDay } from '@/hooks/useReminders';
-import { DueReminderRow } from './ReminderRow';
+import { DueReminderRow } from './DueReminderRow';
 
 /** What is due in every pond, for the Ponds tab. */
 export function TodaySection() {
@@ -20,7 +20,7 @@ export function TodaySection() {
     >
       <ListCard>
         {due.map((reminder) => (
-          <DueReminderRow key={reminder.id} reminder={reminder} />
+          <DueReminderRow key={reminder.id} reminder={reminder} showsPond />
         ))}
         <ListRow
           icon={isDone ? 'calendar-check-outline' : 'calendar-month-outline'}

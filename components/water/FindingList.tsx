@@ -20,7 +20,12 @@ export function FindingList({ test }: { test: WaterTest }) {
 
   return (
     <Section title={t('title')}>
-      {findings.length === 0 && <AllGoodNotice readings={readings} />}
+      {findings.length === 0 &&
+        (validity === 'current' ? (
+          <AllGoodNotice readings={readings} />
+        ) : (
+          <Notice icon="history" message={t('allGood.past')} />
+        ))}
       {findings.length > 0 && validity !== 'current' && (
         <Notice icon="history" message={t(validity)} />
       )}

@@ -38,14 +38,14 @@ export function WaterChartCard({
   return (
     <Card>
       <View
-        className={`flex-row flex-wrap items-center gap-2 px-3 pt-3 ${latestPoint ? '' : 'pb-3'}`}
+        className={`flex-row items-center gap-2 px-3 pt-3 ${latestPoint ? 'pb-1.5' : 'pb-3'}`}
       >
         <IconCircle name={icon} hue={hue} size={32} />
-        <Text role="heading" variant="heading" className="grow">
+        <Text role="heading" variant="heading" className="max-w-[60%]">
           {t(`parameters.${parameter}`)}
         </Text>
         {latestPoint ? (
-          <View className="flex-row items-center gap-2">
+          <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2">
             <QuantityText quantity={quantity} value={latestPoint.value} />
             <LevelLabel
               variant="filled"
@@ -55,7 +55,11 @@ export function WaterChartCard({
             />
           </View>
         ) : (
-          <Text variant="small" color="textSecondary">
+          <Text
+            variant="small"
+            color="textSecondary"
+            className="flex-1 text-right"
+          >
             {t('notMeasured')}
           </Text>
         )}

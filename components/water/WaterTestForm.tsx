@@ -78,6 +78,7 @@ export function WaterTestForm({
         }
         bodyClassName="gap-2 px-4 py-3"
       >
+        {draft && <Notice icon="history" message={t('form.draftRestored')} />}
         <WaterTestTopRow onChangePhoto={changeStripPhoto} />
         <ListCard>
           {WATER_PARAMETERS.map((parameter) => (
@@ -90,7 +91,7 @@ export function WaterTestForm({
             />
           ))}
         </ListCard>
-        {draft && <Notice icon="history" message={t('form.draftRestored')} />}
+
         <StripPhotoPreview onChangePhoto={changeStripPhoto} />
         <FormTextField
           control={form.control}

@@ -47,7 +47,12 @@ export function WaterValueField({
   const {
     field: { ref, value: text, onChange },
     fieldState,
-  } = useController({ control, name: parameter });
+  } = useController({
+    control,
+    name: parameter,
+    // The error of a test without any value is attached to `tempC`.
+    rules: { deps: 'tempC' },
+  });
   const [isFocused, setIsFocused] = useState(false);
   const { icon, hue, quantity } = PARAMETER_STYLES[parameter];
   const isWideLayout = width / fontScale >= MIN_WIDE_LAYOUT_WIDTH;

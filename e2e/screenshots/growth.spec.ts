@@ -63,6 +63,9 @@ defineScreenshots(
     await page.getByRole('checkbox', { checked: false }).first().click();
     await page.getByRole('checkbox', { checked: false }).first().click();
     await capture(page, 'compare-by-age');
+    for (let count = 6; count > 1; count--)
+      await page.getByRole('checkbox', { checked: true }).last().click();
+    await capture(page, 'compare-one-koi');
   }
 );
 

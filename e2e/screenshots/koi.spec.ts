@@ -1,6 +1,8 @@
 import { API_URL } from '../support/environment';
+import { openBeforeFirstPull } from '../support/firstPull';
 import { expect, getButton, getField, getText } from '../support/fixtures';
 import { addGalleryPhotos, createKoiPhotoFile } from '../support/koi';
+import { openScreen } from '../support/screens';
 import { defineScreenshots } from '../support/screenshots';
 
 function openTab(page, name) {
@@ -149,6 +151,20 @@ defineScreenshots(
       getText(page, t('koi:readOnly.planLocked.title'))
     ).toBeVisible();
     await capture(page, 'koi-locked');
+    await openScreen(page, `/koi/${koiId}/measurement`, false);
+    await capture(page, 'koi-measurement-locked');
+    await openScreen(page, `/koi/${koiId}/history`, false);
+    await capture(page, 'koi-history-empty');
+    await page.context().setOffline(true);
+    await openScreen(page, `/koi/${koiId}`, false);
+    await capture(page, 'koi-detail-offline');
+    await openScreen(page, '/koi', false);
+    await capture(page, 'koi-list-offline');
+
+    await capture(
+      await openBeforeFirstPull(openPhone, downgraded, '/koi'),
+      'koi-loading'
+    );
   }
 );
 

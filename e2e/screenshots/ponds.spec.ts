@@ -1,5 +1,7 @@
-import { API_URL } from '../support/environment';
+import { randomUUID } from 'node:crypto';
+import { openBeforeFirstPull } from '../support/firstPull';
 import { expect, getButton, getField, getText } from '../support/fixtures';
+import { openScreen } from '../support/screens';
 import { defineScreenshots } from '../support/screenshots';
 
 defineScreenshots(
@@ -76,20 +78,15 @@ defineScreenshots(
   'first pond',
   async ({ t, capture, openPhone, createAccount }) => {
     const account = await createAccount();
-    const page = await openPhone();
-    await page.route(`${API_URL}/sync*`, () => undefined);
-    await page.evaluate(
-      ({ token, profile }) => {
-        localStorage.setItem('sessionToken', token);
-        localStorage.setItem('profile', JSON.stringify(profile));
-      },
-      { token: account.token, profile: account.profile }
-    );
-    await page.reload();
-    await expect(page.getByRole('progressbar')).toBeVisible();
+    const page = await openBeforeFirstPull(openPhone, account);
     await capture(page, 'ponds-loading');
+    await openScreen(page, `/ponds/${randomUUID()}`, false);
+    await capture(page, 'ponds-overview-loading');
     await page.unrouteAll();
     await page.reload();
+    await expect(getText(page, t('common:states.missing'))).toBeVisible();
+    await capture(page, 'ponds-overview-missing');
+    await openScreen(page, '/', false);
     await expect(getText(page, t('ponds:list.empty'))).toBeVisible();
     await capture(page, 'ponds-empty');
     await page.context().setOffline(true);
@@ -129,5 +126,63 @@ defineScreenshots(
     await capture(page, 'ponds-read-only');
     await getButton(page, t('ponds:overview.charts')).click();
     await capture(page, 'water-charts-empty');
+    await openScreen(page, `/ponds/${pondId}/tests`, false);
+    await capture(page, 'water-history-empty');
+    await openScreen(page, '/', false);
+    await capture(page, 'ponds-list-locked');
+  }
+);
+
+defineScreenshots(
+  'pond without a recent test',
+  async ({ t, capture, openPhone, createAccount }) => {
+    const account = await createAccount();
+    const pondId = await account.createRecord('pond', {
+      name: 'Garden',
+      volumeL: 12000,
+    });
+    const testId = await account.createRecord('waterTest', {
+      pondId,
+      takenAt: new Date(Date.now() - 60 * 86_400_000).toISOString(),
+      tempC: 22,
+      pH: 7.6,
+    });
+    const koiId = await account.createRecord('koi', {
+      name: 'Hana',
+      variety: 'kohaku',
+      pondId,
+    });
+    await account.createRecord('measurement', {
+      koiId,
+      date: '2026-06-01',
+      lengthCm: 58,
+    });
+    const page = await openPhone({ account, path: `/ponds/${pondId}` });
+    await expect(
+      getText(page, t('feeding:today.measureTemperature'))
+    ).toBeVisible();
+    await capture(page, 'ponds-overview-stale');
+    await openScreen(page, `/tests/${testId}`, false);
+    await capture(page, 'water-detail-old');
+    await openScreen(page, `/ponds/${pondId}/log-test`, false);
+    await getField(page, 'KH').fill('6');
+    await page.reload();
+    await expect(getText(page, t('water:form.draftRestored'))).toBeVisible();
+    await capture(page, 'water-form-draft');
+    await getButton(page, t('water:form.save')).click();
+    await expect(
+      getText(page, t('findings:allGood.partialTitle'))
+    ).toBeVisible();
+    await capture(page, 'water-detail-good');
+
+    await openScreen(page, `/ponds/${pondId}`, false);
+    await getButton(page, t('ponds:archive.action')).click();
+    await page
+      .getByRole('alertdialog')
+      .getByRole('button', { name: t('ponds:archive.action') })
+      .click();
+    await getButton(page, /^Garden/).click();
+    await expect(getButton(page, t('ponds:archive.restore'))).toBeVisible();
+    await capture(page, 'ponds-archived');
   }
 );

@@ -1,3 +1,4 @@
+import { differenceInDays } from 'date-fns/differenceInDays';
 import { roundTo } from '@/lib/format/numbers';
 import { isFreeAmmoniaHighRisk } from './ammonia';
 import {
@@ -25,6 +26,7 @@ export interface FeedingPlan {
 }
 
 export const MIN_FEEDING_TEMP_C = 8;
+const MAX_TEMPERATURE_AGE_DAYS = 7;
 
 const LIGHT_FOODS = ['staple', 'wheatgerm'] as const;
 const GROWTH_FOODS = ['growth', ...LIGHT_FOODS] as const;
@@ -76,4 +78,9 @@ export function isFeedingSuspended(readings: WaterReadings): boolean {
     getWorstStatus({ ammoniaMgL, nitriteMgL }) === 'red' ||
     isFreeAmmoniaHighRisk(values)
   );
+}
+
+/** True if the water may have cooled or warmed into another feeding rate since `takenAt`. */
+export function isTemperatureStale(takenAt: string, now: Date): boolean {
+  return differenceInDays(now, takenAt) > MAX_TEMPERATURE_AGE_DAYS;
 }

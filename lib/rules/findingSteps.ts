@@ -148,13 +148,30 @@ export function findFreshAmmonia(
   return ageMs <= MAX_AMMONIA_AGE_MS ? ammoniaMgL : undefined;
 }
 
-/** Returns the steps that raise KH. A dose needs a fresh and safe ammonia value. */
+/** Returns the KH reading unless it predates the last dose, which it would repeat. */
+export function findCurrentKh(
+  { khDh }: WaterReadings,
+  lastBakingSodaAt: string | undefined
+): WaterReading | undefined {
+  if (!khDh || !lastBakingSodaAt) return khDh;
+  return Date.parse(lastBakingSodaAt) > Date.parse(khDh.takenAt)
+    ? undefined
+    : khDh;
+}
+
+export interface DoseContext {
+  volumeL: number;
+  /** When the keeper reads the steps, which can be days after the test. */
+  now: Date;
+  lastBakingSodaAt?: string;
+}
+
+/** Returns the steps that raise KH. A dose needs a current KH, and a fresh and safe ammonia value. */
 export function getRaiseKhSteps(
   readings: WaterReadings,
-  volumeL: number,
-  now: Date
+  { volumeL, now, lastBakingSodaAt }: DoseContext
 ): FindingStep[] {
-  const { khDh, tempC } = readings;
+  const khDh = findCurrentKh(readings, lastBakingSodaAt);
   const ammoniaMgL = findFreshAmmonia(readings, now);
   if (isPhRiseDangerous(getReadingValues(readings)))
     return [{ type: 'noBakingSoda' }, getWaterChangeStep(readings, volumeL)];
@@ -166,7 +183,7 @@ export function getRaiseKhSteps(
     currentKhDh: khDh.value,
     targetKhDh: DEFAULT_TARGET_KH_DH,
     ammoniaMgL: ammoniaMgL.value,
-    tempC: tempC?.value ?? WORST_CASE_TEMP_C,
+    tempC: readings.tempC?.value ?? WORST_CASE_TEMP_C,
   });
   if (dose.outcome !== 'dose') return [];
   return [

@@ -1,4 +1,4 @@
-import { buildComparisonRows, listAxisTicks } from './growthComparison';
+import { buildComparisonRows, findBadgePositions } from './growthComparison';
 
 const getTime = (day) => new Date(`${day}T00:00`).getTime();
 const hana = {
@@ -37,19 +37,18 @@ test('by age, a koi without a birth year is left out', () => {
 });
 
 test.each([
-  ['2022-05-01', '2024-09-01', 'year', ['2023-01-01', '2024-01-01']],
-  ['2024-05-10', '2024-07-20', 'month', ['2024-06-01', '2024-07-01']],
-  ['2024-05-10', '2024-05-20', 'day', ['2024-05-10', '2024-05-20']],
+  [40, 5],
+  [54, 3],
 ])(
-  'dates from %s to %s are labelled by %s',
-  (first, last, unit, expectedDays) => {
-    expect(listAxisTicks(getTime(first), getTime(last), 'date')).toEqual({
-      unit,
-      values: expectedDays.map(getTime),
-    });
+  'a line that ends at %d cm beside one at 55 cm has its badge at x = %d',
+  (lengthCm, expectedX) => {
+    const rows = [
+      { x: 3, lengthsCm: { hana: 45, riku: 38 } },
+      { x: 5, lengthsCm: { hana: 55, riku: lengthCm } },
+    ];
+
+    expect(findBadgePositions(rows, ['hana', 'riku'], 40).get('riku')).toBe(
+      expectedX
+    );
   }
 );
-
-test('ages are labelled at round values', () => {
-  expect(listAxisTicks(0.4, 6.3, 'age').values).toEqual([0, 2, 4, 6]);
-});

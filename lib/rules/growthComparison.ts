@@ -55,50 +55,35 @@ export function buildComparisonRows(
   );
 }
 
-export type TickUnit = 'year' | 'month' | 'day' | 'age';
+/** The size of a line's badge as a share of the plot's width and height. */
+const BADGE_SHARE = { x: 0.09, y: 0.11 };
 
-const MAX_TICK_COUNT = 5;
-const AGE_STEPS = [0.25, 0.5, 1, 2, 5, 10, 20, 50];
-
-function listSteps(first: number, last: number, step: number): number[] {
-  const length = Math.max(0, Math.floor((last - first) / step) + 1);
-  return Array.from({ length }, (_item, index) => first + index * step);
-}
-
-function downsampleTicks(ticks: readonly number[]): number[] {
-  const step = Math.ceil(ticks.length / MAX_TICK_COUNT);
-  return ticks.filter((_tick, index) => index % step === 0);
-}
-
-/** Returns round x values between `min` and `max` to label, and what they stand for. */
-export function listAxisTicks(
-  min: number,
-  max: number,
-  axis: ComparisonAxis
-): { unit: TickUnit; values: number[] } {
-  if (axis === 'age') {
-    const step =
-      AGE_STEPS.find((item) => (max - min) / item < MAX_TICK_COUNT) ?? 100;
-    const values = listSteps(Math.floor(min / step) * step, max, step);
-    return { unit: 'age', values };
+/**
+ * Returns, by koi id, the x value at which its line carries its badge: the latest point that no
+ * earlier badge covers, or else the last point. `lengthSpanCm` is the height of the plot.
+ */
+export function findBadgePositions(
+  rows: readonly ComparisonRow[],
+  koiIds: readonly string[],
+  lengthSpanCm: number
+): Map<string, number> {
+  const xSpan = (rows.at(-1)?.x ?? 0) - (rows[0]?.x ?? 0);
+  const badges: { koiId: string; x: number; lengthCm: number }[] = [];
+  for (const koiId of koiIds) {
+    const candidates = rows
+      .flatMap(({ x, lengthsCm: { [koiId]: lengthCm } }) =>
+        lengthCm === undefined ? [] : { koiId, x, lengthCm }
+      )
+      .reverse();
+    const badge =
+      candidates.find(({ x, lengthCm }) =>
+        badges.every(
+          (other) =>
+            Math.abs(other.x - x) > BADGE_SHARE.x * xSpan ||
+            Math.abs(other.lengthCm - lengthCm) > BADGE_SHARE.y * lengthSpanCm
+        )
+      ) ?? candidates[0];
+    if (badge) badges.push(badge);
   }
-  const isInRange = (time: number) => time >= min && time <= max;
-  const years = listSteps(
-    new Date(min).getFullYear(),
-    new Date(max).getFullYear(),
-    1
-  );
-  const yearStarts = years
-    .map((year) => new Date(year, 0).getTime())
-    .filter(isInRange);
-  if (yearStarts.length >= 2)
-    return { unit: 'year', values: downsampleTicks(yearStarts) };
-  const monthStarts = years
-    .flatMap((year) =>
-      listSteps(0, 11, 1).map((month) => new Date(year, month).getTime())
-    )
-    .filter(isInRange);
-  if (monthStarts.length >= 2)
-    return { unit: 'month', values: downsampleTicks(monthStarts) };
-  return { unit: 'day', values: [...new Set([min, max])] };
+  return new Map(badges.map(({ koiId, x }) => [koiId, x]));
 }

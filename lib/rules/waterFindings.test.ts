@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { buildDatedTests } from '@/testing/waterTests';
+import { buildDatedTests, NOW } from '@/testing/waterTests';
 import { calculateFreeAmmonia } from './ammonia';
 import type { Stocking } from './stocking';
 import { assessWaterTest } from './waterFindings';
@@ -19,8 +19,13 @@ function getFindings(
   stocking: Stocking | null = null
 ) {
   const [test, ...earlierTests] = buildDatedTests(tests);
-  return assessWaterTest({ test, earlierTests, volumeL: 12000, stocking })
-    .findings;
+  return assessWaterTest({
+    test,
+    earlierTests,
+    volumeL: 12000,
+    stocking,
+    now: NOW,
+  }).findings;
 }
 
 function getSteps(...parameters: Parameters<typeof getFindings>) {

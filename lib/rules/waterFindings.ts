@@ -4,6 +4,7 @@ import {
   getRaiseKhSteps,
   getSaltStep,
   getWaterChangeStep,
+  type DoseContext,
   type FindingStep,
 } from './findingSteps';
 import { getRiskFlags, RISK_FLAGS, type RiskFlag } from './riskFlags';
@@ -126,17 +127,16 @@ export function listWaterFindings(readings: WaterReadings): WaterFinding[] {
   ).sort(compareUrgency);
 }
 
-interface StepContext {
-  readings: WaterReadings;
-  volumeL: number;
+interface StepContext extends DoseContext {
   stocking: Stocking | null;
-  now: Date;
 }
 
 function listSteps(
   { type, severity }: WaterFinding,
-  { readings, volumeL, stocking, now }: StepContext
+  readings: WaterReadings,
+  context: StepContext
 ): FindingStep[] {
+  const { volumeL, stocking } = context;
   const isRed = severity === 'red';
   const aerate: FindingStep = { type: 'aerate' };
   const changeWater = getWaterChangeStep(readings, volumeL);
@@ -171,9 +171,9 @@ function listSteps(
     case 'phFalling':
     case 'khTooLow':
     case 'khLow':
-      return getRaiseKhSteps(readings, volumeL, now);
+      return getRaiseKhSteps(readings, context);
     case 'phLow':
-      return [...getRaiseKhSteps(readings, volumeL, now), aerate, changeWater];
+      return [...getRaiseKhSteps(readings, context), aerate, changeWater];
     case 'phHigh':
       return [
         { type: 'noAcid' },
@@ -215,21 +215,20 @@ function listRetestSteps({ type, severity }: WaterFinding): FindingStep[] {
 export function assessWaterTest({
   test,
   earlierTests,
-  volumeL,
-  stocking,
-}: {
+  ...context
+}: StepContext & {
   test: DatedWaterValues;
   earlierTests: readonly DatedWaterValues[];
-  volumeL: number;
-  stocking: Stocking | null;
 }): WaterAssessment {
-  const now = new Date(test.takenAt);
-  const readings = getRecentReadings([test, ...earlierTests], now);
+  const readings = getRecentReadings(
+    [test, ...earlierTests],
+    new Date(test.takenAt)
+  );
   const listedTypes = new Set<FindingStep['type']>();
   const findings = listWaterFindings(readings).map((finding, index) => {
     const steps: FindingStep[] = [];
     for (const step of [
-      ...listSteps(finding, { readings, volumeL, stocking, now }),
+      ...listSteps(finding, readings, context),
       ...(index === 0 ? listRetestSteps(finding) : []),
     ]) {
       if (!listedTypes.has(step.type)) steps.push(step);

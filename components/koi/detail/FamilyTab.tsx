@@ -6,9 +6,10 @@ import { VarietyPortrait } from '@/components/koi/VarietyPortrait';
 import { IconCircle } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { useKoi } from '@/hooks/useKoi';
-import { useRecordsBy } from '@/hooks/useRecords';
+import { useFamilyTree } from '@/hooks/useFamilyTree';
 import { useVarietyName } from '@/hooks/useVarietyName';
+import { joinParts } from '@/lib/format/text';
+import type { ParentSlot } from '@/lib/rules/familyTree';
 import type { Koi } from '@/lib/sync/recordTypes';
 import { TabLink } from './TabParts';
 
@@ -18,10 +19,7 @@ const PORTRAIT_CLASSES = 'h-12 w-12 rounded-field';
 export function FamilyTab({ koi }: { koi: Koi }) {
   const { t } = useTranslation('koi');
   const navigation = useNavigation();
-  const offspring = [
-    ...useRecordsBy('koi', 'motherId', koi.id),
-    ...useRecordsBy('koi', 'fatherId', koi.id),
-  ];
+  const { branches, offspring } = useFamilyTree(koi);
   const openFamilyTree = () =>
     navigation.navigate('FamilyTree', { koiId: koi.id });
 
@@ -29,18 +27,13 @@ export function FamilyTab({ koi }: { koi: Koi }) {
     <>
       <View className="pb-2">
         <GroupHeading title={t('family.parents')} />
-        <ParentRow
-          roleName={t('fields.mother')}
-          parentId={koi.motherId}
-          externalParent={koi.externalMother}
-          onPressUnlinked={openFamilyTree}
-        />
-        <ParentRow
-          roleName={t('fields.father')}
-          parentId={koi.fatherId}
-          externalParent={koi.externalFather}
-          onPressUnlinked={openFamilyTree}
-        />
+        {branches.map(({ parent }) => (
+          <ParentRow
+            key={parent.role}
+            slot={parent}
+            onPressUnlinked={openFamilyTree}
+          />
+        ))}
         <GroupHeading title={t('family.offspring')} />
         {offspring.slice(0, MAX_OFFSPRING_COUNT).map((child) => (
           <RelativeRow
@@ -95,24 +88,20 @@ function RelativeRow({ koi, value }: { koi: Koi; value: string }) {
 }
 
 interface ParentRowProps {
-  roleName: string;
-  parentId: string | null;
-  externalParent: Koi['externalMother'];
+  slot: ParentSlot;
   onPressUnlinked(): void;
 }
 
 function ParentRow({
-  roleName,
-  parentId,
-  externalParent,
+  slot: { role, relative },
   onPressUnlinked,
 }: ParentRowProps) {
   const { t } = useTranslation('koi');
   const getVarietyName = useVarietyName();
-  const parent = useKoi(parentId);
-  if (parent) return <RelativeRow koi={parent} value={roleName} />;
+  const roleName = t(`fields.${role}`);
+  if (relative?.koi) return <RelativeRow koi={relative.koi} value={roleName} />;
 
-  const variety = externalParent?.variety;
+  const variety = relative?.variety;
   return (
     <ListRow
       leading={
@@ -122,12 +111,13 @@ function ParentRow({
           <IconCircle name="fish" hue="slate" size={48} />
         )
       }
-      title={externalParent?.name ?? t('family.notLinked')}
+      title={relative?.name ?? t('family.notLinked')}
       subtitle={
-        externalParent
-          ? [variety && getVarietyName(variety), t('family.external')]
-              .filter(Boolean)
-              .join(' · ')
+        relative
+          ? joinParts([
+              variety && getVarietyName(variety),
+              t('family.external'),
+            ])
           : undefined
       }
       value={roleName}

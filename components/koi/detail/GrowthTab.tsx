@@ -12,6 +12,7 @@ import {
   calculateRecentGrowth,
   type Growth,
 } from '@/lib/rules/growth';
+import { isPastKoi } from '@/lib/rules/koiFilter';
 import type { Koi } from '@/lib/sync/recordTypes';
 import { EmptyTab, TabLink } from './TabParts';
 
@@ -24,6 +25,9 @@ export function GrowthTab({ koi }: { koi: Koi }) {
   const latest = points.at(-1);
   const overallGrowth = calculateGrowth(points);
   const recentGrowth = calculateRecentGrowth(points);
+
+  const currentEmptyKind = latest ? 'single' : 'empty';
+  const emptyKind = isPastKoi(koi) ? 'past' : currentEmptyKind;
 
   function formatRate({ cmPerMonth }: Growth): string {
     const unit = getUnit('length', formatter.preferences);
@@ -63,8 +67,8 @@ export function GrowthTab({ koi }: { koi: Koi }) {
         <EmptyTab
           icon="chart-line"
           hue="blue"
-          title={t(latest ? 'growth.singleTitle' : 'growth.emptyTitle')}
-          message={t(latest ? 'growth.singleMessage' : 'growth.emptyMessage')}
+          title={t(`growth.${emptyKind}Title`)}
+          message={t(`growth.${emptyKind}Message`)}
         />
       )}
       {latest && (

@@ -40,7 +40,7 @@ export function KoiPhotoSection({ koi }: { koi: Koi | undefined }) {
             variety={variety}
             pose="wide"
             hasRipples
-            className="aspect-[2.1] w-full rounded-card"
+            className="aspect-[1.8] w-full rounded-card"
           >
             <ImageLabel
               icon="camera-plus-outline"
@@ -56,15 +56,15 @@ export function KoiPhotoSection({ koi }: { koi: Koi | undefined }) {
               key={photo.id}
               photo={photo}
               label={t('history.kinds.photo')}
-              className="h-28 w-28"
+              className="aspect-square w-[31%]"
             />
           ))}
           {photos.map((photo, index) => (
-            <View key={`${index}-${photo.uri}`}>
+            <View key={`${index}-${photo.uri}`} className="w-[31%]">
               <ImageTile
                 source={{ uri: photo.uri }}
                 label={t('form.newPhoto', { number: index + 1 })}
-                className="h-28 w-28"
+                className="aspect-square w-full"
               />
               <View className="absolute right-0.5 top-0.5">
                 <IconButton
@@ -84,7 +84,7 @@ export function KoiPhotoSection({ koi }: { koi: Koi | undefined }) {
           ))}
           <Pressable
             {...addButtonProps}
-            className="min-h-28 w-28 items-center justify-center gap-1 rounded-control border border-dashed border-inputBorder p-1 active:opacity-70"
+            className="min-h-20 w-[31%] items-center justify-center gap-1 rounded-control border border-dashed border-inputBorder p-1 active:opacity-70"
           >
             <Icon name="camera-plus-outline" size={26} color="link" />
             <Text variant="label" color="link" className="text-center">

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SignedOutState } from '@/components/ui/SignedOutState';
 import { SkeletonList } from '@/components/ui/Skeleton';
+import { useIsOnline } from '@/hooks/useConnection';
 import { useOpenKoiForm } from '@/hooks/useKoi';
 import { useHasPulled } from '@/hooks/useRecords';
 import { useProfile } from '@/hooks/useSession';
@@ -12,6 +13,7 @@ export function KoiListPlaceholder() {
   const { t } = useTranslation('koi');
   const profile = useProfile();
   const hasPulled = useHasPulled();
+  const isOnline = useIsOnline();
   const openKoiForm = useOpenKoiForm();
 
   if (!profile)
@@ -21,7 +23,7 @@ export function KoiListPlaceholder() {
         message={t('list.signedOutMessage')}
       />
     );
-  if (!hasPulled) {
+  if (!hasPulled && isOnline) {
     return (
       <View className="flex-row gap-3">
         {[0, 1].map((column) => (

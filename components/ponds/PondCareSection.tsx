@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
+import { useWaterTests } from '@/hooks/useWaterTests';
 
 const ROWS = [
   {
@@ -37,11 +38,20 @@ export function PondCareSection({ pondId }: { pondId: string }) {
     'reminders',
     'calculators',
     'summary',
+    'water',
   ]);
+  const testCount = useWaterTests(pondId).length;
   const navigation = useNavigation();
   return (
     <Section title={t('tools.title')}>
       <ListCard>
+        <ListRow
+          icon="history"
+          hue="indigo"
+          title={t('water:history.title')}
+          subtitle={t('water:testCount', { count: testCount })}
+          onPress={() => navigation.navigate('WaterTestHistory', { pondId })}
+        />
         {ROWS.map(({ route, namespace, icon, hue }) => (
           <ListRow
             key={route}
