@@ -3,6 +3,7 @@
 import logging
 import secrets
 from datetime import timedelta
+from threading import Lock
 
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
@@ -23,14 +24,18 @@ CODES_PER_ADDRESS = "10/hour"
 WRONG_CODES_PER_ADDRESS = "20/day"
 
 logger = logging.getLogger(__name__)
+# Each scrypt call allocates 32 MB, so a worker runs one at a time.
+_hash_lock = Lock()
 
 
 def send_sign_in_code(email: str, language: Language) -> None:
     """Replace the code of `email` with a new one and mail it."""
     consume_rate_limit(CODES_PER_ADDRESS, "signInCodes", email)
     code = f"{secrets.randbelow(1_000_000):06d}"
+    with _hash_lock:
+        code_hash = run_blocking(lambda: generate_password_hash(code))
     values = {
-        "code_hash": run_blocking(lambda: generate_password_hash(code)),
+        "code_hash": code_hash,
         "expires_at": get_current_time() + timedelta(minutes=CODE_LIFETIME_MINUTES),
         "failed_attempt_count": 0,
     }
@@ -61,7 +66,9 @@ def verify_sign_in_code(email: str, code: str, language: Language) -> tuple[str,
     ):
         raise ApiError(422, "codeExpired", "No usable code exists for this email")
     code_hash = stored_code.code_hash
-    if not run_blocking(lambda: check_password_hash(code_hash, code)):
+    with _hash_lock:
+        is_correct = run_blocking(lambda: check_password_hash(code_hash, code))
+    if not is_correct:
         stored_code.failed_attempt_count += 1
         consume_rate_limit(WRONG_CODES_PER_ADDRESS, "wrongCodes", email)
         db_session.commit()

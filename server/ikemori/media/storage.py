@@ -15,7 +15,7 @@ from flask_openapi3.types import ResponseDict
 from ikemori.core.blocking import run_blocking
 from ikemori.core.errors import ApiError, NotFoundError
 from ikemori.core.settings import get_settings
-from ikemori.media.images import DecodedImage
+from ikemori.media.conversion import DecodedImage
 
 ImageSize = Literal["full", "thumbnail"]
 IMAGE_SIZES: tuple[ImageSize, ...] = get_args(ImageSize)

@@ -11,7 +11,8 @@ from ikemori.integrations.model_calls import request_edited_image, request_gener
 from ikemori.integrations.prompts import render_template
 from ikemori.koi.models import Koi
 from ikemori.koi.varieties import VARIETY_NAMES
-from ikemori.media.images import DecodedImage, decode_image
+from ikemori.media.conversion import DecodedImage
+from ikemori.media.images import decode_image
 from ikemori.media.service import get_photo
 from ikemori.media.storage import read_image
 

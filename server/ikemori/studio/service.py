@@ -11,7 +11,7 @@ from ikemori.core.database import db_session, run_after_commit
 from ikemori.core.errors import ApiError, NotFoundError
 from ikemori.koi.lookups import get_own_koi, load_latest_length
 from ikemori.koi.models import Koi
-from ikemori.media.images import DecodedImage
+from ikemori.media.conversion import DecodedImage
 from ikemori.media.storage import copy_image, delete_images, has_image, store_image
 from ikemori.studio.codes import CODE_PATTERN, build_page_url, generate_code
 from ikemori.studio.models import StudioCard

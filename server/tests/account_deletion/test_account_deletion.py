@@ -6,7 +6,7 @@ from sqlalchemy import select
 from ikemori.account_deletion.tasks import purge_closed_accounts
 from ikemori.accounts.models import Profile
 from ikemori.core.database import Base, db_session
-from ikemori.media.images import DecodedImage
+from ikemori.media.conversion import DecodedImage
 from ikemori.media.storage import store_image
 from tests.support.demo import create_demo_keeper, open_session
 from tests.support.live_server import connect_socket

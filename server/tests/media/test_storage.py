@@ -1,7 +1,7 @@
 from uuid import uuid4
 
 from ikemori.media import storage
-from ikemori.media.images import DecodedImage
+from ikemori.media.conversion import DecodedImage
 
 
 def test_copy_outlives_original_owner(app):

@@ -1,0 +1,58 @@
+"""Converts untrusted image data into upright JPEG files that carry no metadata.
+
+It runs in a subprocess, so it imports only Pillow.
+"""
+
+from io import BytesIO
+from typing import Literal, NamedTuple
+
+from PIL import Image, ImageOps
+
+MAX_IMAGE_PIXELS = 50_000_000
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+FULL_SIZE_EDGE_PIXELS = 2048
+THUMBNAIL_EDGE_PIXELS = 480
+JPEG_QUALITY = 85
+
+ConversionError = Literal["tooManyPixels", "undecodable"]
+
+
+class DecodedImage(NamedTuple):
+    """One image as two JPEG files."""
+
+    full: bytes
+    thumbnail: bytes
+
+
+def convert_image(data: bytes) -> DecodedImage | ConversionError:
+    try:
+        image = Image.open(BytesIO(data), formats=ACCEPTED_FORMATS)
+        if image.width * image.height > MAX_IMAGE_PIXELS:
+            return "tooManyPixels"
+        image.thumbnail((FULL_SIZE_EDGE_PIXELS, FULL_SIZE_EDGE_PIXELS), reducing_gap=1.0)
+        pixels = _copy_pixels(ImageOps.exif_transpose(image))
+    except Image.DecompressionBombError:
+        return "tooManyPixels"
+    except Exception:
+        # Pillow's parsers raise OSError, ValueError, SyntaxError, struct.error and others.
+        return "undecodable"
+    full = _encode_jpeg(pixels)
+    pixels.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS))
+    return DecodedImage(full=full, thumbnail=_encode_jpeg(pixels))
+
+
+def _copy_pixels(image: Image.Image) -> Image.Image:
+    """Draw `image` on a new white one, which inherits none of its metadata."""
+    copy = Image.new("RGB", image.size, "white")
+    if image.has_transparency_data:
+        image = image.convert("RGBA")
+        copy.paste(image, mask=image)
+    else:
+        copy.paste(image)
+    return copy
+
+
+def _encode_jpeg(image: Image.Image) -> bytes:
+    output = BytesIO()
+    image.save(output, "JPEG", quality=JPEG_QUALITY)
+    return output.getvalue()
