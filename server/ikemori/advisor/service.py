@@ -1,7 +1,8 @@
+from functools import cache
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, select
+from sqlalchemy import Executable, bindparam, delete, select
 from sqlalchemy.orm import aliased
 
 from ikemori.accounts.models import Profile
@@ -24,25 +25,29 @@ from ikemori.media.models import Photo
 from ikemori.media.storage import delete_images
 from ikemori.ponds.models import Pond, WaterTest
 
+_SELECT_THREADS = (
+    select(AdvisorThread.id, AdvisorThread.title, AdvisorThread.preview, AdvisorThread.updated_at)
+    .where(AdvisorThread.owner_id == bindparam("owner_id"))
+    .order_by(AdvisorThread.updated_at.desc())
+)
+_SELECT_THREAD = (
+    select(AdvisorThread).filter_by(id=bindparam("id")).execution_options(populate_existing=True)
+)
+_SELECT_MESSAGES = (
+    select(AdvisorMessage.__table__)
+    .filter_by(thread_id=bindparam("thread_id"))
+    .order_by(AdvisorMessage.position)
+)
+
 
 def list_threads(owner_id: UUID) -> AdvisorThreadList:
-    rows = db_session.execute(
-        select(
-            AdvisorThread.id, AdvisorThread.title, AdvisorThread.preview, AdvisorThread.updated_at
-        )
-        .where(AdvisorThread.owner_id == owner_id)
-        .order_by(AdvisorThread.updated_at.desc())
-    )
+    rows = db_session.execute(_SELECT_THREADS, {"owner_id": owner_id})
     return AdvisorThreadList.model_validate({"threads": rows.mappings().all()})
 
 
 def get_conversation(owner_id: UUID, thread_id: UUID) -> AdvisorConversation:
     thread = _get_thread(owner_id, thread_id)
-    messages = db_session.execute(
-        select(AdvisorMessage.__table__)
-        .where(AdvisorMessage.thread_id == thread_id)
-        .order_by(AdvisorMessage.position)
-    )
+    messages = db_session.execute(_SELECT_MESSAGES, {"thread_id": thread_id})
     return AdvisorConversation.model_validate(
         {"thread": thread, "messages": messages.mappings().all()}
     )
@@ -149,7 +154,7 @@ def _copy_test_values(test: WaterTest) -> dict[str, Any]:
 
 def _find_thread(owner_id: UUID, thread_id: UUID) -> AdvisorThread | None:
     """Return None if `thread_id` is unused, and raise a 404 if another account uses it."""
-    thread = db_session.get(AdvisorThread, thread_id, populate_existing=True)
+    thread = db_session.scalar(_SELECT_THREAD, {"id": thread_id})
     if thread and thread.owner_id != owner_id:
         raise NotFoundError("AdvisorThread", thread_id)
     return thread
@@ -162,15 +167,20 @@ def _get_thread(owner_id: UUID, thread_id: UUID) -> AdvisorThread:
     return thread
 
 
-def _find_exchange(owner_id: UUID, message_id: UUID) -> AdvisorExchange | None:
-    """Find by the id of either message. Raise a 404 if it belongs to another account."""
+@cache
+def _build_exchange_statement() -> Executable:
     question, answer = aliased(AdvisorMessage), aliased(AdvisorMessage)
-    row = db_session.execute(
+    return (
         select(AdvisorThread, question, answer)
         .join(question, question.thread_id == AdvisorThread.id)
         .join(answer, answer.question_id == question.id)
-        .where((answer.id == message_id) | (answer.question_id == message_id))
-    ).one_or_none()
+        .where((answer.id == bindparam("id")) | (answer.question_id == bindparam("id")))
+    )
+
+
+def _find_exchange(owner_id: UUID, message_id: UUID) -> AdvisorExchange | None:
+    """Find by the id of either message. Raise a 404 if it belongs to another account."""
+    row = db_session.execute(_build_exchange_statement(), {"id": message_id}).one_or_none()
     if row is None:
         return None
     thread, question_message, answer_message = row

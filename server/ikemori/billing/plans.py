@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 
 from ikemori.accounts.models import Profile
 from ikemori.accounts.revisions import lock_profiles
@@ -12,15 +12,17 @@ from ikemori.billing.credits import clear_credits, refill_credits
 from ikemori.billing.models import Subscription
 from ikemori.core.database import db_session, get_current_time
 
+_SELECT_ACTIVE_SUBSCRIPTION = (
+    select(Subscription)
+    .where(Subscription.profile_id == bindparam("profile_id"), Subscription.is_active)
+    .order_by(Subscription.expires_at.desc().nulls_first())
+    .limit(1)
+)
+
 
 def find_active_subscription(profile_id: UUID) -> Subscription | None:
     """Return the active subscription of `profile_id` that lasts longest."""
-    return db_session.scalar(
-        select(Subscription)
-        .where(Subscription.profile_id == profile_id, Subscription.is_active)
-        .order_by(Subscription.expires_at.desc().nulls_first())
-        .limit(1)
-    )
+    return db_session.scalar(_SELECT_ACTIVE_SUBSCRIPTION, {"profile_id": profile_id})
 
 
 def update_plan(locked_profile: Profile) -> None:

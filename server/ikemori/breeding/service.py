@@ -1,7 +1,7 @@
 from contextlib import suppress
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from ikemori.accounts.models import Profile
 from ikemori.accounts.revisions import lock_profiles
@@ -20,6 +20,12 @@ from ikemori.integrations.prompts import build_chat_prompt, render_template
 from ikemori.koi.models import Sex
 from ikemori.media.images import decode_image
 from ikemori.media.storage import delete_images, store_image
+
+_SELECT_RESULTS = (
+    select(PairingResult)
+    .filter_by(owner_id=bindparam("owner_id"))
+    .order_by(PairingResult.created_at.desc())
+)
 
 
 class PairingReply(ModelReply):
@@ -85,8 +91,7 @@ def build_image_instructions(result: PairingResult) -> str:
 
 
 def list_pairings(owner_id: UUID) -> list[PairingResponse]:
-    statement = select(PairingResult).filter_by(owner_id=owner_id)
-    results = db_session.scalars(statement.order_by(PairingResult.created_at.desc()))
+    results = db_session.scalars(_SELECT_RESULTS, {"owner_id": owner_id})
     return [_build_response(result) for result in results]
 
 

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from ikemori.breeding.pedigree import Pedigree
 from ikemori.breeding.schemas import PairingParent
@@ -14,6 +14,12 @@ from ikemori.core.database import db_session, get_current_time
 from ikemori.koi.limits import is_counted_koi
 from ikemori.koi.lookups import LATEST_LENGTH
 from ikemori.koi.models import Koi, Sex
+
+_SELECT_STOCK = (
+    select(Koi, LATEST_LENGTH)
+    .where(Koi.owner_id == bindparam("owner_id"))
+    .order_by(Koi.created_at, Koi.id)
+)
 
 
 @dataclass(frozen=True)
@@ -32,8 +38,7 @@ class Stock:
 
 
 def load_stock(owner_id: UUID) -> Stock:
-    statement = select(Koi, LATEST_LENGTH).where(Koi.owner_id == owner_id)
-    rows = db_session.execute(statement.order_by(Koi.created_at, Koi.id)).all()
+    rows = db_session.execute(_SELECT_STOCK, {"owner_id": owner_id}).all()
     breeders = {
         koi.id: _build_breeder(koi, length_cm) for koi, length_cm in rows if is_counted_koi(koi)
     }

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import contains_eager
 
 from ikemori.core.database import db_session
@@ -10,9 +10,11 @@ from ikemori.core.errors import NotFoundError
 from ikemori.devices.models import Device, Gateway
 from ikemori.ponds.models import Pond
 
+_SELECT_OWN_POND = select(Pond).filter_by(id=bindparam("id"), owner_id=bindparam("owner_id"))
+
 
 def get_own_pond(owner_id: UUID, pond_id: UUID) -> Pond:
-    if pond := db_session.scalar(select(Pond).filter_by(id=pond_id, owner_id=owner_id)):
+    if pond := db_session.scalar(_SELECT_OWN_POND, {"id": pond_id, "owner_id": owner_id}):
         return pond
     raise NotFoundError("pond", pond_id)
 

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from ikemori.accounts.models import Profile
 from ikemori.core.database import db_session
@@ -13,10 +13,11 @@ from ikemori.devices.schemas import PanelFields
 
 MAX_PANELS = 20
 
+_SELECT_PANELS = select(Panel).filter_by(owner_id=bindparam("owner_id")).order_by(Panel.created_at)
+
 
 def list_panels(owner_id: UUID) -> Sequence[Panel]:
-    statement = select(Panel).where(Panel.owner_id == owner_id).order_by(Panel.created_at)
-    return db_session.scalars(statement).all()
+    return db_session.scalars(_SELECT_PANELS, {"owner_id": owner_id}).all()
 
 
 def create_panel(profile: Profile, fields: PanelFields) -> Panel:

@@ -1,9 +1,10 @@
 """Stores, downsamples and reads the sensor history."""
 
 from datetime import UTC, datetime, timedelta
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, func, select, union_all, update
+from sqlalchemy import Executable, bindparam, delete, func, select, union_all, update
 from sqlalchemy.dialects.postgresql import insert
 
 from ikemori.core.database import db_session, get_current_time, get_engine
@@ -31,7 +32,6 @@ HISTORY_RANGES: dict[HistoryRange, tuple[timedelta, timedelta]] = {
 }
 
 
-# Built once, because building a statement costs more than running it, and every report runs it.
 _UPDATED_GATEWAY = (
     update(Gateway)
     .where(Gateway.connection_id == bindparam("own_connection_id"))
@@ -106,11 +106,23 @@ def get_reading_history(pond_id: UUID, history_range: HistoryRange) -> ReadingHi
     """Return the mean temperature and level of the pond's gateways, and their total power."""
     length, interval = HISTORY_RANGES[history_range]
     end = get_current_time()
-    gateway_ids = select(Gateway.id).where(Gateway.pond_id == pond_id)
+    parameters = {"pond_id": pond_id, "start": end - length}
+    rows = db_session.execute(_build_history_statement(interval), parameters)
+    return ReadingHistoryResponse(
+        start=end - length,
+        end=end,
+        points=[ReadingPoint.model_validate(row) for row in rows],
+        interval_seconds=int(interval.total_seconds()),
+    )
+
+
+@cache
+def _build_history_statement(interval: timedelta) -> Executable:
+    gateway_ids = select(Gateway.id).where(Gateway.pond_id == bindparam("pond_id"))
     rows = union_all(
         *(
             select(model.__table__).where(
-                model.gateway_id.in_(gateway_ids), model.at >= end - length
+                model.gateway_id.in_(gateway_ids), model.at >= bindparam("start")
             )
             for model in (Reading, HourlyReading)
         )
@@ -121,7 +133,7 @@ def get_reading_history(pond_id: UUID, history_range: HistoryRange) -> ReadingHi
         .group_by(bin_start, rows.c.gateway_id)
         .subquery()
     )
-    statement = (
+    return (
         select(
             by_gateway.c.bin_start.label("at"),
             func.avg(by_gateway.c.temp_c).label("temp_c"),
@@ -130,10 +142,4 @@ def get_reading_history(pond_id: UUID, history_range: HistoryRange) -> ReadingHi
         )
         .group_by(by_gateway.c.bin_start)
         .order_by(by_gateway.c.bin_start)
-    )
-    return ReadingHistoryResponse(
-        start=end - length,
-        end=end,
-        points=[ReadingPoint.model_validate(row) for row in db_session.execute(statement)],
-        interval_seconds=int(interval.total_seconds()),
     )

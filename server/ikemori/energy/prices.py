@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from ikemori.core.database import db_session
 from ikemori.energy.models import EnergySettings, SpotPrice
@@ -13,6 +13,11 @@ from ikemori.energy.models import EnergySettings, SpotPrice
 SLOT_DURATION = timedelta(minutes=15)
 SLOTS_PER_DAY = 96
 SATURDAY = 6
+
+_SELECT_SPOT_PRICES = select(SpotPrice.starts_at, SpotPrice.eur_per_mwh).where(
+    SpotPrice.area_code == bindparam("area_code"),
+    SpotPrice.starts_at.between(bindparam("start"), bindparam("end")),
+)
 
 
 def floor_to_slot(instant: datetime) -> datetime:
@@ -67,9 +72,11 @@ def load_price_curve(settings: EnergySettings, time_zone: ZoneInfo, start: datet
     if settings.price_source == "tariff":
         return PriceCurve(settings, time_zone, {})
     first_slot = floor_to_slot(start)
-    statement = select(SpotPrice.starts_at, SpotPrice.eur_per_mwh).where(
-        SpotPrice.area_code == settings.area_code,
-        SpotPrice.starts_at.between(first_slot, first_slot + timedelta(hours=25)),
-    )
-    spot_prices = {row.starts_at: row.eur_per_mwh for row in db_session.execute(statement)}
+    parameters = {
+        "area_code": settings.area_code,
+        "start": first_slot,
+        "end": first_slot + timedelta(hours=25),
+    }
+    rows = db_session.execute(_SELECT_SPOT_PRICES, parameters)
+    spot_prices = {row.starts_at: row.eur_per_mwh for row in rows}
     return PriceCurve(settings, time_zone, spot_prices)

@@ -3,7 +3,7 @@ from datetime import UTC, datetime, time, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from ikemori.core.database import db_session, get_current_time
@@ -34,10 +34,17 @@ AREA_NAMES = {
     "10Y1001A1001A48H": "NO5",
 }
 
+_SELECT_SETTINGS = (
+    select(EnergySettings)
+    .filter_by(pond_id=bindparam("pond_id"))
+    .execution_options(populate_existing=True)
+)
+_SELECT_AREA_CODES = select(SpotPrice.area_code).distinct()
+
 
 def get_energy(pond: Pond) -> EnergyResponse:
-    settings = db_session.get(EnergySettings, pond.id, populate_existing=True)
-    area_codes = db_session.scalars(select(SpotPrice.area_code).distinct())
+    settings = db_session.scalar(_SELECT_SETTINGS, {"pond_id": pond.id})
+    area_codes = db_session.scalars(_SELECT_AREA_CODES)
     areas = [PriceArea(code=code, name=AREA_NAMES.get(code, code)) for code in area_codes]
     return EnergyResponse(
         settings=EnergySettingsResponse.model_validate(settings) if settings else None,

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from ikemori.core.database import db_session, get_current_time, run_after_commit
@@ -23,17 +23,20 @@ MESSAGES_PER_ACCOUNT = "120/hour"
 # A recipient who has the thread open reads the message within this delay and gets no push.
 PUSH_DELAY_SECONDS = 5
 
+_SELECT_MESSAGE_PAGE = (
+    select(InboxMessage)
+    .where(InboxMessage.thread_id == bindparam("thread_id"))
+    .where(InboxMessage.number < bindparam("end_number"))
+    .order_by(InboxMessage.number.desc())
+    .limit(PAGE_SIZE)
+)
+
 
 def list_messages(thread_id: UUID, profile_id: UUID, before: int | None) -> list[InboxMessage]:
     thread = get_thread(thread_id, profile_id)
     end_number = thread.message_count + 1 if before is None else before
-    statement = (
-        select(InboxMessage)
-        .where(InboxMessage.thread_id == thread_id, InboxMessage.number < end_number)
-        .order_by(InboxMessage.number.desc())
-        .limit(PAGE_SIZE)
-    )
-    return list(db_session.scalars(statement))
+    parameters = {"thread_id": thread_id, "end_number": end_number}
+    return list(db_session.scalars(_SELECT_MESSAGE_PAGE, parameters))
 
 
 def send_message(thread_id: UUID, sender_id: UUID, request: InboxMessageRequest) -> InboxMessage:

@@ -4,7 +4,18 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Exists, Row, case, delete, exists, func, or_, select, tuple_
+from sqlalchemy import (
+    Exists,
+    Row,
+    Uuid,
+    bindparam,
+    case,
+    delete,
+    exists,
+    func,
+    select,
+    tuple_,
+)
 from sqlalchemy.dialects.postgresql import insert
 
 from ikemori.accounts.models import Profile
@@ -23,18 +34,41 @@ PAGE_SIZE = 30
 CURSOR_SCOPE = "inboxThreads"
 
 
-def has_participant(profile_id: UUID) -> ColumnElement[bool]:
-    return or_(InboxThread.buyer_id == profile_id, InboxThread.seller_id == profile_id)
-
-
 def has_blocked(blocker_id: object, blocked_id: object) -> Exists:
     """Return a condition on two profile ids, each a value or a column."""
     return exists().where(Block.blocker_id == blocker_id, Block.blocked_id == blocked_id)
 
 
+_PROFILE_ID = bindparam("profile_id", type_=Uuid)
+_IS_BUYER = InboxThread.buyer_id == _PROFILE_ID
+_IS_PARTICIPANT = _IS_BUYER | (InboxThread.seller_id == _PROFILE_ID)
+_OTHER_ID = case((_IS_BUYER, InboxThread.seller_id), else_=InboxThread.buyer_id)
+_READ_COUNT = case((_IS_BUYER, InboxThread.buyer_read_count), else_=InboxThread.seller_read_count)
+_IS_LAST_MESSAGE = (InboxMessage.thread_id == InboxThread.id) & (
+    InboxMessage.number == InboxThread.message_count
+)
+_SELECT_THREAD = select(InboxThread).where(InboxThread.id == bindparam("id"), _IS_PARTICIPANT)
+_COUNT_UNREAD = select(func.sum(InboxThread.message_count - _READ_COUNT)).where(_IS_PARTICIPANT)
+_SELECT_ROWS = (
+    select(InboxThread, Listing, InboxMessage, Profile.display_name)
+    .add_columns(has_blocked(_PROFILE_ID, Profile.id))
+    .select_from(InboxThread)
+    .join(Listing, Listing.id == InboxThread.listing_id)
+    .join(Profile, Profile.id == _OTHER_ID)
+    .outerjoin(InboxMessage, _IS_LAST_MESSAGE)
+    .where(_IS_PARTICIPANT)
+)
+_SELECT_ROW_BY_ID = _SELECT_ROWS.where(InboxThread.id == bindparam("id"))
+_SELECT_ROW_PAGE = (
+    _SELECT_ROWS.where(InboxThread.last_message_at.is_not(None))
+    .order_by(InboxThread.last_message_at.desc(), InboxThread.id.desc())
+    .limit(PAGE_SIZE + 1)
+)
+
+
 def get_thread(thread_id: UUID, profile_id: UUID, *, should_lock: bool = False) -> InboxThread:
-    statement = select(InboxThread).where(InboxThread.id == thread_id, has_participant(profile_id))
-    thread = db_session.scalar(statement.with_for_update() if should_lock else statement)
+    statement = _SELECT_THREAD.with_for_update() if should_lock else _SELECT_THREAD
+    thread = db_session.scalar(statement, {"id": thread_id, "profile_id": profile_id})
     if thread is None:
         raise NotFoundError("Thread", thread_id)
     return thread
@@ -59,24 +93,24 @@ def open_thread(listing_id: UUID, buyer_id: UUID) -> InboxThreadResponse:
         .on_conflict_do_nothing()
     )
     db_session.commit()
-    (row,) = _load_thread_rows(buyer_id, InboxThread.listing_id == listing_id)
-    return _describe_row(row, buyer_id)
+    statement = _SELECT_ROWS.where(InboxThread.listing_id == listing_id)
+    return _describe_row(db_session.execute(statement, {"profile_id": buyer_id}).one(), buyer_id)
 
 
 def describe_thread(thread_id: UUID, profile_id: UUID) -> InboxThreadResponse:
-    rows = _load_thread_rows(profile_id, InboxThread.id == thread_id)
-    if not rows:
+    row = db_session.execute(_SELECT_ROW_BY_ID, {"id": thread_id, "profile_id": profile_id}).first()
+    if row is None:
         raise NotFoundError("Thread", thread_id)
-    return _describe_row(rows[0], profile_id)
+    return _describe_row(row, profile_id)
 
 
 def list_threads(profile_id: UUID, cursor: str | None) -> InboxThreadPage:
-    condition: ColumnElement[bool] = InboxThread.last_message_at.is_not(None)
+    statement = _SELECT_ROW_PAGE
     if cursor:
         last_message_at, thread_id = decode_cursor(CURSOR_SCOPE, cursor)
         last_key = (datetime.fromisoformat(last_message_at), UUID(thread_id))
-        condition = tuple_(InboxThread.last_message_at, InboxThread.id) < last_key
-    rows = _load_thread_rows(profile_id, condition)
+        statement = statement.where(tuple_(InboxThread.last_message_at, InboxThread.id) < last_key)
+    rows = db_session.execute(statement, {"profile_id": profile_id}).all()
     next_cursor = None
     if len(rows) > PAGE_SIZE:
         last_thread = rows[PAGE_SIZE - 1][0]
@@ -86,45 +120,14 @@ def list_threads(profile_id: UUID, cursor: str | None) -> InboxThreadPage:
 
 
 def count_unread_messages(profile_id: UUID) -> int:
-    read_count = case(
-        (InboxThread.buyer_id == profile_id, InboxThread.buyer_read_count),
-        else_=InboxThread.seller_read_count,
-    )
-    statement = select(func.sum(InboxThread.message_count - read_count))
-    return int(db_session.scalar(statement.where(has_participant(profile_id))) or 0)
+    return int(db_session.scalar(_COUNT_UNREAD, {"profile_id": profile_id}) or 0)
 
 
 def delete_account_threads(profile_id: UUID) -> None:
     """Delete every thread of `profile_id` for both sides. The caller commits."""
-    statement = delete(InboxThread).where(has_participant(profile_id))
-    for other_id in set(db_session.scalars(statement.returning(_select_other_id(profile_id)))):
+    statement = delete(InboxThread).where(_IS_PARTICIPANT).returning(_OTHER_ID)
+    for other_id in set(db_session.scalars(statement, {"profile_id": profile_id})):
         emit_event_after_commit(other_id, InboxChangedEvent())
-
-
-def _select_other_id(profile_id: UUID) -> ColumnElement[UUID]:
-    return case(
-        (InboxThread.buyer_id == profile_id, InboxThread.seller_id), else_=InboxThread.buyer_id
-    )
-
-
-def _load_thread_rows(
-    profile_id: UUID, condition: ColumnElement[bool]
-) -> list[Row[*tuple[Any, ...]]]:
-    is_last_message = (InboxMessage.thread_id == InboxThread.id) & (
-        InboxMessage.number == InboxThread.message_count
-    )
-    is_blocked = has_blocked(profile_id, Profile.id)
-    statement = (
-        select(InboxThread, Listing, InboxMessage, Profile.display_name, is_blocked)
-        .select_from(InboxThread)
-        .join(Listing, Listing.id == InboxThread.listing_id)
-        .join(Profile, Profile.id == _select_other_id(profile_id))
-        .outerjoin(InboxMessage, is_last_message)
-        .where(has_participant(profile_id), condition)
-        .order_by(InboxThread.last_message_at.desc(), InboxThread.id.desc())
-        .limit(PAGE_SIZE + 1)
-    )
-    return list(db_session.execute(statement))
 
 
 def _describe_row(row: Row[*tuple[Any, ...]], profile_id: UUID) -> InboxThreadResponse:

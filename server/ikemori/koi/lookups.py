@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, bindparam, select
 
 from ikemori.core.database import db_session
 from ikemori.core.errors import NotFoundError
@@ -23,15 +23,21 @@ LATEST_LENGTH: ColumnElement[float] = (
     .scalar_subquery()
 )
 
+_SELECT_OWN_KOI = (
+    select(Koi)
+    .filter_by(id=bindparam("id"), owner_id=bindparam("owner_id"))
+    .execution_options(populate_existing=True)
+)
+_SELECT_LATEST_LENGTH = select(LATEST_LENGTH).select_from(Koi).where(Koi.id == bindparam("id"))
+
 
 def get_own_koi(koi_id: UUID, owner_id: UUID) -> Koi:
     """Return the current row of the koi, or raise a 404."""
-    statement = select(Koi).where(Koi.id == koi_id, Koi.owner_id == owner_id)
-    koi = db_session.scalar(statement.execution_options(populate_existing=True))
+    koi = db_session.scalar(_SELECT_OWN_KOI, {"id": koi_id, "owner_id": owner_id})
     if koi is None:
         raise NotFoundError("Koi", koi_id)
     return koi
 
 
 def load_latest_length(koi_id: UUID) -> float | None:
-    return db_session.scalar(select(LATEST_LENGTH).select_from(Koi).where(Koi.id == koi_id))
+    return db_session.scalar(_SELECT_LATEST_LENGTH, {"id": koi_id})

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from ikemori.accounts.models import Profile
 from ikemori.core.database import db_session
@@ -17,14 +17,21 @@ from ikemori.market.search import build_photo_url, build_summary_values
 from ikemori.market.service import get_active_listing
 from ikemori.market.storefronts import describe_storefront
 
+_SELECT_LISTING = (
+    select(Listing, Koi, Profile)
+    .join(Koi, Koi.id == Listing.koi_id)
+    .join(Profile, Profile.id == Listing.seller_id)
+    .where(Listing.id == bindparam("id"), Listing.status == "active", Profile.deleted_at.is_(None))
+)
+_SELECT_MEASUREMENTS = (
+    select(*(getattr(Measurement, name) for name in ListingMeasurement.model_fields))
+    .where(Measurement.koi_id == bindparam("koi_id"))
+    .order_by(*LATEST_MEASUREMENT_ORDER)
+)
+
 
 def describe_listing(listing_id: UUID) -> ListingDetail:
-    row = db_session.execute(
-        select(Listing, Koi, Profile)
-        .join(Koi, Koi.id == Listing.koi_id)
-        .join(Profile, Profile.id == Listing.seller_id)
-        .where(Listing.id == listing_id, Listing.status == "active", Profile.deleted_at.is_(None))
-    ).one_or_none()
+    row = db_session.execute(_SELECT_LISTING, {"id": listing_id}).one_or_none()
     if row is None:
         raise NotFoundError("Active listing", listing_id)
     listing, koi, seller = row
@@ -48,9 +55,7 @@ def describe_listing(listing_id: UUID) -> ListingDetail:
 
 def _load_measurements(koi_id: UUID) -> list[ListingMeasurement]:
     """Return the measurements of `koi_id`, oldest first."""
-    columns = [getattr(Measurement, name) for name in ListingMeasurement.model_fields]
-    statement = select(*columns).where(Measurement.koi_id == koi_id)
-    rows = db_session.execute(statement.order_by(*LATEST_MEASUREMENT_ORDER)).all()
+    rows = db_session.execute(_SELECT_MEASUREMENTS, {"koi_id": koi_id}).all()
     return [ListingMeasurement.model_validate(row) for row in reversed(rows)]
 
 

@@ -4,10 +4,11 @@ import unicodedata
 from collections.abc import Callable, Iterator
 from dataclasses import dataclass
 from datetime import datetime
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, select, tuple_
+from sqlalchemy import ColumnElement, Row, Select, select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
 from ikemori.accounts.models import Profile
@@ -67,20 +68,29 @@ def build_summary_values(listing: Listing | Row[*tuple[Any, ...]]) -> dict[str, 
     return values
 
 
-def search_listings(query: ListingQuery) -> ListingPage:
-    order = SORT_ORDERS[query.sort]
+@cache
+def _build_page_statement(sort: ListingSort) -> Select[*tuple[Any, ...]]:
+    order = SORT_ORDERS[sort]
     key_columns = [order.column, Listing.id]
     # Account deletion withdraws listings, so no join with profiles is needed to exclude them.
-    statement = (
+    return (
         select(*SUMMARY_COLUMNS, Listing.photo_ids, order.column.label("sort_value"))
-        .where(Listing.status == "active", *_build_conditions(query))
+        .where(Listing.status == "active")
         .order_by(*(column.desc() if order.is_descending else column for column in key_columns))
         .limit(PAGE_SIZE + 1)
     )
+
+
+def search_listings(query: ListingQuery) -> ListingPage:
+    order = SORT_ORDERS[query.sort]
+    statement = _build_page_statement(query.sort)
+    for condition in _build_conditions(query):
+        statement = statement.where(condition)
     cursor_scope = f"listings:{query.sort}"
     if query.cursor:
         sort_value, listing_id = decode_cursor(cursor_scope, query.cursor)
-        key, last_key = tuple_(*key_columns), (order.parse_value(sort_value), UUID(listing_id))
+        key = tuple_(order.column, Listing.id)
+        last_key = (order.parse_value(sort_value), UUID(listing_id))
         statement = statement.where(key < last_key if order.is_descending else key > last_key)
 
     rows = db_session.execute(statement).all()

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, update
+from sqlalchemy import ColumnElement, bindparam, func, select, update
 
 from ikemori.accounts.models import Profile
 from ikemori.accounts.revisions import lock_profiles, save_records
@@ -17,23 +17,32 @@ from ikemori.market.schemas import KoiListingResponse, ListingFields
 from ikemori.market.search import build_search_text
 from ikemori.media.models import Photo
 
+_SELECT_ACTIVE_LISTING = select(Listing).filter_by(id=bindparam("id"), status="active")
+_SELECT_KOI_LISTING = select(Listing).filter_by(koi_id=bindparam("koi_id"), status="active")
+_SELECT_LATEST_LISTING = (
+    select(Listing)
+    .filter_by(seller_id=bindparam("seller_id"))
+    .order_by(Listing.created_at.desc())
+    .limit(1)
+)
+
 
 def get_active_listing(listing_id: UUID) -> Listing:
-    listing = db_session.get(Listing, listing_id)
-    if listing is None or listing.status != "active":
+    listing = db_session.scalar(_SELECT_ACTIVE_LISTING, {"id": listing_id})
+    if listing is None:
         raise NotFoundError("Active listing", listing_id)
     return listing
 
 
 def find_koi_listing(koi_id: UUID) -> Listing | None:
-    return db_session.scalar(select(Listing).filter_by(koi_id=koi_id, status="active"))
+    return db_session.scalar(_SELECT_KOI_LISTING, {"koi_id": koi_id})
 
 
 def describe_koi_listing(koi_id: UUID, seller_id: UUID) -> KoiListingResponse:
     koi = get_own_koi(koi_id, seller_id)
-    latest = select(Listing).filter_by(seller_id=seller_id).order_by(Listing.created_at.desc())
+    latest_listing = db_session.scalar(_SELECT_LATEST_LISTING, {"seller_id": seller_id})
     return KoiListingResponse.model_validate(
-        {"listing": find_koi_listing(koi.id), "defaults": db_session.scalar(latest.limit(1))}
+        {"listing": find_koi_listing(koi.id), "defaults": latest_listing}
     )
 
 

@@ -2,7 +2,7 @@ import re
 from collections.abc import Sequence
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from ikemori.accounts.models import Profile
 from ikemori.accounts.revisions import lock_profiles
@@ -17,6 +17,26 @@ from ikemori.studio.codes import CODE_PATTERN, build_page_url, generate_code
 from ikemori.studio.models import StudioCard
 from ikemori.studio.portraits import request_portrait
 from ikemori.studio.schemas import CardLookupResponse, StudioCardRequest
+
+_SELECT_CARDS = (
+    select(StudioCard)
+    .filter_by(owner_id=bindparam("owner_id"))
+    .order_by(StudioCard.created_at.desc())
+)
+_SELECT_KOI_CARDS = _SELECT_CARDS.filter_by(koi_id=bindparam("koi_id"))
+_SELECT_CARD_BY_CODE = (
+    select(StudioCard)
+    .join(Profile)
+    .where(StudioCard.code == bindparam("code"))
+    .where(~StudioCard.is_transferred, Profile.deleted_at.is_(None))
+)
+# A koi that left and came back has two records, of which the newer is the kept one.
+_SELECT_KOI_ID_BY_LINEAGE = (
+    select(Koi.id)
+    .filter_by(owner_id=bindparam("owner_id"), lineage_id=bindparam("lineage_id"))
+    .order_by(Koi.created_at.desc())
+    .limit(1)
+)
 
 
 def create_card(profile: Profile, request: StudioCardRequest) -> StudioCard:
@@ -62,10 +82,8 @@ def add_card(
 
 
 def list_cards(owner_id: UUID, koi_id: UUID | None) -> Sequence[StudioCard]:
-    statement = select(StudioCard).where(StudioCard.owner_id == owner_id)
-    if koi_id:
-        statement = statement.where(StudioCard.koi_id == koi_id)
-    return db_session.scalars(statement.order_by(StudioCard.created_at.desc())).all()
+    statement = _SELECT_KOI_CARDS if koi_id else _SELECT_CARDS
+    return db_session.scalars(statement, {"owner_id": owner_id, "koi_id": koi_id}).all()
 
 
 def set_card_visibility(owner_id: UUID, card_id: UUID, is_public: bool) -> StudioCard:
@@ -118,17 +136,12 @@ def look_up_card(code: str, profile_id: UUID) -> CardLookupResponse:
 
 
 def _find_koi_id_by_lineage(owner_id: UUID, lineage_id: UUID) -> UUID | None:
-    # A koi that left and came back has two records, of which the newer is the kept one.
-    statement = select(Koi.id).where(Koi.owner_id == owner_id, Koi.lineage_id == lineage_id)
-    return db_session.scalar(statement.order_by(Koi.created_at.desc()).limit(1))
+    parameters = {"owner_id": owner_id, "lineage_id": lineage_id}
+    return db_session.scalar(_SELECT_KOI_ID_BY_LINEAGE, parameters)
 
 
 def _find_card_by_code(code: str) -> StudioCard | None:
-    return db_session.scalar(
-        select(StudioCard)
-        .join(Profile)
-        .where(StudioCard.code == code, ~StudioCard.is_transferred, Profile.deleted_at.is_(None))
-    )
+    return db_session.scalar(_SELECT_CARD_BY_CODE, {"code": code})
 
 
 def _find_card_by_request(owner_id: UUID, request_id: UUID) -> StudioCard | None:

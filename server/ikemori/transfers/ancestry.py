@@ -4,11 +4,16 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID, uuid5
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from ikemori.core.database import db_session
 from ikemori.koi.models import Koi
 from ikemori.koi.schemas import Ancestor
+
+_LINKS = select(Koi.id, Koi.mother_id, Koi.father_id)
+_ROOT = _LINKS.where(Koi.id == bindparam("koi_id")).cte(recursive=True)
+_TREE = _ROOT.union(_LINKS.join(_ROOT, Koi.id.in_([_ROOT.c.mother_id, _ROOT.c.father_id])))
+_SELECT_TREE = select(Koi).join(_TREE, _TREE.c.id == Koi.id)
 
 
 @dataclass(frozen=True)
@@ -66,10 +71,7 @@ def build_ancestry_snapshot(koi: Koi) -> AncestrySnapshot:
 
 
 def _load_koi_with_ancestors(koi_id: UUID) -> dict[UUID, Koi]:
-    links = select(Koi.id, Koi.mother_id, Koi.father_id)
-    tree = links.where(Koi.id == koi_id).cte(recursive=True)
-    tree = tree.union(links.join(tree, Koi.id.in_([tree.c.mother_id, tree.c.father_id])))
-    return {koi.id: koi for koi in db_session.scalars(select(Koi).join(tree, tree.c.id == Koi.id))}
+    return {koi.id: koi for koi in db_session.scalars(_SELECT_TREE, {"koi_id": koi_id})}
 
 
 def _collect_ancestors(root: Ancestor, nodes: dict[UUID, Ancestor]) -> dict[UUID | None, Ancestor]:

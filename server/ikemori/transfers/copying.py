@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Subquery, func, insert, literal, select
+from sqlalchemy import Subquery, bindparam, func, insert, literal, select
 
 from ikemori.accounts.models import Profile, SyncedRecord
 from ikemori.accounts.revisions import reserve_revisions, save_records
@@ -19,14 +19,37 @@ from ikemori.media.storage import copy_image, has_image
 from ikemori.ponds.models import Pond
 from ikemori.transfers.ancestry import build_ancestry_snapshot
 from ikemori.transfers.schemas import TransferContents
-from ikemori.transfers.water_tests import select_water_tests
+from ikemori.transfers.water_tests import load_history_parameters, select_water_tests
 
 COPIED_KOI_FIELDS = ("name", "variety", "traits", "sex", "birth_year", "breeder", "lineage_id")
 
+# Record type -> the values that are copied. Moves lose their pond ids.
+_HISTORY_ROWS: dict[type[SyncedRecord], Subquery] = {
+    Measurement: select(
+        Measurement.date,
+        Measurement.length_cm,
+        Measurement.weight_g,
+        Measurement.method,
+        Measurement.created_at,
+    )
+    .where(Measurement.koi_id == bindparam("source_koi_id"))
+    .subquery(),
+    HistoryEvent: select(
+        HistoryEvent.date, HistoryEvent.type, HistoryEvent.text, HistoryEvent.created_at
+    )
+    .where(HistoryEvent.koi_id == bindparam("source_koi_id"))
+    .subquery(),
+    TransferredWaterTest: select_water_tests().subquery(),
+}
+_COUNT_HISTORY = select(
+    *(select(func.count()).select_from(rows).scalar_subquery() for rows in _HISTORY_ROWS.values())
+)
+_SELECT_PHOTOS = select(Photo).where(Photo.koi_id == bindparam("koi_id"), Photo.url.is_not(None))
+
 
 def count_contents(koi: Koi) -> TransferContents:
-    sources = _select_history(koi)
-    measurement_count, history_event_count, water_test_count = _count_rows(*sources.values())
+    row_counts = db_session.execute(_COUNT_HISTORY, load_history_parameters(koi)).one()
+    measurement_count, history_event_count, water_test_count = row_counts
     return TransferContents(
         measurement_count=measurement_count,
         history_event_count=history_event_count,
@@ -59,52 +82,28 @@ def copy_koi(koi: Koi, recipient: Profile, pond: Pond | None) -> Koi:
     for photo in photo_copies.values():
         photo.koi_id = copy.id
     save_records(recipient.id, list(photo_copies.values()))
-    sources = _select_history(koi)
-    for (model, source), row_count in zip(
-        sources.items(), _count_rows(*sources.values()), strict=True
-    ):
-        _insert_rows(model, source, copy, reserve_revisions(recipient.id, row_count))
+    _copy_history(koi, copy)
     _add_transfer_events(koi, copy, today)
     return copy
 
 
-def _select_history(koi: Koi) -> dict[type[SyncedRecord], Subquery]:
-    """Map each record type to the values that are copied. Moves lose their pond ids."""
-    measurements = select(
-        Measurement.date,
-        Measurement.length_cm,
-        Measurement.weight_g,
-        Measurement.method,
-        Measurement.created_at,
-    )
-    events = select(
-        HistoryEvent.date, HistoryEvent.type, HistoryEvent.text, HistoryEvent.created_at
-    )
-    return {
-        Measurement: measurements.where(Measurement.koi_id == koi.id).subquery(),
-        HistoryEvent: events.where(HistoryEvent.koi_id == koi.id).subquery(),
-        TransferredWaterTest: select_water_tests(koi).subquery(),
-    }
-
-
-def _count_rows(*sources: Subquery) -> list[int]:
-    counts = [select(func.count()).select_from(source).scalar_subquery() for source in sources]
-    return list(db_session.execute(select(*counts)).one())
-
-
-def _insert_rows(model: type[SyncedRecord], source: Subquery, koi: Koi, revisions: range) -> None:
-    rows = select(
-        func.gen_random_uuid().label("id"),
-        literal(koi.owner_id).label("owner_id"),
-        literal(koi.id).label("koi_id"),
-        (func.row_number().over() + (revisions.start - 1)).label("revision"),
-        *source.c,
-    )
-    db_session.execute(insert(model).from_select(list(rows.selected_columns.keys()), rows))
+def _copy_history(original: Koi, copy: Koi) -> None:
+    parameters = load_history_parameters(original)
+    row_counts = db_session.execute(_COUNT_HISTORY, parameters).one()
+    for (model, source), row_count in zip(_HISTORY_ROWS.items(), row_counts, strict=True):
+        revisions = reserve_revisions(copy.owner_id, row_count)
+        rows = select(
+            func.gen_random_uuid().label("id"),
+            literal(copy.owner_id).label("owner_id"),
+            literal(copy.id).label("koi_id"),
+            (func.row_number().over() + (revisions.start - 1)).label("revision"),
+            *source.c,
+        ).params(parameters)
+        db_session.execute(insert(model).from_select(list(rows.selected_columns.keys()), rows))
 
 
 def _list_stored_photos(koi: Koi) -> list[Photo]:
-    photos = db_session.scalars(select(Photo).where(Photo.koi_id == koi.id, Photo.url.is_not(None)))
+    photos = db_session.scalars(_SELECT_PHOTOS, {"koi_id": koi.id})
     return [photo for photo in photos if has_image(koi.owner_id, photo.id)]
 
 

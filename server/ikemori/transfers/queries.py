@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, select
+from sqlalchemy import Uuid, bindparam, case, select
 
 from ikemori.accounts.models import Profile
 from ikemori.core.database import db_session
@@ -17,31 +17,45 @@ from ikemori.transfers.schemas import TransferContents, TransferDetail, Transfer
 
 MAX_LISTED_TRANSFERS = 200
 
-
-def _is_visible_to(profile: Profile) -> ColumnElement[bool]:
-    is_incoming = (Transfer.to_email == profile.email) & ~has_blocked(profile.id, Transfer.from_id)
-    return (Transfer.from_id == profile.id) | is_incoming
+_PROFILE_ID = bindparam("profile_id", type_=Uuid)
+_IS_OUTGOING = Transfer.from_id == _PROFILE_ID
+_IS_SENDER_BLOCKED = has_blocked(_PROFILE_ID, Transfer.from_id)
+_IS_INCOMING = (Transfer.to_email == bindparam("email")) & ~_IS_SENDER_BLOCKED
+_OTHER_ID = case((_IS_OUTGOING, Transfer.to_id), else_=Transfer.from_id)
+_SELECT_TRANSFER = (
+    select(Transfer)
+    .where(Transfer.id == bindparam("id"), _IS_OUTGOING | _IS_INCOMING)
+    .execution_options(populate_existing=True)
+)
+_SELECT_SUMMARIES = (
+    select(Transfer, Profile.display_name)
+    .outerjoin(Profile, (Profile.id == _OTHER_ID) & Profile.deleted_at.is_(None))
+    .where(_IS_OUTGOING | _IS_INCOMING)
+    .order_by(Transfer.status != "pending", Transfer.created_at.desc())
+    .limit(MAX_LISTED_TRANSFERS)
+)
+_SELECT_SUMMARY_BY_ID = _SELECT_SUMMARIES.where(Transfer.id == bindparam("id"))
+_SELECT_KOI = select(Koi).filter_by(id=bindparam("id"))
+_SELECT_COVER_PHOTO_ID = (
+    select(Photo.id)
+    .where(Photo.koi_id == bindparam("koi_id"), Photo.url.is_not(None))
+    .order_by(Photo.id.is_distinct_from(bindparam("cover_photo_id")), Photo.taken_at.desc())
+    .limit(1)
+)
 
 
 def get_transfer(transfer_id: UUID, profile: Profile) -> Transfer:
     """Load the current row of a transfer from or to `profile`, or raise a 404."""
-    statement = select(Transfer).where(Transfer.id == transfer_id, _is_visible_to(profile))
-    transfer = db_session.scalar(statement.execution_options(populate_existing=True))
+    parameters = {"id": transfer_id, "profile_id": profile.id, "email": profile.email}
+    transfer = db_session.scalar(_SELECT_TRANSFER, parameters)
     if transfer is None:
         raise NotFoundError("Transfer", transfer_id)
     return transfer
 
 
-def list_transfers(profile: Profile, *conditions: ColumnElement[bool]) -> list[TransferResponse]:
+def list_transfers(profile: Profile) -> list[TransferResponse]:
     """Return the pending transfers first, then the latest closed ones."""
-    other_id = case((Transfer.from_id == profile.id, Transfer.to_id), else_=Transfer.from_id)
-    rows = db_session.execute(
-        select(Transfer, Profile.display_name)
-        .outerjoin(Profile, (Profile.id == other_id) & Profile.deleted_at.is_(None))
-        .where(_is_visible_to(profile), *conditions)
-        .order_by(Transfer.status != "pending", Transfer.created_at.desc())
-        .limit(MAX_LISTED_TRANSFERS)
-    )
+    rows = db_session.execute(_SELECT_SUMMARIES, {"profile_id": profile.id, "email": profile.email})
     return [_summarize_transfer(transfer, profile.id, other_name) for transfer, other_name in rows]
 
 
@@ -65,8 +79,9 @@ def _summarize_transfer(
 
 
 def describe_transfer(transfer: Transfer, profile: Profile) -> TransferDetail:
-    (summary,) = list_transfers(profile, Transfer.id == transfer.id)
-    detail = TransferDetail.model_validate(summary)
+    parameters = {"id": transfer.id, "profile_id": profile.id, "email": profile.email}
+    _transfer, other_name = db_session.execute(_SELECT_SUMMARY_BY_ID, parameters).one()
+    detail = TransferDetail.model_validate(_summarize_transfer(transfer, profile.id, other_name))
     if koi := _find_offered_koi(transfer):
         detail.contents = count_contents(koi)
         detail.length_cm = load_latest_length(koi.id)
@@ -88,13 +103,11 @@ def get_offered_photo_id(transfer: Transfer) -> UUID:
 
 
 def _find_offered_koi(transfer: Transfer) -> Koi | None:
-    return db_session.get(Koi, transfer.koi_id) if transfer.status == "pending" else None
+    if transfer.status != "pending":
+        return None
+    return db_session.scalar(_SELECT_KOI, {"id": transfer.koi_id})
 
 
 def _find_cover_photo_id(koi: Koi) -> UUID | None:
-    return db_session.scalar(
-        select(Photo.id)
-        .where(Photo.koi_id == koi.id, Photo.url.is_not(None))
-        .order_by(Photo.id.is_distinct_from(koi.cover_photo_id), Photo.taken_at.desc())
-        .limit(1)
-    )
+    parameters = {"koi_id": koi.id, "cover_photo_id": koi.cover_photo_id}
+    return db_session.scalar(_SELECT_COVER_PHOTO_ID, parameters)

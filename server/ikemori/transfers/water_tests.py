@@ -6,13 +6,33 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, CompoundSelect, false, or_, select, union_all
+from sqlalchemy import (
+    ARRAY,
+    CompoundSelect,
+    DateTime,
+    Uuid,
+    any_,
+    bindparam,
+    exists,
+    func,
+    select,
+    union_all,
+)
 
 from ikemori.core.database import db_session
 from ikemori.koi.models import HistoryEvent, Koi, TransferredWaterTest
 from ikemori.ponds.models import Pond, WaterTest, WaterValueColumns
 
 VALUE_COLUMN_NAMES = list(WaterValueColumns.__annotations__)
+
+_SELECT_TIME_ZONES = select(Pond.id, Pond.time_zone).where(Pond.owner_id == bindparam("owner_id"))
+_SELECT_MOVES = (
+    select(HistoryEvent.date, HistoryEvent.from_pond_id)
+    .where(HistoryEvent.koi_id == bindparam("koi_id"), HistoryEvent.type == "move")
+    # The moves of earlier owners name no pond, so this leaves them out.
+    .where(HistoryEvent.pond_id.is_not(None) | HistoryEvent.from_pond_id.is_not(None))
+    .order_by(HistoryEvent.date, HistoryEvent.created_at, HistoryEvent.revision)
+)
 
 
 @dataclass(frozen=True)
@@ -24,47 +44,53 @@ class PondPeriod:
     last_day: date | None
 
 
-def select_water_tests(koi: Koi) -> CompoundSelect[*tuple[Any, ...]]:
-    """Select the values and pond name of each test, including those that `koi` arrived with."""
-    statement = select(Pond.id, Pond.time_zone).where(Pond.owner_id == koi.owner_id)
-    time_zones = {pond_id: ZoneInfo(name) for pond_id, name in db_session.execute(statement)}
-    conditions = [
-        _build_period_condition(period, time_zones[period.pond_id])
-        for period in _list_pond_periods(koi)
-        if period.pond_id
-    ]
+def select_water_tests() -> CompoundSelect[*tuple[Any, ...]]:
+    """Select the values and pond name of each test, including those that the koi arrived with.
+
+    The statement takes the result of `load_history_parameters`.
+    """
+    pond_ids = bindparam("pond_ids", type_=ARRAY(Uuid))
+    starts = bindparam("starts", type_=ARRAY(DateTime(timezone=True)))
+    ends = bindparam("ends", type_=ARRAY(DateTime(timezone=True)))
+    period_rows = func.unnest(pond_ids, starts, ends)
+    periods = period_rows.table_valued("pond_id", "start", "end").render_derived()
+    is_in_period = exists().where(
+        periods.c.pond_id == WaterTest.pond_id,
+        periods.c.start <= WaterTest.taken_at,
+        WaterTest.taken_at < periods.c.end,
+    )
     own_values = [getattr(WaterTest, name) for name in VALUE_COLUMN_NAMES]
     received_values = [getattr(TransferredWaterTest, name) for name in VALUE_COLUMN_NAMES]
     return union_all(
         select(*own_values, Pond.name.label("pond_name"))
         .join(Pond, Pond.id == WaterTest.pond_id)
-        .where(or_(false(), *conditions)),
+        .where(WaterTest.pond_id == any_(pond_ids), is_in_period),
         select(*received_values, TransferredWaterTest.pond_name).where(
-            TransferredWaterTest.koi_id == koi.id
+            TransferredWaterTest.koi_id == bindparam("source_koi_id")
         ),
     )
 
 
+def load_history_parameters(koi: Koi) -> dict[str, Any]:
+    """Return the id of `koi`, and the pond, start and exclusive end of each of its periods."""
+    rows = db_session.execute(_SELECT_TIME_ZONES, {"owner_id": koi.owner_id})
+    time_zones = {pond_id: ZoneInfo(name) for pond_id, name in rows}
+    pond_ids, starts, ends = [], [], []
+    for period in _list_pond_periods(koi):
+        if period.pond_id:
+            midnight = time(tzinfo=time_zones[period.pond_id])
+            end_day = period.last_day + timedelta(days=1) if period.last_day else date.max
+            pond_ids.append(period.pond_id)
+            starts.append(datetime.combine(period.first_day, midnight))
+            ends.append(datetime.combine(end_day, midnight))
+    return {"source_koi_id": koi.id, "pond_ids": pond_ids, "starts": starts, "ends": ends}
+
+
 def _list_pond_periods(koi: Koi) -> list[PondPeriod]:
-    # The moves of earlier owners name no pond, so this leaves them out.
-    names_pond = HistoryEvent.pond_id.is_not(None) | HistoryEvent.from_pond_id.is_not(None)
-    moves = db_session.execute(
-        select(HistoryEvent.date, HistoryEvent.from_pond_id)
-        .where(HistoryEvent.koi_id == koi.id, HistoryEvent.type == "move", names_pond)
-        .order_by(HistoryEvent.date, HistoryEvent.created_at, HistoryEvent.revision)
-    )
+    moves = db_session.execute(_SELECT_MOVES, {"koi_id": koi.id})
     periods = []
     first_day = koi.acquired_on or koi.created_at.date()
     for move_day, from_pond_id in moves:
         periods.append(PondPeriod(from_pond_id, first_day, move_day))
         first_day = max(move_day, koi.acquired_on or move_day)
     return [*periods, PondPeriod(koi.pond_id, first_day, None)]
-
-
-def _build_period_condition(period: PondPeriod, time_zone: ZoneInfo) -> ColumnElement[bool]:
-    start = datetime.combine(period.first_day, time.min, time_zone)
-    condition = (WaterTest.pond_id == period.pond_id) & (WaterTest.taken_at >= start)
-    if period.last_day is None:
-        return condition
-    end = datetime.combine(period.last_day + timedelta(days=1), time.min, time_zone)
-    return condition & (WaterTest.taken_at < end)
