@@ -64,7 +64,6 @@ FEATURES = [
 def create_app(settings: Settings, services: Services) -> ApiApplication:
     init_crash_reports(settings.sentry_dsn)
     app = ApiApplication()
-    app.secret_key = settings.secret_key.get_secret_value()
     app.extensions.update(settings=settings, services=services)
     Mail(app)
     init_database(app, settings.database_url)

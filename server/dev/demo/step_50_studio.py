@@ -1,5 +1,6 @@
 """A Premium grant, two studio cards and a saved pairing with its image."""
 
+from io import BytesIO
 from uuid import uuid4
 
 from sqlalchemy import select
@@ -24,12 +25,13 @@ def seed_demo_data(profile: Profile) -> None:
     koi_by_name = {koi.name: koi for koi in db_session.scalars(statement)}
 
     for koi in (koi_by_name["Hana"], koi_by_name["Sumi"]):
-        portrait = decode_image(draw_koi(f"A portrait of a {VARIETY_NAMES[koi.variety]}"))
+        portrait = decode_image(BytesIO(draw_koi(f"A portrait of a {VARIETY_NAMES[koi.variety]}")))
         add_card(koi, portrait, request_id=uuid4(), is_illustration=True)
         deduct_credit(profile)
 
     result = save_analysis(profile.id, koi_by_name["Hana"].id, koi_by_name["Riku"].id)
     db_session.flush()
-    store_image(profile.id, result.id, decode_image(draw_koi(build_image_instructions(result))))
+    offspring_image = decode_image(BytesIO(draw_koi(build_image_instructions(result))))
+    store_image(profile.id, result.id, offspring_image)
     result.image_url = f"/media/{result.id}"
     deduct_credit(profile)

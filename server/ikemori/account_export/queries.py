@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import BindParameter, Select, select
 
 from ikemori.advisor.models import AdvisorMessage, AdvisorThread
 from ikemori.alerts.models import Alert
@@ -21,7 +21,7 @@ from ikemori.transfers.models import Transfer
 Queries = dict[str, Select[*tuple[Any, ...]]]
 
 
-def build_export_queries(profile_id: UUID) -> Queries:
+def build_export_queries(profile_id: BindParameter[UUID]) -> Queries:
     return {
         **_build_assistant_queries(profile_id),
         **_build_market_queries(profile_id),
@@ -36,7 +36,7 @@ def _select_columns(model: type[Base], column_names: str) -> Select[*tuple[Any, 
     return select(*(getattr(model, name) for name in column_names.split()))
 
 
-def _build_assistant_queries(profile_id: UUID) -> Queries:
+def _build_assistant_queries(profile_id: BindParameter[UUID]) -> Queries:
     is_own_thread = AdvisorThread.owner_id == profile_id
     return {
         "advisorThread": _select_columns(AdvisorThread, "id title updated_at").where(is_own_thread),
@@ -56,7 +56,7 @@ def _build_assistant_queries(profile_id: UUID) -> Queries:
     }
 
 
-def _build_market_queries(profile_id: UUID) -> Queries:
+def _build_market_queries(profile_id: BindParameter[UUID]) -> Queries:
     is_own_thread = (InboxThread.buyer_id == profile_id) | (InboxThread.seller_id == profile_id)
     transfer_columns = "id created_at status koi_name variety"
     return {
@@ -83,7 +83,7 @@ def _build_market_queries(profile_id: UUID) -> Queries:
     }
 
 
-def _build_equipment_queries(profile_id: UUID) -> Queries:
+def _build_equipment_queries(profile_id: BindParameter[UUID]) -> Queries:
     is_own_gateway = Gateway.owner_id == profile_id
     is_own_pond = Pond.owner_id == profile_id
     return {

@@ -5,7 +5,7 @@ from functools import partial
 from typing import cast
 from uuid import UUID
 
-from itsdangerous import BadData, URLSafeSerializer
+from itsdangerous import BadData
 from sqlalchemy import bindparam, delete, select
 
 from ikemori.accounts.models import AccountSession, DeletedAccount, Profile
@@ -13,15 +13,12 @@ from ikemori.core.database import db_session, run_after_commit
 from ikemori.core.errors import ApiError
 from ikemori.core.realtime import get_socketio
 from ikemori.core.redis import build_redis_key, get_redis
-from ikemori.core.settings import get_settings
+from ikemori.core.signing import get_signed_serializer
 
+TOKEN_SALT = "session"
 SELECT_SESSION_PROFILE = (
     select(Profile).join(AccountSession).where(AccountSession.id == bindparam("session_id"))
 )
-
-
-def _get_token_serializer() -> URLSafeSerializer:
-    return URLSafeSerializer(get_settings().secret_key.get_secret_value(), salt="session")
 
 
 def create_session_token(profile: Profile) -> str:
@@ -29,13 +26,13 @@ def create_session_token(profile: Profile) -> str:
     account_session = AccountSession(profile_id=profile.id)
     db_session.add(account_session)
     db_session.flush()
-    return _get_token_serializer().dumps([account_session.id.hex, profile.id.hex])
+    return get_signed_serializer(TOKEN_SALT).dumps([account_session.id.hex, profile.id.hex])
 
 
 def authenticate_token(token: str) -> tuple[UUID, Profile]:
     """Return the session id and profile of `token`, or raise a 401."""
     try:
-        session_id, profile_id = map(UUID, _get_token_serializer().loads(token))
+        session_id, profile_id = map(UUID, get_signed_serializer(TOKEN_SALT).loads(token))
     except BadData:
         raise ApiError(401, "invalidToken", "The bearer token is missing or malformed") from None
     if profile := db_session.scalar(SELECT_SESSION_PROFILE, {"session_id": session_id}):

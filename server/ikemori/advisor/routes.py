@@ -52,4 +52,4 @@ def delete_advisor_thread(path: IdPath) -> NoContent:
 def scan_photo(form: ScanForm) -> ScanResponse:
     """Identify the species, variety and size of the fish in a photo."""
     profile = get_current_profile()
-    return scan.scan_photo(profile, form.file.read(), form.language or profile.language)
+    return scan.scan_photo(profile, form.file.stream, form.language or profile.language)

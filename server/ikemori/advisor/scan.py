@@ -1,6 +1,6 @@
 """Identifies the fish in a photo. Neither the photo nor the result is stored."""
 
-from typing import Annotated
+from typing import IO, Annotated
 
 from pydantic import Field
 
@@ -37,10 +37,10 @@ class ScanReply(ModelReply):
     fish: FishReply | None
 
 
-def scan_photo(profile: Profile, image_data: bytes, language: Language) -> ScanResponse:
+def scan_photo(profile: Profile, file: IO[bytes], language: Language) -> ScanResponse:
     # Returns the connection to the pool while the image is decoded.
     db_session.commit()
-    jpeg_image = decode_image(image_data).full
+    jpeg_image = decode_image(file).full
     prompt = build_chat_prompt(
         "ikemori.advisor", "scan", language, {}, (jpeg_image,), varieties=VARIETY_LIST
     )

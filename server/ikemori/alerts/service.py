@@ -13,7 +13,13 @@ from ikemori.core.realtime import emit_event_after_commit
 from ikemori.ponds.models import Pond
 
 MAX_LISTED_ALERTS = 200
-# Built once, because every control pass of every pond runs it.
+
+_SELECT_ALERTS = (
+    select(Alert)
+    .filter_by(owner_id=bindparam("owner_id"))
+    .order_by(Alert.ack_at.is_not(None), Alert.at.desc())
+    .limit(MAX_LISTED_ALERTS)
+)
 _SELECT_OPEN_ALERTS = select(Alert).filter_by(pond_id=bindparam("pond_id"), resolved_at=None)
 
 
@@ -66,13 +72,7 @@ def _announce_alert(alert: Alert) -> None:
 
 
 def list_alerts(owner_id: UUID) -> Sequence[Alert]:
-    statement = (
-        select(Alert)
-        .where(Alert.owner_id == owner_id)
-        .order_by(Alert.ack_at.is_not(None), Alert.at.desc())
-        .limit(MAX_LISTED_ALERTS)
-    )
-    return db_session.scalars(statement).all()
+    return db_session.scalars(_SELECT_ALERTS, {"owner_id": owner_id}).all()
 
 
 def acknowledge_alert(owner_id: UUID, alert_id: UUID) -> Alert:

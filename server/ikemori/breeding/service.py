@@ -1,4 +1,5 @@
 from contextlib import suppress
+from io import BytesIO
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
@@ -72,7 +73,8 @@ def add_offspring_image(profile: Profile, pairing_id: UUID) -> PairingResponse:
     if result.image_url:
         return _build_response(result)
     check_credit_balance(profile)
-    image = decode_image(request_generated_image(profile.id, build_image_instructions(result)))
+    image_data = request_generated_image(profile.id, build_image_instructions(result))
+    image = decode_image(BytesIO(image_data))
 
     # The balance and the result may both have changed during the model call.
     result = _lock_own_result(profile.id, pairing_id)

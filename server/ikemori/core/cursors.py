@@ -6,13 +6,13 @@ from itsdangerous import BadData, URLSafeSerializer
 from pydantic import StringConstraints
 
 from ikemori.core.errors import ApiError
-from ikemori.core.settings import get_settings
+from ikemori.core.signing import get_signed_serializer
 
 Cursor = Annotated[str, StringConstraints(max_length=300)]
 
 
 def _get_serializer(scope: str) -> URLSafeSerializer:
-    return URLSafeSerializer(get_settings().secret_key.get_secret_value(), salt=f"cursor:{scope}")
+    return get_signed_serializer(f"cursor:{scope}")
 
 
 def encode_cursor(scope: str, *values: object) -> str:

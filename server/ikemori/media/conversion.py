@@ -1,4 +1,4 @@
-"""Converts untrusted image data into upright JPEG files that carry no metadata.
+"""Converts an untrusted image file into upright JPEG files that carry no metadata.
 
 It runs in a subprocess, so it imports only Pillow.
 """
@@ -24,9 +24,9 @@ class DecodedImage(NamedTuple):
     thumbnail: bytes
 
 
-def convert_image(data: bytes) -> DecodedImage | ConversionError:
+def convert_image(path: str) -> DecodedImage | ConversionError:
     try:
-        image = Image.open(BytesIO(data), formats=ACCEPTED_FORMATS)
+        image = Image.open(path, formats=ACCEPTED_FORMATS)
         if image.width * image.height > MAX_IMAGE_PIXELS:
             return "tooManyPixels"
         image.thumbnail((FULL_SIZE_EDGE_PIXELS, FULL_SIZE_EDGE_PIXELS), reducing_gap=1.0)

@@ -1,6 +1,9 @@
 """Decodes an image within the size limits, outside the web worker."""
 
+import shutil
 from functools import partial
+from tempfile import NamedTemporaryFile
+from typing import IO
 
 from ikemori.core.blocking import run_in_subprocess
 from ikemori.core.errors import ApiError
@@ -15,12 +18,15 @@ class ImageTooLargeError(ApiError):
         super().__init__(413, "imageTooLarge", message, {"limit": limit_name, "max": maximum})
 
 
-def decode_image(data: bytes) -> DecodedImage:
-    """Re-encode `data`, or raise 413 `imageTooLarge` or 422 `invalidImage`."""
-    if len(data) > MAX_IMAGE_BYTES:
-        raise ImageTooLargeError("imageBytes", MAX_IMAGE_BYTES)
-    # A PNG or WebP image cannot be decoded at a reduced size: 50 megapixels take over 200 MB.
-    result = run_in_subprocess(partial(convert_image, data))
+def decode_image(file: IO[bytes]) -> DecodedImage:
+    """Re-encode `file`, or raise 413 `imageTooLarge` or 422 `invalidImage`."""
+    with NamedTemporaryFile() as copy:
+        shutil.copyfileobj(file, copy)
+        copy.flush()
+        if copy.tell() > MAX_IMAGE_BYTES:
+            raise ImageTooLargeError("imageBytes", MAX_IMAGE_BYTES)
+        # A PNG or WebP image cannot be decoded at a reduced size: 50 megapixels take over 200 MB.
+        result = run_in_subprocess(partial(convert_image, copy.name))
     if result == "tooManyPixels":
         raise ImageTooLargeError("imagePixels", MAX_IMAGE_PIXELS)
     if result == "undecodable":

@@ -14,7 +14,7 @@ blueprint.before_request(allow_image_upload)
 @blueprint.post("/media", responses={200: PhotoRecord})
 def upload_photo(form: PhotoUploadForm) -> PhotoRecord:
     """Store the image of a photo record that was created through sync. Safe to repeat."""
-    photo = service.upload_photo(get_current_profile().id, form.photo_id, form.file.read())
+    photo = service.upload_photo(get_current_profile().id, form.photo_id, form.file.stream)
     return PhotoRecord.model_validate(photo)
 
 

@@ -1,3 +1,4 @@
+from typing import IO
 from uuid import UUID
 
 from sqlalchemy import select
@@ -25,14 +26,14 @@ def set_photo_urls(photo: Photo) -> None:
     photo.thumbnail_url = f"/media/{photo.id}/thumbnail"
 
 
-def upload_photo(owner_id: UUID, photo_id: UUID, data: bytes) -> Photo:
-    """Store `data` as the image of a synced photo record. A repeated upload changes nothing."""
+def upload_photo(owner_id: UUID, photo_id: UUID, file: IO[bytes]) -> Photo:
+    """Store `file` as the image of a synced photo record. A repeated upload changes nothing."""
     photo = get_photo(owner_id, photo_id)
     if photo.url and has_image(owner_id, photo_id):
         return photo
     # Returns the connection to the pool while the image is decoded.
     db_session.commit()
-    image = decode_image(data)
+    image = decode_image(file)
 
     # The lock keeps a concurrent deletion of the record from leaving the files behind.
     lock_profiles(owner_id)

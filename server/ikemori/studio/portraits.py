@@ -27,11 +27,11 @@ def request_portrait(koi: Koi, photo_id: UUID | None) -> DecodedImage:
     if photo_id is None:
         variety = VARIETY_NAMES[koi.variety]
         instructions = render_template("ikemori.studio", "studio_illustration", variety=variety)
-        return decode_image(request_generated_image(koi.owner_id, instructions))
+        return decode_image(BytesIO(request_generated_image(koi.owner_id, instructions)))
     photo = _read_koi_photo(koi, photo_id)
     canvas = run_blocking(lambda: _center_on_canvas(photo))
     instructions = render_template("ikemori.studio", "studio_photo")
-    return decode_image(request_edited_image(koi.owner_id, instructions, canvas))
+    return decode_image(BytesIO(request_edited_image(koi.owner_id, instructions, canvas)))
 
 
 def _read_koi_photo(koi: Koi, photo_id: UUID) -> bytes:
