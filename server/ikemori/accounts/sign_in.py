@@ -3,7 +3,7 @@
 import logging
 import secrets
 from datetime import timedelta
-from threading import Lock
+from functools import partial
 
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
@@ -11,7 +11,7 @@ from werkzeug.security import check_password_hash, generate_password_hash
 
 from ikemori.accounts.models import Profile, SignInCode
 from ikemori.accounts.sessions import create_session_token
-from ikemori.core.blocking import run_blocking
+from ikemori.core.blocking import run_in_subprocess
 from ikemori.core.database import db_session, get_current_time
 from ikemori.core.errors import ApiError
 from ikemori.core.mail import send_email
@@ -24,18 +24,15 @@ CODES_PER_ADDRESS = "10/hour"
 WRONG_CODES_PER_ADDRESS = "20/day"
 
 logger = logging.getLogger(__name__)
-# Each scrypt call allocates 32 MB, so a worker runs one at a time.
-_hash_lock = Lock()
 
 
 def send_sign_in_code(email: str, language: Language) -> None:
     """Replace the code of `email` with a new one and mail it."""
     consume_rate_limit(CODES_PER_ADDRESS, "signInCodes", email)
     code = f"{secrets.randbelow(1_000_000):06d}"
-    with _hash_lock:
-        code_hash = run_blocking(lambda: generate_password_hash(code))
     values = {
-        "code_hash": code_hash,
+        # scrypt allocates 32 MB, which concurrent sign-ins would add to the web worker.
+        "code_hash": run_in_subprocess(partial(generate_password_hash, code)),
         "expires_at": get_current_time() + timedelta(minutes=CODE_LIFETIME_MINUTES),
         "failed_attempt_count": 0,
     }
@@ -65,10 +62,7 @@ def verify_sign_in_code(email: str, code: str, language: Language) -> tuple[str,
         or stored_code.failed_attempt_count >= MAX_ATTEMPTS_PER_CODE
     ):
         raise ApiError(422, "codeExpired", "No usable code exists for this email")
-    code_hash = stored_code.code_hash
-    with _hash_lock:
-        is_correct = run_blocking(lambda: check_password_hash(code_hash, code))
-    if not is_correct:
+    if not run_in_subprocess(partial(check_password_hash, stored_code.code_hash, code)):
         stored_code.failed_attempt_count += 1
         consume_rate_limit(WRONG_CODES_PER_ADDRESS, "wrongCodes", email)
         db_session.commit()

@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
+from functools import lru_cache
 from typing import NamedTuple
 
 from babel.dates import get_day_names, get_month_names
@@ -85,10 +86,14 @@ def parse_date_cell(cell: str) -> DateCell:
         if time_of_day is None:
             return DateCell({})
         text = f"{text[: match.start()]} {text[match.end() :]}"
-    readings = _list_readings(JAPANESE_WEEKDAY_PATTERN.sub("", text).strip())
-    return DateCell(
-        {key: parts for key, parts in readings.items() if parts.is_valid()}, time_of_day
-    )
+    return DateCell(_list_valid_readings(text), time_of_day)
+
+
+# The rows of one day share the result, which is most of the size of a `DateCell`.
+@lru_cache
+def _list_valid_readings(date_text: str) -> dict[DateOrder | None, DateParts]:
+    readings = _list_readings(JAPANESE_WEEKDAY_PATTERN.sub("", date_text).strip())
+    return {order: parts for order, parts in readings.items() if parts.is_valid()}
 
 
 def parse_time_cell(cell: str) -> time | None:
