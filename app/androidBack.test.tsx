@@ -43,7 +43,7 @@ describeOnAndroid('the back button', () => {
     await pressAndroidBack();
 
     expect(
-      screen.getByRole('button', { name: 'Search for a city' })
+      await screen.findByRole('button', { name: 'Search for a city' })
     ).toBeOnTheScreen();
   });
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MAX_CONFINED_FONT_SCALE } from '@/components/ui/FontScaleLimit';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 
@@ -12,7 +13,7 @@ export function DisclaimerBanner() {
         variant="small"
         color="primary"
         className="flex-1"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_CONFINED_FONT_SCALE}
       >
         {t('disclaimer')}
       </Text>

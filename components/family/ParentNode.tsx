@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { KoiPortrait } from '@/components/koi/KoiPortrait';
 import { SexIcon } from '@/components/koi/SexIcon';
 import { Card } from '@/components/ui/Card';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { Icon, IconCircle } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -38,14 +39,18 @@ export function ParentNode({
     ? [relative.name, relative.variety && getVarietyName(relative.variety)]
     : [t(onPress ? `link.${role}` : 'unknown')];
   const label = `${roleName}: ${details.filter(Boolean).join(', ')}`;
-  const content = relative ? (
-    <RelativeCard relative={relative} role={role} isCompact={isCompact} />
-  ) : (
-    <EmptySlot
-      role={role}
-      isLinkable={onPress !== undefined}
-      isCompact={isCompact}
-    />
+  const content = (
+    <FontScaleLimit max={1.2}>
+      {relative ? (
+        <RelativeCard relative={relative} role={role} isCompact={isCompact} />
+      ) : (
+        <EmptySlot
+          role={role}
+          isLinkable={onPress !== undefined}
+          isCompact={isCompact}
+        />
+      )}
+    </FontScaleLimit>
   );
 
   if (!onPress) {
@@ -90,7 +95,6 @@ function EmptySlot({
       <Text
         variant={isCompact ? 'captionStrong' : 'strong'}
         color={isLinkable ? 'link' : 'textSecondary'}
-        maxFontSizeMultiplier={1.3}
         className="text-center"
       >
         {t(isLinkable ? `link.${role}` : 'unknown')}
@@ -137,7 +141,6 @@ function RelativeCard({
           <Text
             variant="captionStrong"
             color="textSecondary"
-            maxFontSizeMultiplier={1.2}
             className="text-center"
           >
             {t(relative.ancestor ? 'fromPedigree' : 'nameOnly')}

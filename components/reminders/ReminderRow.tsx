@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EVENT_ICONS } from '@/components/journal/eventIcons';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { ListRow } from '@/components/ui/ListRow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNow } from '@/hooks/useNow';
@@ -54,7 +55,11 @@ export function ReminderRow({
           }
         />
       </View>
-      {action && <View className="max-w-[40%] pr-2">{action}</View>}
+      {action && (
+        <View className="max-w-[40%] pr-2">
+          <FontScaleLimit>{action}</FontScaleLimit>
+        </View>
+      )}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { VarietyPortrait } from '@/components/koi/VarietyPortrait';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useLatestSize } from '@/hooks/useKoi';
@@ -43,9 +44,11 @@ export function CardPreview({ koi, photo, isGenerating }: CardPreviewProps) {
         >
           <View className="items-center gap-2 rounded-card bg-header p-4">
             <Icon name="auto-fix" size={32} color="accentOnHeader" />
-            <Text variant="strong" color="onHeader" className="text-center">
-              {t('create.working')}
-            </Text>
+            <FontScaleLimit>
+              <Text variant="strong" color="onHeader" className="text-center">
+                {t('create.working')}
+              </Text>
+            </FontScaleLimit>
           </View>
         </View>
       )}

@@ -1,7 +1,7 @@
 import { createContext, use, type ReactNode } from 'react';
 
 export const MAX_FONT_SCALE = 2;
-const MAX_CONFINED_FONT_SCALE = 1.4;
+export const MAX_CONFINED_FONT_SCALE = 1.4;
 
 const FontScaleContext = createContext(MAX_FONT_SCALE);
 

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import type { IconName } from '@/lib/theme/icons';
+import { MAX_CONFINED_FONT_SCALE } from './FontScaleLimit';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -20,7 +21,7 @@ export function ImageLabel({ icon, label, className = '' }: ImageLabelProps) {
         variant="label"
         color="onHeader"
         className="shrink"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_CONFINED_FONT_SCALE}
       >
         {label}
       </Text>

@@ -6,7 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { askToDiscard } from '@/hooks/useDiscardGuard';
-import { FontScaleLimit } from './FontScaleLimit';
+import { FontScaleLimit, MAX_CONFINED_FONT_SCALE } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { SheetScroll } from './SheetScroll';
@@ -100,7 +100,7 @@ function OpenSheet({
                 <Text
                   role="heading"
                   variant="heading"
-                  maxFontSizeMultiplier={1.4}
+                  maxFontSizeMultiplier={MAX_CONFINED_FONT_SCALE}
                   className="flex-1"
                 >
                   {title}

@@ -1,5 +1,5 @@
 import { act, render, screen, within } from '@testing-library/react-native';
-import { clearToast, showToast } from '@/lib/store/toast';
+import { showToast } from '@/lib/store/toast';
 import { Overlay } from './Overlay';
 import { ToastHost } from './ToastHost';
 
@@ -19,7 +19,6 @@ function showToastOverOverlay() {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  clearToast();
 });
 
 test('a toast appears above an open overlay', () => {
@@ -36,6 +35,15 @@ test('a toast outlasts the overlay in which it appeared', () => {
   screen.rerender(<Root />);
 
   expect(screen.getByText('Saved')).toBeOnTheScreen();
+});
+
+test('an earlier toast does not cover an overlay that opens', () => {
+  render(<Root />);
+  act(() => showToast('Saved'));
+
+  screen.rerender(<Root hasOverlay />);
+
+  expect(screen.queryByText('Saved')).toBeNull();
 });
 
 test('an expired toast does not return when the overlay closes', () => {

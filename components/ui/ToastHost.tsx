@@ -5,6 +5,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { addToastHost, clearToast, useToastStore } from '@/lib/store/toast';
 import type { IconName } from '@/lib/theme/icons';
 import type { Hue } from '@/lib/theme/tokens';
+import { MAX_CONFINED_FONT_SCALE } from './FontScaleLimit';
 import { IconCircle } from './Icon';
 import { Text } from './Text';
 
@@ -25,7 +26,11 @@ function ToastCard({
   return (
     <View className="w-[92%] flex-row items-center gap-3 rounded-card border border-border bg-surface p-3">
       <IconCircle name={icon} hue={hue} size={32} />
-      <Text variant="strong" maxFontSizeMultiplier={1.4} className="flex-1">
+      <Text
+        variant="strong"
+        maxFontSizeMultiplier={MAX_CONFINED_FONT_SCALE}
+        className="flex-1"
+      >
         {message}
       </Text>
     </View>

@@ -4,6 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useHasLargeText } from '@/hooks/useTextSpace';
 import type {
   FindingWithSteps,
   WaterAssessment,
@@ -21,6 +22,7 @@ interface FindingCardProps {
 export function FindingCard({ finding, assessment, test }: FindingCardProps) {
   const { t } = useTranslation('findings');
   const { formatQuantity, formatDateTime } = useFormatter();
+  const hasLargeText = useHasLargeText();
   const { type, severity, parameter, reading, steps } = finding;
   const { pH, tempC } = assessment.readings;
   // A finding's text names only the values that its own rule requires.
@@ -38,9 +40,14 @@ export function FindingCard({ finding, assessment, test }: FindingCardProps) {
   return (
     <Card borderColor={`${severity}Border`}>
       <View
-        className={`flex-row items-center gap-2 px-3 py-2 bg-${severity}Tint`}
+        className={`gap-2 px-3 py-2 ${hasLargeText ? 'items-start' : 'flex-row items-center'} bg-${severity}Tint`}
       >
-        <Text role="heading" variant="bold" color={severity} className="flex-1">
+        <Text
+          role="heading"
+          variant="bold"
+          color={severity}
+          className="flex-auto"
+        >
           {t(`headline.${type}`)}
         </Text>
         <StatusPill status={severity} variant="onTint" />

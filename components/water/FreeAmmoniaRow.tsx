@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { QuantityText } from '@/components/ui/QuantityText';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/hooks/useTextSpace';
 import { classifyFreeAmmonia, FREE_AMMONIA_COLORS } from '@/lib/rules/ammonia';
 
 /** Three decimals are shown, and a trace must not read as zero. */
@@ -15,6 +16,7 @@ export function FreeAmmoniaRow({
   freeAmmoniaMgL: number | null;
 }) {
   const { t } = useTranslation('water');
+  const hasLargeText = useHasLargeText();
   const risk =
     freeAmmoniaMgL === null ? null : classifyFreeAmmonia(freeAmmoniaMgL);
   const isTrace =
@@ -24,9 +26,9 @@ export function FreeAmmoniaRow({
   return (
     <View
       accessible
-      className="min-h-[52px] flex-row items-center gap-2.5 bg-surfaceMuted py-1.5 pl-[58px] pr-3"
+      className={`min-h-[52px] gap-x-2.5 bg-surfaceMuted py-1.5 pr-3 ${hasLargeText ? 'pl-3' : 'flex-row items-center pl-[58px]'}`}
     >
-      <View className="flex-1">
+      <View className="flex-auto">
         <Text variant="strong">{t('freeAmmonia.title')}</Text>
         {risk ? (
           <StatusPill

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { ChartFrame } from '@/components/ui/ChartFrame';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { IconCircle } from '@/components/ui/Icon';
 import { QuantityText } from '@/components/ui/QuantityText';
 import { Text } from '@/components/ui/Text';
@@ -37,33 +38,35 @@ export function WaterChartCard({
 
   return (
     <Card>
-      <View
-        className={`flex-row items-center gap-2 px-3 pt-3 ${latestPoint ? 'pb-1.5' : 'pb-3'}`}
-      >
-        <IconCircle name={icon} hue={hue} size={32} />
-        <Text role="heading" variant="heading" className="max-w-[60%]">
-          {t(`parameters.${parameter}`)}
-        </Text>
-        {latestPoint ? (
-          <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2">
-            <QuantityText quantity={quantity} value={latestPoint.value} />
-            <LevelLabel
-              variant="filled"
-              parameter={parameter}
-              value={latestPoint.value}
-              isShort
-            />
-          </View>
-        ) : (
-          <Text
-            variant="small"
-            color="textSecondary"
-            className="flex-1 text-right"
-          >
-            {t('notMeasured')}
+      <FontScaleLimit>
+        <View
+          className={`flex-row items-center gap-2 px-3 pt-3 ${latestPoint ? 'pb-1.5' : 'pb-3'}`}
+        >
+          <IconCircle name={icon} hue={hue} size={32} />
+          <Text role="heading" variant="heading" className="max-w-[60%]">
+            {t(`parameters.${parameter}`)}
           </Text>
-        )}
-      </View>
+          {latestPoint ? (
+            <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2">
+              <QuantityText quantity={quantity} value={latestPoint.value} />
+              <LevelLabel
+                variant="filled"
+                parameter={parameter}
+                value={latestPoint.value}
+                isShort
+              />
+            </View>
+          ) : (
+            <Text
+              variant="small"
+              color="textSecondary"
+              className="flex-1 text-right"
+            >
+              {t('notMeasured')}
+            </Text>
+          )}
+        </View>
+      </FontScaleLimit>
       {latestPoint && (
         <ChartFrame>
           {(width) => (

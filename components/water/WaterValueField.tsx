@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/Field';
+import { MAX_CONFINED_FONT_SCALE } from '@/components/ui/FontScaleLimit';
 import { IconCircle } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsNarrow } from '@/hooks/useTextSpace';
 import {
   classifyWaterValue,
   getGreenRange,
@@ -21,8 +23,6 @@ import {
 } from '@/lib/water/testForm';
 import { LevelLabel } from './LevelLabel';
 
-/** Below this width the row omits its icon and its target range. */
-const MIN_WIDE_LAYOUT_WIDTH = 360;
 /** Text that more typing can still turn into a number. */
 const UNFINISHED_NUMBER_PATTERN = /^-?[.,]?$/;
 
@@ -42,7 +42,7 @@ export function WaterValueField({
 }: WaterValueFieldProps) {
   const { t } = useTranslation('water');
   const formatter = useFormatter();
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const { control } = useFormContext<WaterTestInput>();
   const {
     field: { ref, value: text, onChange },
@@ -55,7 +55,7 @@ export function WaterValueField({
   });
   const [isFocused, setIsFocused] = useState(false);
   const { icon, hue, quantity } = PARAMETER_STYLES[parameter];
-  const isWideLayout = width / fontScale >= MIN_WIDE_LAYOUT_WIDTH;
+  const isWideLayout = !useIsNarrow();
 
   const result = createParameterSchema(formatter, parameter).safeParse(text);
   const value = result.data ?? null;
@@ -103,7 +103,7 @@ export function WaterValueField({
         <View
           testID={`${parameter}-field`}
           className={`min-h-11 flex-row items-center rounded-field px-2 ${getBorderClasses()} ${status ? `bg-${status}Tint` : 'bg-surface'}`}
-          style={{ width: 100 * Math.min(fontScale, 1.4) }}
+          style={{ width: 100 * Math.min(fontScale, MAX_CONFINED_FONT_SCALE) }}
         >
           <TextInput
             ref={ref}
@@ -119,7 +119,7 @@ export function WaterValueField({
             submitBehavior="submit"
             inputMode="decimal"
             selectTextOnFocus
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_CONFINED_FONT_SCALE}
             className={`min-h-10 min-w-0 flex-1 p-0 text-inputLarge font-bold outline-none text-${status ?? 'text'}`}
           />
           <Text

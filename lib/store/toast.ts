@@ -17,9 +17,12 @@ export const useToastStore = create<ToastState>(() => ({
   hostIds: [],
 }));
 
-/** Makes `hostId` the host that shows toasts. Returns the function that removes it. */
+/** Makes `hostId` the host of later toasts, and hides the current one. Returns the function that removes it. */
 export function addToastHost(hostId: string): () => void {
-  useToastStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+  useToastStore.setState(({ hostIds }) => ({
+    toast: null,
+    hostIds: [...hostIds, hostId],
+  }));
   return () =>
     useToastStore.setState(({ hostIds }) => ({
       hostIds: hostIds.filter((id) => id !== hostId),

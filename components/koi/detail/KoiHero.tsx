@@ -8,6 +8,7 @@ import { KoiStatusLabel } from '@/components/koi/KoiStatusLabel';
 import { FullPhoto } from '@/components/koi/photos/FullPhoto';
 import { PhotoPager } from '@/components/koi/photos/PhotoPager';
 import { Bowl, Ripples } from '@/components/ui/Bowl';
+import { MAX_CONFINED_FONT_SCALE } from '@/components/ui/FontScaleLimit';
 import { ImageLabel } from '@/components/ui/ImageLabel';
 import { SwimmingKoi } from '@/components/ui/SwimmingKoi';
 import { Text } from '@/components/ui/Text';
@@ -109,7 +110,11 @@ export function KoiHero({ koi }: { koi: Koi }) {
         className="pointer-events-none flex-row items-end gap-2 px-4 pb-10"
       >
         <View className="flex-1">
-          <Text variant="overline" color="onHeader" maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="overline"
+            color="onHeader"
+            maxFontSizeMultiplier={MAX_CONFINED_FONT_SCALE}
+          >
             {joinParts([varietyName, pond?.name])}
           </Text>
           <Text
@@ -119,7 +124,7 @@ export function KoiHero({ koi }: { koi: Koi }) {
             }
             color="onHeader"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_CONFINED_FONT_SCALE}
           >
             {koi.name}
           </Text>

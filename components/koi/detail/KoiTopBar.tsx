@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
+import { MAX_CONFINED_FONT_SCALE } from '@/components/ui/FontScaleLimit';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useCoverPhoto, type KoiAccess } from '@/hooks/useKoi';
@@ -43,7 +44,7 @@ export function KoiTopBar({ koi, access, hasTitle }: KoiTopBarProps) {
         variant="heading"
         color="onHeader"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_CONFINED_FONT_SCALE}
         className="flex-1 pl-1"
       >
         {hasTitle ? koi.name : ''}
