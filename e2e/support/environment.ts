@@ -14,7 +14,7 @@ export function getDatabaseUrl() {
 
 export function findChromium() {
   const command =
-    'command -v chromium || command -v chromium-browser || command -v google-chrome';
+    'command -v chromium-headless-shell || command -v chromium || command -v chromium-browser || command -v google-chrome';
   return (
     process.env.CHROMIUM_PATH ?? execSync(command, { encoding: 'utf8' }).trim()
   );
