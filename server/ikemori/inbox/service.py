@@ -72,10 +72,13 @@ def _announce_message(thread: InboxThread, message: InboxMessage) -> None:
     emit_event_after_commit(recipient_id, event)
     is_first_unread = message.number == thread.get_read_count(recipient_id) + 1
     if is_first_unread:
-        arguments = (thread.id, message.number)
-        run_after_commit(
-            lambda: push_unread_message.apply_async(arguments, countdown=PUSH_DELAY_SECONDS)
-        )
+        _schedule_push(thread.id, message.number)
+
+
+def _schedule_push(thread_id: UUID, number: int) -> None:
+    run_after_commit(
+        lambda: push_unread_message.apply_async((thread_id, number), countdown=PUSH_DELAY_SECONDS)
+    )
 
 
 def mark_thread_read(thread_id: UUID, profile_id: UUID, number: int) -> None:
@@ -84,6 +87,9 @@ def mark_thread_read(thread_id: UUID, profile_id: UUID, number: int) -> None:
     if read_count > thread.get_read_count(profile_id):
         thread.set_read_count(profile_id, read_count)
         emit_event_after_commit(profile_id, InboxChangedEvent())
+        # The next message is now the first unread one, and no later message would be pushed.
+        if read_count < thread.message_count:
+            _schedule_push(thread_id, read_count + 1)
     db_session.commit()
 
 

@@ -157,3 +157,14 @@ def test_message_read_within_the_delay_is_not_pushed(app, seller, buyer, thread_
         push_unread_message.run(thread_id, 1)
 
         assert list_pushes(seller.id) == []
+
+
+def test_message_left_unread_behind_a_read_one_is_pushed(request, app, seller, buyer, thread_id):
+    send_message(buyer, thread_id, "Hello")
+    send_message(buyer, thread_id, "Anyone there?")
+    request.getfixturevalue("eager_tasks")
+
+    mark_read(seller, thread_id, 1)
+
+    with app.app_context():
+        assert [push["body"] for push in list_pushes(seller.id)] == ["Anyone there?"]
