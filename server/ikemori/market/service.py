@@ -99,14 +99,15 @@ def close_own_listing(listing_id: UUID, seller_id: UUID, status: ListingStatus) 
 
 
 def remove_listing(listing_id: UUID) -> None:
-    """Withdraw a listing on the operator's behalf."""
+    """Withdraw a listing, or a later one of the same koi, on the operator's behalf."""
     listing = db_session.get(Listing, listing_id)
     if listing is None:
         raise NotFoundError("Listing", listing_id)
     lock_profiles(listing.seller_id)
     db_session.refresh(listing)
     listing.removed_at = get_current_time()
-    _close_listing(listing, "withdrawn")
+    if listing.koi_id and (active_listing := find_koi_listing(listing.koi_id)):
+        _close_listing(active_listing, "withdrawn")
     db_session.commit()
 
 
