@@ -10,7 +10,7 @@ from ikemori.breeding.schemas import (
     PairingParent,
     ParentRole,
 )
-from ikemori.breeding.stock import Breeder, Stock
+from ikemori.breeding.stock import Candidate, Stock
 from ikemori.koi.varieties import VARIETY_NAMES
 
 PREFERRED_AGE_YEARS = 4
@@ -20,7 +20,7 @@ WARNED_COEFFICIENT = 0.125
 DISCOURAGED_COEFFICIENT = 0.25
 
 
-def analyze_pair(stock: Stock, female: Breeder, male: Breeder) -> PairingAnalysis:
+def analyze_pair(stock: Stock, female: Candidate, male: Candidate) -> PairingAnalysis:
     varieties = (female.parent.variety, male.parent.variety)
     traits = genetics.predict_traits(
         genetics.list_inherited_traits(female.parent.variety, female.parent.traits),

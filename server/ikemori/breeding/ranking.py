@@ -14,7 +14,7 @@ from ikemori.breeding.analysis import (
     classify_varieties,
 )
 from ikemori.breeding.schemas import NoteCode, PairingAnalysis
-from ikemori.breeding.stock import Breeder, Stock
+from ikemori.breeding.stock import Candidate, Stock
 
 BEST_PAIR_COUNT = 5
 MAX_BEST_PAIRS_PER_KOI = 2
@@ -30,8 +30,8 @@ Rank = tuple[float, int, int]
 
 def rank_best_pairs(stock: Stock) -> list[PairingAnalysis]:
     """Return the highest-scoring pairs. Ties keep the order in which the koi were registered."""
-    females = [breeder for breeder in stock.breeders.values() if breeder.sex == "f"]
-    males = [breeder for breeder in stock.breeders.values() if breeder.sex == "m"]
+    females = [candidate for candidate in stock.candidates.values() if candidate.sex == "f"]
+    males = [candidate for candidate in stock.candidates.values() if candidate.sex == "m"]
     best_pairs: list[PairingAnalysis] = []
     pair_counts: Counter[UUID] = Counter()
     for _points, female_index, male_index in _iterate_ranks(stock, females, males):
@@ -46,7 +46,7 @@ def rank_best_pairs(stock: Stock) -> list[PairingAnalysis]:
 
 
 def _iterate_ranks(
-    stock: Stock, females: Sequence[Breeder], males: Sequence[Breeder]
+    stock: Stock, females: Sequence[Candidate], males: Sequence[Candidate]
 ) -> Iterator[Rank]:
     """Yield the pairs below the inbreeding warning, best first.
 
@@ -67,7 +67,7 @@ def _iterate_ranks(
 
 
 def _iterate_ranks_before_inbreeding(
-    females: Sequence[Breeder], males: Sequence[Breeder]
+    females: Sequence[Candidate], males: Sequence[Candidate]
 ) -> Iterator[Rank]:
     male_traits = [(male.parent.variety, _score_maturity(male)) for male in males]
 
@@ -91,6 +91,6 @@ def _score_varieties(female_variety: str, male_variety: str) -> int:
     return VARIETY_POINTS[classify_varieties(female_variety, male_variety)]
 
 
-def _score_maturity(breeder: Breeder) -> int:
-    is_old_enough = (breeder.parent.age_years or 0) >= PREFERRED_AGE_YEARS
-    return is_old_enough + ((breeder.parent.length_cm or 0) >= PREFERRED_LENGTH_CM)
+def _score_maturity(candidate: Candidate) -> int:
+    is_old_enough = (candidate.parent.age_years or 0) >= PREFERRED_AGE_YEARS
+    return is_old_enough + ((candidate.parent.length_cm or 0) >= PREFERRED_LENGTH_CM)

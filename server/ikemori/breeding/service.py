@@ -11,7 +11,7 @@ from ikemori.breeding.analysis import analyze_pair
 from ikemori.breeding.models import PairingResult
 from ikemori.breeding.ranking import rank_best_pairs
 from ikemori.breeding.schemas import PairingAnalysis, PairingRequest, PairingResponse
-from ikemori.breeding.stock import Breeder, Stock, load_stock
+from ikemori.breeding.stock import Candidate, Stock, load_stock
 from ikemori.core.blocking import run_blocking
 from ikemori.core.database import db_session, run_after_commit
 from ikemori.core.errors import ApiError, NotFoundError
@@ -46,7 +46,7 @@ def create_pairing(profile: Profile, request: PairingRequest) -> PairingResponse
 def save_analysis(owner_id: UUID, female_id: UUID, male_id: UUID) -> PairingResult:
     """Return the saved result with an equal analysis, or add one. The caller commits."""
     stock = load_stock(owner_id)
-    female, male = _get_breeder(stock, female_id, "f"), _get_breeder(stock, male_id, "m")
+    female, male = _get_candidate(stock, female_id, "f"), _get_candidate(stock, male_id, "m")
     analysis = analyze_pair(stock, female, male).model_dump(mode="json")
     lock_profiles(owner_id)
     statement = select(PairingResult).filter_by(owner_id=owner_id, analysis=analysis)
@@ -108,13 +108,13 @@ def list_best_pairs(owner_id: UUID) -> list[PairingAnalysis]:
     return run_blocking(lambda: rank_best_pairs(stock))
 
 
-def _get_breeder(stock: Stock, koi_id: UUID, sex: Sex) -> Breeder:
-    breeder = stock.breeders.get(koi_id)
-    if breeder is None:
+def _get_candidate(stock: Stock, koi_id: UUID, sex: Sex) -> Candidate:
+    candidate = stock.candidates.get(koi_id)
+    if candidate is None:
         raise NotFoundError("Living, kept koi", koi_id)
-    if breeder.sex != sex:
-        raise ApiError(422, "parentSex", f"sex of koi {koi_id} must be {sex}, got {breeder.sex}")
-    return breeder
+    if candidate.sex != sex:
+        raise ApiError(422, "parentSex", f"sex of koi {koi_id} must be {sex}, got {candidate.sex}")
+    return candidate
 
 
 def _get_own_result(owner_id: UUID, pairing_id: UUID) -> PairingResult:

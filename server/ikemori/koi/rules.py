@@ -1,7 +1,7 @@
 """The columns of a koi that follow from a keeper's change to others."""
 
 from typing import Any
-from uuid import uuid4
+from uuid import UUID, uuid4, uuid5
 
 from pydantic.alias_generators import to_camel
 
@@ -37,3 +37,8 @@ def derive_koi_values(stored_koi: Koi | None, values: dict[str, Any]) -> dict[st
 def convert_to_external_parent(koi: Koi) -> dict[str, Any]:
     """Return what remains of `koi` on its offspring. The lineage id keeps siblings related."""
     return ExternalParent.model_validate(koi).model_dump(mode="json")
+
+
+def derive_parent_lineage_id(child_lineage_id: UUID, role: str) -> UUID:
+    """Return the id that an ancestry snapshot gives a parent that is known only by name."""
+    return uuid5(child_lineage_id, role)

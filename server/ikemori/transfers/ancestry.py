@@ -2,12 +2,13 @@
 
 from dataclasses import dataclass
 from typing import Any
-from uuid import UUID, uuid5
+from uuid import UUID
 
 from sqlalchemy import bindparam, select
 
 from ikemori.core.database import db_session
 from ikemori.koi.models import Koi
+from ikemori.koi.rules import derive_parent_lineage_id
 from ikemori.koi.schemas import Ancestor
 
 _LINKS = select(Koi.id, Koi.mother_id, Koi.father_id)
@@ -40,7 +41,10 @@ def build_ancestry_snapshot(koi: Koi) -> AncestrySnapshot:
             return relatives[parent_id].lineage_id
         if not external:
             return None
-        lineage_id = UUID(external.get("lineageId") or uuid5(child.lineage_id, role).hex)
+        if external.get("lineageId"):
+            lineage_id = UUID(external["lineageId"])
+        else:
+            lineage_id = derive_parent_lineage_id(child.lineage_id, role)
         node = Ancestor(
             lineage_id=lineage_id,
             name=external["name"],

@@ -4,7 +4,10 @@ from uuid import uuid4
 import pytest
 
 from ikemori.koi.models import Koi
+from tests.support.market import transfer_koi
 from tests.support.model import configure_fake_model
+
+EXTERNAL_PARENTS = {"external_mother": {"name": "Ume"}, "external_father": {"name": "Daichi"}}
 
 
 def get_note_codes(pairing):
@@ -87,6 +90,28 @@ def test_external_parents_of_one_name_count_as_one_fish(add_koi, request_pairing
     male = add_koi("m", external_mother={"name": "ume"})
 
     assert "closelyRelated" in get_note_codes(request_pairing(female, male).json)
+
+
+@pytest.fixture
+def analyze_after_transfer(keeper, other_keeper):
+    def analyze_after_transfer(female, male):
+        female_id, male_id = (transfer_koi(keeper, koi.id, other_keeper) for koi in (female, male))
+        body = {"femaleId": female_id, "maleId": male_id, "deferReasoning": True}
+        return other_keeper.client.post("/pairing", json=body).json
+
+    return analyze_after_transfer
+
+
+def test_siblings_of_external_parents_stay_related_after_transfer(add_koi, analyze_after_transfer):
+    female, male = (add_koi(sex, **EXTERNAL_PARENTS) for sex in "fm")
+
+    assert analyze_after_transfer(female, male)["inbreedingCoefficient"] == 0.25
+
+
+def test_cousins_by_external_names_stay_related_after_transfer(add_koi, analyze_after_transfer):
+    female, male = (add_koi(sex, mother_id=add_koi("f", **EXTERNAL_PARENTS).id) for sex in "fm")
+
+    assert analyze_after_transfer(female, male)["inbreedingCoefficient"] == 0.0625
 
 
 def test_ancestor_snapshots_reveal_cousins(add_koi, request_pairing):
