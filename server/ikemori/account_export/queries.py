@@ -1,4 +1,4 @@
-"""What the export reads. Columns are listed, so that no credential or foreign data can slip in."""
+"""The export's queries. Columns are listed, to exclude credentials and other accounts' data."""
 
 from typing import Any
 from uuid import UUID

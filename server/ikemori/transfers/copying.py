@@ -18,8 +18,13 @@ from ikemori.media.service import set_photo_urls
 from ikemori.media.storage import copy_image, has_image
 from ikemori.ponds.models import Pond
 from ikemori.transfers.ancestry import build_ancestry_snapshot
+from ikemori.transfers.pond_periods import load_history_parameters
+from ikemori.transfers.pond_records import (
+    SELECT_TREATMENTS,
+    build_treatment_events,
+    select_water_tests,
+)
 from ikemori.transfers.schemas import TransferContents
-from ikemori.transfers.water_tests import load_history_parameters, select_water_tests
 
 COPIED_KOI_FIELDS = ("name", "variety", "traits", "sex", "birth_year", "breeder", "lineage_id")
 
@@ -44,15 +49,18 @@ _HISTORY_ROWS: dict[type[SyncedRecord], Subquery] = {
 _COUNT_HISTORY = select(
     *(select(func.count()).select_from(rows).scalar_subquery() for rows in _HISTORY_ROWS.values())
 )
+_COUNT_CONTENTS = _COUNT_HISTORY.add_columns(
+    select(func.count()).select_from(SELECT_TREATMENTS.subquery()).scalar_subquery()
+)
 _SELECT_PHOTOS = select(Photo).where(Photo.koi_id == bindparam("koi_id"), Photo.url.is_not(None))
 
 
 def count_contents(koi: Koi) -> TransferContents:
-    row_counts = db_session.execute(_COUNT_HISTORY, load_history_parameters(koi)).one()
-    measurement_count, history_event_count, water_test_count = row_counts
+    row_counts = db_session.execute(_COUNT_CONTENTS, load_history_parameters(koi)).one()
+    measurement_count, history_event_count, water_test_count, treatment_count = row_counts
     return TransferContents(
         measurement_count=measurement_count,
-        history_event_count=history_event_count,
+        history_event_count=history_event_count + treatment_count,
         water_test_count=water_test_count,
         photo_count=len(_list_stored_photos(koi)),
         ancestor_count=len(build_ancestry_snapshot(koi).ancestors),
@@ -100,6 +108,7 @@ def _copy_history(original: Koi, copy: Koi) -> None:
             *source.c,
         ).params(parameters)
         db_session.execute(insert(model).from_select(list(rows.selected_columns.keys()), rows))
+    save_records(copy.owner_id, build_treatment_events(copy.id, parameters))
 
 
 def _list_stored_photos(koi: Koi) -> list[Photo]:

@@ -1,4 +1,4 @@
-"""The water tests that go with a koi: those of its ponds while it lived in them."""
+"""When a koi lived in which pond, as a filter for the records of those ponds."""
 
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
@@ -8,22 +8,20 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import (
     ARRAY,
-    CompoundSelect,
+    ColumnElement,
     DateTime,
+    SQLColumnExpression,
     Uuid,
     any_,
     bindparam,
     exists,
     func,
     select,
-    union_all,
 )
 
 from ikemori.core.database import db_session
-from ikemori.koi.models import HistoryEvent, Koi, TransferredWaterTest
-from ikemori.ponds.models import Pond, WaterTest, WaterValueColumns
-
-VALUE_COLUMN_NAMES = list(WaterValueColumns.__annotations__)
+from ikemori.koi.models import HistoryEvent, Koi
+from ikemori.ponds.models import Pond
 
 _SELECT_TIME_ZONES = select(Pond.id, Pond.time_zone).where(Pond.owner_id == bindparam("owner_id"))
 _SELECT_MOVES = (
@@ -44,30 +42,17 @@ class PondPeriod:
     last_day: date | None
 
 
-def select_water_tests() -> CompoundSelect[*tuple[Any, ...]]:
-    """Select the values and pond name of each test, including those that the koi arrived with.
-
-    The statement takes the result of `load_history_parameters`.
-    """
+def is_during_periods(
+    pond_id: SQLColumnExpression[UUID], instant: SQLColumnExpression[datetime]
+) -> ColumnElement[bool]:
+    """Return a condition on two columns. It takes the result of `load_history_parameters`."""
     pond_ids = bindparam("pond_ids", type_=ARRAY(Uuid))
     starts = bindparam("starts", type_=ARRAY(DateTime(timezone=True)))
     ends = bindparam("ends", type_=ARRAY(DateTime(timezone=True)))
     period_rows = func.unnest(pond_ids, starts, ends)
     periods = period_rows.table_valued("pond_id", "start", "end").render_derived()
-    is_in_period = exists().where(
-        periods.c.pond_id == WaterTest.pond_id,
-        periods.c.start <= WaterTest.taken_at,
-        WaterTest.taken_at < periods.c.end,
-    )
-    own_values = [getattr(WaterTest, name) for name in VALUE_COLUMN_NAMES]
-    received_values = [getattr(TransferredWaterTest, name) for name in VALUE_COLUMN_NAMES]
-    return union_all(
-        select(*own_values, Pond.name.label("pond_name"))
-        .join(Pond, Pond.id == WaterTest.pond_id)
-        .where(WaterTest.pond_id == any_(pond_ids), is_in_period),
-        select(*received_values, TransferredWaterTest.pond_name).where(
-            TransferredWaterTest.koi_id == bindparam("source_koi_id")
-        ),
+    return (pond_id == any_(pond_ids)) & exists().where(
+        periods.c.pond_id == pond_id, periods.c.start <= instant, instant < periods.c.end
     )
 
 
