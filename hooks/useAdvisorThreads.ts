@@ -1,13 +1,18 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import {
+  loadTestRead,
+  removeTestRead,
+  storeTestRead,
+} from '@/lib/advisor/testReads';
 import { hasErrorCode } from '@/lib/api/errors';
 import { queryClient } from '@/lib/api/queryClient';
 import {
   deleteAdvisorThread,
-  getAdvisorConversation,
-  getAdvisorExchange,
-  listAdvisorThreads,
+  fetchAdvisorConversation,
+  fetchAdvisorThreads,
   type AdvisorConversation,
   type AdvisorExchange,
+  type AdvisorMessage,
 } from '@/lib/api/services/advisor';
 import { syncNow } from '@/lib/sync/accountSync';
 import { useHasToken } from './useSession';
@@ -15,13 +20,13 @@ import { useHasToken } from './useSession';
 const KEYS = {
   threads: ['advisor', 'threads'],
   conversation: (threadId: string) => ['advisor', 'conversation', threadId],
-  exchange: (messageId: string | null) => ['advisor', 'exchange', messageId],
+  testRead: (answerId: string) => ['advisor', 'testRead', answerId],
 };
 
 export function useAdvisorThreads() {
   return useQuery({
     queryKey: KEYS.threads,
-    queryFn: listAdvisorThreads,
+    queryFn: fetchAdvisorThreads,
     enabled: useHasToken(),
   });
 }
@@ -31,7 +36,7 @@ export function useAdvisorConversation(threadId: string) {
   return useQuery({
     queryKey: KEYS.conversation(threadId),
     queryFn: () =>
-      getAdvisorConversation(threadId).catch((error: unknown) => {
+      fetchAdvisorConversation(threadId).catch((error: unknown) => {
         if (hasErrorCode(error, 'notFound')) return null;
         throw error;
       }),
@@ -44,11 +49,10 @@ export function cacheNewThread(threadId: string): void {
   queryClient.setQueryData(KEYS.conversation(threadId), null);
 }
 
-export function useAdvisorExchange(messageId: string) {
+export function useTestRead(answerId: string) {
   return useQuery({
-    queryKey: KEYS.exchange(messageId),
-    queryFn: () => getAdvisorExchange(messageId),
-    enabled: useHasToken(),
+    queryKey: KEYS.testRead(answerId),
+    queryFn: () => loadTestRead(answerId),
     staleTime: Infinity,
   });
 }
@@ -57,8 +61,11 @@ export function useAdvisorExchange(messageId: string) {
 export async function cacheExchange(exchange: AdvisorExchange): Promise<void> {
   const { thread, question, answer } = exchange;
   const queryKey = KEYS.conversation(thread.id);
+  if (question.waterTest) {
+    queryClient.setQueryData(KEYS.testRead(answer.id), exchange);
+    await storeTestRead(exchange);
+  }
   await queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData(KEYS.exchange(answer.id), exchange);
   queryClient.setQueryData<AdvisorConversation | null>(
     queryKey,
     (conversation) => {
@@ -75,7 +82,10 @@ export async function cacheExchange(exchange: AdvisorExchange): Promise<void> {
   void queryClient.invalidateQueries({ queryKey: KEYS.threads });
 }
 
-export function useDeleteAdvisorThread(threadId: string) {
+export function useDeleteAdvisorThread(
+  threadId: string,
+  messages: readonly AdvisorMessage[]
+) {
   return useMutation({
     mutationFn: () => deleteAdvisorThread(threadId),
     // The sync removes the links from water tests to the deleted answers.
@@ -83,6 +93,7 @@ export function useDeleteAdvisorThread(threadId: string) {
       Promise.allSettled([
         queryClient.invalidateQueries({ queryKey: KEYS.threads }),
         syncNow(),
+        ...messages.map(({ id }) => removeTestRead(id)),
       ]),
   });
 }

@@ -14,7 +14,7 @@ import { showErrorToast } from '@/lib/store/toast';
 import { syncNow } from '@/lib/sync/accountSync';
 import { reloadEquipment, storeEquipment } from './useEquipment';
 
-export function usePairing(pondId: string) {
+export function useGatewaySetup(pondId: string) {
   async function pairController(code: string): Promise<void> {
     await syncNow();
     storeEquipment(await api.pairController(pondId, code));

@@ -3,7 +3,7 @@ import { EventEmitter } from 'node:events';
 class FakeSocket extends EventEmitter {
   connected = false;
   onAny = (listener) => this.on('*', listener);
-  connect = () => this;
+  connect = jest.fn(() => this);
   disconnect = () => this;
 }
 
@@ -12,6 +12,10 @@ let latestSocket;
 /** Stands in for socket.io-client's `io`. The socket stays closed until a test opens it. */
 export function io() {
   latestSocket = new FakeSocket();
+  return latestSocket;
+}
+
+export function getLatestSocket() {
   return latestSocket;
 }
 

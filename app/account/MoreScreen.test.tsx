@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { respondWithError } from '@/testing/fakeApi';
+import { installFakeApi, respondWithError } from '@/testing/fakeApi';
 import { buildPond, buildProfile } from '@/testing/records';
 import {
   getCurrentRoute,
@@ -141,4 +141,23 @@ describe('a refused change', () => {
 
     expect(listRecords('pond')).toEqual([]);
   });
+});
+
+test('all refused changes can be retried at once', async () => {
+  await renderApp({
+    profile: { plan: 'premium' },
+    api: { 'POST /sync': refuseOperations },
+  });
+  await addPond();
+  await addPond();
+  await pressButton(/2 changes need your attention/);
+  installFakeApi({});
+
+  await pressButton('Retry all');
+
+  expect(
+    await screen.findByRole('heading', {
+      name: '2 changes are waiting to sync.',
+    })
+  ).toBeOnTheScreen();
 });

@@ -7,39 +7,32 @@ import { FormTextField } from '@/components/ui/FormFields';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { ListRow } from '@/components/ui/ListRow';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useSaveAndClose } from '@/hooks/useSaveAndClose';
 import { useProfile } from '@/hooks/useSession';
 import { useUpdateProfile } from '@/hooks/useUpdateProfile';
 import { createOptionalTextSchema } from '@/lib/forms/schemas';
-import type { ScreenProps } from '@/lib/navigation/routes';
 
-export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
+export function ProfileScreen() {
   const { t } = useTranslation('account');
   const profile = useProfile();
   const updateProfile = useUpdateProfile();
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(
       z.object({ displayName: createOptionalTextSchema('name') })
     ),
     defaultValues: { displayName: profile?.displayName ?? '' },
   });
-  const allowLeaving = useDiscardGuard(formState.isDirty);
-
-  const saveProfile = handleSubmit(async (values) => {
-    await updateProfile.mutateAsync(values);
-    allowLeaving();
-    navigation.goBack();
-  });
+  const { submitForm } = useSaveAndClose(form, updateProfile.mutateAsync);
 
   if (!profile) return <MissingRecordScreen title={t('profile.title')} />;
   return (
     <FormScreen
       overline={t('more.account')}
       title={t('profile.title')}
-      submit={{ onPress: saveProfile }}
+      submit={{ onPress: submitForm }}
     >
       <FormTextField
-        control={control}
+        control={form.control}
         name="displayName"
         label={t('profile.name')}
         hint={t('profile.nameHint')}

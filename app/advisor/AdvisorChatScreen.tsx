@@ -23,7 +23,7 @@ function Chat({ threadId }: RouteParams['AdvisorChat']) {
   const { t } = useTranslation(['advisor', 'common']);
   const navigation = useNavigation();
   const chat = useAdvisorChat(threadId);
-  const deleteThread = useDeleteAdvisorThread(threadId);
+  const deleteThread = useDeleteAdvisorThread(threadId, chat.messages);
   const thread = chat.query.data?.thread;
   const fallbackTitle = t(
     chat.query.data === null ? 'chat.newTitle' : 'chat.title'

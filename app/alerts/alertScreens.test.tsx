@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { setOnline } from '@/lib/store/connection';
 import { POND, receiveEvent, renderWithEquipment } from '@/testing/equipment';
 import { listRecords, pressButton, typeInto } from '@/testing/renderApp';
 
@@ -24,7 +25,17 @@ function renderRoute(route, alerts = [], api = {}) {
 test('without alerts the list says so', async () => {
   await renderRoute('Alerts');
 
-  expect(await screen.findByText('All is calm')).toBeVisible();
+  expect(await screen.findByText('No alerts')).toBeVisible();
+});
+
+test('a cached empty list does not pass for current while offline', async () => {
+  await renderRoute('Alerts');
+  await screen.findByText('No alerts');
+
+  act(() => setOnline(false));
+
+  expect(screen.getByText(/^New alerts cannot be loaded/)).toBeVisible();
+  expect(screen.queryByText('No alerts')).toBeNull();
 });
 
 test('an alert from the socket raises the badge', async () => {

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { QueryScope } from '@/components/devices/DeviceScope';
 import { EquipmentNotices } from '@/components/devices/EquipmentNotices';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
@@ -9,19 +9,23 @@ import { FormTextField } from '@/components/ui/FormFields';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { QueryScreen } from '@/components/ui/QueryScreen';
 import { Section } from '@/components/ui/Section';
-import { useDeviceNames } from '@/hooks/useDevice';
+import { SkeletonForm } from '@/components/ui/Skeleton';
+import { useDeviceNames } from '@/hooks/useDeviceNames';
+import { useDeviceStatus } from '@/hooks/useDeviceStatus';
 import { useEquipment } from '@/hooks/useEquipment';
 import { useGatewayActions } from '@/hooks/useGateways';
 import { useRecord } from '@/hooks/useRecords';
 import { useSaveAndClose } from '@/hooks/useSaveAndClose';
 import {
   findGatewayContext,
+  listDeviceContexts,
   listUnusedChannels,
 } from '@/lib/devices/equipment';
 import { createControllerSchema } from '@/lib/devices/forms';
 import { CHANNEL_STYLES } from '@/lib/devices/styles';
-import type { GatewayContext } from '@/lib/devices/types';
+import type { DeviceContext, GatewayContext } from '@/lib/devices/types';
 import type { ScreenProps } from '@/lib/navigation/routes';
 
 export function ControllerScreen({ route }: ScreenProps<'Controller'>) {
@@ -30,9 +34,13 @@ export function ControllerScreen({ route }: ScreenProps<'Controller'>) {
     findGatewayContext(ponds, route.params.gatewayId)
   );
   return (
-    <QueryScope query={query} title={t('controller.name')}>
+    <QueryScreen
+      skeleton={<SkeletonForm />}
+      query={query}
+      title={t('controller.name')}
+    >
       {(context) => <ControllerForm {...context} />}
-    </QueryScope>
+    </QueryScreen>
   );
 }
 
@@ -50,6 +58,9 @@ function ControllerForm({ gateway, equipment }: GatewayContext) {
   const { submitForm } = useSaveAndClose(form, (values) =>
     renameGateway(values.name)
   );
+  const contexts = listDeviceContexts([equipment]).filter(
+    (context) => context.gateway.id === gateway.id
+  );
   const unusedChannels = listUnusedChannels({ gateway, equipment });
 
   return (
@@ -65,6 +76,15 @@ function ControllerForm({ gateway, equipment }: GatewayContext) {
         label={t('settings.name')}
         placeholder={t('controller.name')}
       />
+      {contexts.length > 0 && (
+        <Section title={t('controller.outputs')}>
+          <ListCard>
+            {contexts.map((context) => (
+              <OutputRow key={context.device.id} context={context} />
+            ))}
+          </ListCard>
+        </Section>
+      )}
       {unusedChannels.length > 0 && (
         <Section title={t('controller.unused')}>
           <ListCard>
@@ -89,5 +109,19 @@ function ControllerForm({ gateway, equipment }: GatewayContext) {
         onPress={() => removeGateway(name)}
       />
     </FormScreen>
+  );
+}
+
+function OutputRow({ context }: { context: DeviceContext }) {
+  const navigation = useNavigation();
+  const { name, text } = useDeviceStatus(context);
+  const { id, channel } = context.device;
+  return (
+    <ListRow
+      {...CHANNEL_STYLES[channel]}
+      title={name}
+      subtitle={text}
+      onPress={() => navigation.navigate('Device', { deviceId: id })}
+    />
   );
 }

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { SkeletonList } from '@/components/ui/Skeleton';
+import { Skeleton, SkeletonCards, SkeletonRow } from '@/components/ui/Skeleton';
 import { useReadingHistory } from '@/hooks/useEquipment';
 import { useRecord } from '@/hooks/useRecords';
 import { METRICS } from '@/lib/devices/styles';
@@ -40,7 +40,12 @@ export function DeviceHistoryScreen({ route }: ScreenProps<'DeviceHistory'>) {
       <ScreenScroll>
         <QueryContent
           query={query}
-          skeleton={<SkeletonList count={2} imageHeight={160} />}
+          skeleton={
+            <SkeletonCards count={METRICS.length}>
+              <SkeletonRow />
+              <Skeleton className="mx-3 mb-3 h-40" />
+            </SkeletonCards>
+          }
         >
           {(history) =>
             history.points.some((point) =>

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AutomationSettings,
-  DeviceControls,
-} from '@/components/devices/DeviceControls';
-import { DeviceScope } from '@/components/devices/DeviceScope';
+import { AutomationSettings } from '@/components/devices/AutomationSettings';
+import { DeviceControls } from '@/components/devices/DeviceControls';
+import { DeviceQueryScreen } from '@/components/devices/DeviceQueryScreen';
 import { EquipmentNotices } from '@/components/devices/EquipmentNotices';
 import { PlugGuide } from '@/components/devices/PlugGuide';
 import { SafetyNotice } from '@/components/devices/SafetyNotice';
@@ -14,7 +12,8 @@ import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
-import { useDeviceNames } from '@/hooks/useDevice';
+import { SkeletonList } from '@/components/ui/Skeleton';
+import { useDeviceNames } from '@/hooks/useDeviceNames';
 import { useGatewayActions } from '@/hooks/useGateways';
 import { useRecord } from '@/hooks/useRecords';
 import { needsCalibration } from '@/lib/devices/equipment';
@@ -24,9 +23,13 @@ import type { ScreenProps } from '@/lib/navigation/routes';
 export function DeviceScreen({ route }: ScreenProps<'Device'>) {
   const { t } = useTranslation('devices');
   return (
-    <DeviceScope deviceId={route.params.deviceId} title={t('title')}>
+    <DeviceQueryScreen
+      deviceId={route.params.deviceId}
+      skeleton={<SkeletonList />}
+      title={t('title')}
+    >
       {(context) => <DeviceDetail context={context} />}
-    </DeviceScope>
+    </DeviceQueryScreen>
   );
 }
 

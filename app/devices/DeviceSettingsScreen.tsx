@@ -1,12 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ThermostatField } from '@/components/devices/Controls';
-import { DeviceScope } from '@/components/devices/DeviceScope';
+import { DeviceQueryScreen } from '@/components/devices/DeviceQueryScreen';
 import { SafetyNotice } from '@/components/devices/SafetyNotice';
+import { ThermostatField } from '@/components/devices/ThermostatField';
 import { FormNumberField, FormTextField } from '@/components/ui/FormFields';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { useDeviceActions, useDeviceNames } from '@/hooks/useDevice';
+import { SkeletonForm } from '@/components/ui/Skeleton';
+import { useDeviceActions } from '@/hooks/useDeviceActions';
+import { useDeviceNames } from '@/hooks/useDeviceNames';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useSaveAndClose } from '@/hooks/useSaveAndClose';
 import {
@@ -20,9 +22,13 @@ import type { ScreenProps } from '@/lib/navigation/routes';
 export function DeviceSettingsScreen({ route }: ScreenProps<'DeviceSettings'>) {
   const { t } = useTranslation('devices');
   return (
-    <DeviceScope deviceId={route.params.deviceId} title={t('settings.title')}>
+    <DeviceQueryScreen
+      deviceId={route.params.deviceId}
+      skeleton={<SkeletonForm count={3} />}
+      title={t('settings.title')}
+    >
       {(context) => <DeviceSettingsForm context={context} />}
-    </DeviceScope>
+    </DeviceQueryScreen>
   );
 }
 

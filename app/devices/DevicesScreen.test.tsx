@@ -142,6 +142,25 @@ test('with the socket down a tile shows offline', async () => {
   ).toBeVisible();
 });
 
+test('with the socket down a running pump is not shown as off', async () => {
+  await renderWithEquipment(buildEquipment([buildDevice('pump')]));
+
+  await changeSocket(false);
+
+  expect(await screen.findByRole('switch', { name: 'Pump' })).toBeChecked();
+});
+
+test('an offline controller shows no stale sensor fault', async () => {
+  const reading = buildReading({ levelPct: null, hasLevelFault: true });
+  await renderWithEquipment(
+    buildEquipment([LIGHT_OFF], { gateway: { isOnline: false, reading } })
+  );
+
+  await screen.findByText('Controller is offline');
+
+  expect(screen.queryByText('Sensor fault')).toBeNull();
+});
+
 test('with the socket down no command is sent', async () => {
   const { listBodies } = await renderWithEquipment(buildEquipment([LIGHT_OFF]));
   await changeSocket(false);
@@ -175,6 +194,25 @@ test('stopped checks are announced', async () => {
   );
 
   expect(await screen.findByText('Monitoring has stopped')).toBeVisible();
+});
+
+test('the heater target moves by one degree Fahrenheit', async () => {
+  const equipment = buildEquipment([
+    buildDevice('heater', { targetTempC: 15 }),
+  ]);
+  const { listBodies } = await renderWithEquipment(equipment, {
+    route: 'Device',
+    params: { deviceId: 'heater' },
+    profile: { temperatureUnit: 'fahrenheit' },
+    api: { 'PATCH /devices/heater': equipment },
+  });
+
+  await pressButton('Increase: Target temperature');
+
+  // 59 °F becomes 60 °F.
+  expect(listBodies('PATCH /devices/heater')).toEqual([
+    { targetTempC: 15.5556 },
+  ]);
 });
 
 test('a refused feed says why', async () => {

@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { DeviceGrid } from '@/components/devices/DeviceTile';
+import {
+  DeviceGrid,
+  DeviceGridSkeleton,
+} from '@/components/devices/DeviceGrid';
 import { EquipmentLinks } from '@/components/devices/EquipmentLinks';
 import { EquipmentNotices } from '@/components/devices/EquipmentNotices';
 import { LiveReadings } from '@/components/devices/LiveReadings';
@@ -61,7 +64,7 @@ export function DevicesScreen({ route, navigation }: ScreenProps<'Devices'>) {
       headerContent={query.data && <LiveReadings equipment={query.data} />}
     >
       <ScreenScroll>
-        <QueryContent query={query}>
+        <QueryContent query={query} skeleton={<DeviceGridSkeleton />}>
           {(equipment) =>
             equipment ? <Equipment equipment={equipment} /> : emptyState
           }

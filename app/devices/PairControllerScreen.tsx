@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { QrScanner } from '@/components/ui/QrScanner';
 import { TextField } from '@/components/ui/TextField';
-import { usePairing } from '@/hooks/useGateways';
+import { useGatewaySetup } from '@/hooks/useGateways';
 import { useRecord } from '@/hooks/useRecords';
 import { translateError } from '@/lib/i18n/errorMessages';
 import type { ScreenProps } from '@/lib/navigation/routes';
@@ -15,7 +15,7 @@ export function PairControllerScreen({
 }: ScreenProps<'PairController'>) {
   const { t } = useTranslation(['devices', 'common']);
   const pond = useRecord('pond', route.params.pondId);
-  const { pairController } = usePairing(route.params.pondId);
+  const { pairController } = useGatewaySetup(route.params.pondId);
   const [typedCode, setTypedCode] = useState('');
   const [error, setError] = useState<string>();
   const [isPairing, setIsPairing] = useState(false);

@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { QueryScope } from '@/components/devices/DeviceScope';
 import { PanelTileEditor } from '@/components/devices/PanelTileEditor';
 import { FormTextField } from '@/components/ui/FormFields';
 import { FormScreen } from '@/components/ui/FormScreen';
+import { QueryScreen } from '@/components/ui/QueryScreen';
+import { SkeletonForm } from '@/components/ui/Skeleton';
 import { useEquipment } from '@/hooks/useEquipment';
 import { usePanels, useSavePanel } from '@/hooks/usePanels';
 import { useSaveAndClose } from '@/hooks/useSaveAndClose';
@@ -22,18 +23,22 @@ export function PanelFormScreen({ route }: ScreenProps<'PanelForm'>) {
   const devicesQuery = useEquipment(listDeviceContexts);
   const title = t('panels.single');
   return (
-    <QueryScope query={panelsQuery} title={title}>
+    <QueryScreen skeleton={<SkeletonForm />} query={panelsQuery} title={title}>
       {(panels) => (
-        <QueryScope query={devicesQuery} title={title}>
+        <QueryScreen
+          skeleton={<SkeletonForm />}
+          query={devicesQuery}
+          title={title}
+        >
           {(contexts) => (
             <PanelForm
               panel={panels.find(({ id }) => id === route.params?.panelId)}
               contexts={contexts}
             />
           )}
-        </QueryScope>
+        </QueryScreen>
       )}
-    </QueryScope>
+    </QueryScreen>
   );
 }
 

@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DeviceGrid } from '@/components/devices/DeviceTile';
+import {
+  DeviceGrid,
+  DeviceGridSkeleton,
+} from '@/components/devices/DeviceGrid';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
@@ -33,7 +36,7 @@ export function PanelsScreen() {
       actions={<IconButton {...addAction} />}
     >
       <ScreenScroll>
-        <QueryContent query={query}>
+        <QueryContent query={query} skeleton={<DeviceGridSkeleton />}>
           {(panels) =>
             panels.length > 0 ? (
               panels.map((panel) => (
@@ -90,7 +93,7 @@ function PanelSection({ panel }: { panel: Panel }) {
           onPress={confirmDeletion}
         />
       </View>
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<DeviceGridSkeleton />}>
         {(contexts) =>
           contexts.length > 0 ? (
             <DeviceGrid contexts={contexts} showsPond />

@@ -2,9 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ThermostatField } from '@/components/devices/Controls';
 import { PlugGuide } from '@/components/devices/PlugGuide';
 import { SafetyNotice } from '@/components/devices/SafetyNotice';
+import { ThermostatField } from '@/components/devices/ThermostatField';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormFields';
 import { FormScreen } from '@/components/ui/FormScreen';
@@ -12,7 +12,7 @@ import { SelectField } from '@/components/ui/PickerSheet';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { usePairing } from '@/hooks/useGateways';
+import { useGatewaySetup } from '@/hooks/useGateways';
 import { useRecord } from '@/hooks/useRecords';
 import { createPlugSchema } from '@/lib/devices/forms';
 import { CHANNEL_STYLES, CHANNELS } from '@/lib/devices/styles';
@@ -56,7 +56,7 @@ function PlugForm({
 }) {
   const { t } = useTranslation('devices');
   const pond = useRecord('pond', pondId);
-  const { addPlug } = usePairing(pondId);
+  const { addPlug } = useGatewaySetup(pondId);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createPlugSchema()),
     defaultValues: { name: '' },

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ClockTimeField } from '@/components/devices/Controls';
-import { DeviceScope } from '@/components/devices/DeviceScope';
+import { ClockTimeField } from '@/components/devices/ClockTimeField';
+import { DeviceQueryScreen } from '@/components/devices/DeviceQueryScreen';
 import { WeekdayField } from '@/components/devices/WeekdayField';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
@@ -10,7 +10,9 @@ import { FormNumberField } from '@/components/ui/FormFields';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useDeviceActions, useDeviceNames } from '@/hooks/useDevice';
+import { SkeletonForm } from '@/components/ui/Skeleton';
+import { useDeviceActions } from '@/hooks/useDeviceActions';
+import { useDeviceNames } from '@/hooks/useDeviceNames';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecord } from '@/hooks/useRecords';
 import { useSaveAndClose } from '@/hooks/useSaveAndClose';
@@ -25,11 +27,15 @@ const ACTIONS = ['on', 'off'] as const;
 export function ScheduleFormScreen({ route }: ScreenProps<'ScheduleForm'>) {
   const { t } = useTranslation('devices');
   return (
-    <DeviceScope deviceId={route.params.deviceId} title={t('schedules.single')}>
+    <DeviceQueryScreen
+      deviceId={route.params.deviceId}
+      skeleton={<SkeletonForm />}
+      title={t('schedules.single')}
+    >
       {(context) => (
         <ScheduleForm context={context} scheduleId={route.params.scheduleId} />
       )}
-    </DeviceScope>
+    </DeviceQueryScreen>
   );
 }
 
@@ -58,6 +64,12 @@ function ScheduleForm({
   const { submitForm, closeForm } = useSaveAndClose(form, (fields) =>
     saveSchedule(scheduleId, fields)
   );
+
+  function changeAction(value: (typeof ACTIONS)[number]) {
+    form.setValue('action', value, { shouldDirty: true });
+    // "Off" hides the price limit, where invalid text would block Save without a visible error.
+    if (value === 'off') form.setValue('maxPricePerKwh', '');
+  }
 
   async function confirmDeletion(id: string) {
     const isConfirmed = await askDeleteConfirmation({
@@ -90,9 +102,7 @@ function ScheduleForm({
               label: t(`modes.${value}`),
             }))}
             value={action}
-            onChange={(value) =>
-              form.setValue('action', value, { shouldDirty: true })
-            }
+            onChange={changeAction}
           />
         </Field>
       )}

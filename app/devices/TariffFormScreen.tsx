@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { QueryScope } from '@/components/devices/DeviceScope';
 import {
   PriceAreaFields,
   TariffPeriodFields,
@@ -10,7 +9,9 @@ import { Field } from '@/components/ui/Field';
 import { FormNumberField } from '@/components/ui/FormFields';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { SelectField } from '@/components/ui/PickerSheet';
+import { QueryScreen } from '@/components/ui/QueryScreen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SkeletonForm } from '@/components/ui/Skeleton';
 import { useEnergy } from '@/hooks/useEnergy';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecord } from '@/hooks/useRecords';
@@ -20,7 +21,7 @@ import {
   CURRENCIES,
   getTariffValues,
   type TariffValues,
-} from '@/lib/devices/forms';
+} from '@/lib/devices/tariffForm';
 import type { Energy, EnergySettings } from '@/lib/devices/types';
 import type { ScreenProps } from '@/lib/navigation/routes';
 
@@ -30,9 +31,13 @@ export function TariffFormScreen({ route }: ScreenProps<'TariffForm'>) {
   const { t } = useTranslation('devices');
   const { pondId } = route.params;
   return (
-    <QueryScope query={useEnergy(pondId).query} title={t('tariff.title')}>
+    <QueryScreen
+      skeleton={<SkeletonForm />}
+      query={useEnergy(pondId).query}
+      title={t('tariff.title')}
+    >
       {(energy) => <TariffForm pondId={pondId} energy={energy} />}
-    </QueryScope>
+    </QueryScreen>
   );
 }
 

@@ -132,6 +132,20 @@ test('removing a device leaves its screen', async () => {
   expect(getCurrentRoute().name).toBe('More');
 });
 
+test('an "Off" schedule is saved without the price limit that it hides', async () => {
+  const listBodies = await renderForm(
+    'ScheduleForm',
+    { deviceId: 'heater' },
+    'POST /devices/heater/schedules'
+  );
+  await typeInto('Own price limit per kWh (optional)', 'cheap');
+  await pressButton('Off', 'radio');
+
+  await pressButton('Save');
+
+  expect(listBodies()).toMatchObject([{ action: 'off', maxPricePerKwh: null }]);
+});
+
 test('a feeding schedule has a time, days and a portion', async () => {
   const listBodies = await renderForm(
     'ScheduleForm',

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { ThreadCard } from '@/components/inbox/ThreadCard';
-import { PagedList } from '@/components/market/PagedList';
 import { IncomingTransfers } from '@/components/transfers/IncomingTransfers';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
+import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { SkeletonCards, SkeletonRow } from '@/components/ui/Skeleton';
 import { useThreads } from '@/hooks/useInbox';
 import { useIncomingTransfers } from '@/hooks/useTransfers';
 import type { ScreenProps } from '@/lib/navigation/routes';
@@ -27,6 +28,11 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
     >
       <PagedList
         query={useThreads()}
+        skeleton={
+          <SkeletonCards>
+            <SkeletonRow leadingClassName="h-16 w-16 rounded-control" />
+          </SkeletonCards>
+        }
         ListHeaderComponent={
           hasIncomingTransfers ? (
             <Section title={t('transfers:waiting')}>

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { MessageComposer } from '@/components/inbox/MessageComposer';
 import { MessageList } from '@/components/inbox/MessageList';
 import { ThreadListingBar } from '@/components/inbox/ThreadListingBar';
-import { QueryScreen } from '@/components/market/QueryScreen';
+import { MarketQueryScreen } from '@/components/market/MarketQueryScreen';
 import { ReportSheet } from '@/components/market/ReportSheet';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
 import { ChatScreen } from '@/components/ui/ChatScreen';
 import { IconButton } from '@/components/ui/IconButton';
+import { SkeletonChat } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useReportThread, useSetBlock, useThread } from '@/hooks/useInbox';
 import { useMarketText } from '@/hooks/useMarketText';
@@ -19,14 +20,15 @@ import { askConfirmation } from '@/lib/store/dialog';
 export function InboxThreadScreen({ route }: ScreenProps<'InboxThread'>) {
   const { t } = useTranslation('inbox');
   return (
-    <QueryScreen
+    <MarketQueryScreen
       query={useThread(route.params.threadId)}
       title={t('conversation')}
+      skeleton={<SkeletonChat />}
       missingTitle={t('thread.gone')}
       missingMessage={t('thread.goneMessage')}
     >
       {(thread) => <ThreadContent key={thread.id} thread={thread} />}
-    </QueryScreen>
+    </MarketQueryScreen>
   );
 }
 

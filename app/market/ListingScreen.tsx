@@ -10,14 +10,14 @@ import {
   ListingSummaryCard,
 } from '@/components/market/ListingFacts';
 import { ListingGallery } from '@/components/market/ListingGallery';
-import { QueryScreen } from '@/components/market/QueryScreen';
+import { MarketQueryScreen } from '@/components/market/MarketQueryScreen';
 import { ReportSheet } from '@/components/market/ReportSheet';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { SkeletonList } from '@/components/ui/Skeleton';
+import { Skeleton, SkeletonCards, SkeletonRow } from '@/components/ui/Skeleton';
 import { useOpenThread } from '@/hooks/useInbox';
 import { useListing, useReportListing } from '@/hooks/useListings';
 import { useProfile, useRequireSignIn } from '@/hooks/useSession';
@@ -30,15 +30,22 @@ import { showErrorToast } from '@/lib/store/toast';
 export function ListingScreen({ route }: ScreenProps<'Listing'>) {
   const { t } = useTranslation('market');
   return (
-    <QueryScreen
+    <MarketQueryScreen
       query={useListing(route.params.listingId)}
       title={t('listing.title')}
       missingTitle={t('listing.goneTitle')}
       missingMessage={t('listing.goneMessage')}
-      skeleton={<SkeletonList count={1} imageHeight={240} />}
+      skeleton={
+        <SkeletonCards count={1}>
+          <View className="aspect-[3/2] w-full bg-surfaceMuted" />
+          <Skeleton className="m-3 h-8 w-1/3" />
+          <SkeletonRow />
+          <SkeletonRow />
+        </SkeletonCards>
+      }
     >
       {(listing) => <ListingContent listing={listing} />}
-    </QueryScreen>
+    </MarketQueryScreen>
   );
 }
 

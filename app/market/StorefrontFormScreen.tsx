@@ -45,6 +45,7 @@ function StorefrontForm({ profile }: { profile: Profile }) {
 
   return (
     <FormScreen
+      overline={t('title')}
       title={t('storefront.edit')}
       submit={{ onPress: saveStorefront }}
     >

@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ListingGrid } from '@/components/market/ListingGrid';
-import { QueryScreen } from '@/components/market/QueryScreen';
+import {
+  ListingGrid,
+  ListingGridSkeleton,
+} from '@/components/market/ListingGrid';
+import { MarketQueryScreen } from '@/components/market/MarketQueryScreen';
 import { SellButton } from '@/components/market/SellButton';
 import { Ripples } from '@/components/ui/Bowl';
 import { Button } from '@/components/ui/Button';
@@ -48,8 +51,9 @@ interface OwnerActions {
 function StorefrontLoader({ slug, onEdit }: OwnerActions & { slug: string }) {
   const { t } = useTranslation('market');
   return (
-    <QueryScreen
+    <MarketQueryScreen
       query={useStorefront(slug)}
+      skeleton={<ListingGridSkeleton />}
       title={t('storefront.title')}
       missingTitle={t('storefront.goneTitle')}
       missingMessage={t('storefront.goneMessage')}
@@ -57,7 +61,7 @@ function StorefrontLoader({ slug, onEdit }: OwnerActions & { slug: string }) {
       {(storefront) => (
         <StorefrontContent storefront={storefront} onEdit={onEdit} />
       )}
-    </QueryScreen>
+    </MarketQueryScreen>
   );
 }
 

@@ -10,6 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
 import { Notice } from '@/components/ui/Notice';
 import { QueryContent } from '@/components/ui/QueryContent';
+import { SkeletonList } from '@/components/ui/Skeleton';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useThread } from '@/hooks/useInbox';
 import { useKoi } from '@/hooks/useKoi';
@@ -94,7 +95,7 @@ export function TransferFormScreen({
           hint={t('form.emailHint')}
         />
       )}
-      <QueryContent query={preview}>
+      <QueryContent query={preview} skeleton={<SkeletonList count={5} />}>
         {(contents) => <TransferContents contents={contents} />}
       </QueryContent>
       <Notice message={t('form.notice')} />

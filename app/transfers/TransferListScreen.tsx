@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { TransferCard } from '@/components/transfers/TransferCards';
+import { TransferCard } from '@/components/transfers/TransferCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen, ScreenList } from '@/components/ui/Screen';
+import { SkeletonCards, SkeletonRow } from '@/components/ui/Skeleton';
 import { useProfile } from '@/hooks/useSession';
 import { useTransfers } from '@/hooks/useTransfers';
 import type { ScreenProps } from '@/lib/navigation/routes';
@@ -17,7 +18,14 @@ export function TransferListScreen({ navigation }: ScreenProps<'Transfers'>) {
         data={query.data}
         renderItem={({ item }) => <TransferCard transfer={item} />}
         ListEmptyComponent={
-          <QueryContent query={query}>
+          <QueryContent
+            query={query}
+            skeleton={
+              <SkeletonCards>
+                <SkeletonRow leadingClassName="h-16 w-16 rounded-control" />
+              </SkeletonCards>
+            }
+          >
             {() => (
               <EmptyState
                 icon="swap-horizontal"

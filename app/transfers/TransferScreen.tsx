@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKoiPondOptions } from '@/components/koi/pickerOptions';
-import { QueryScreen } from '@/components/market/QueryScreen';
-import { TransferHero } from '@/components/transfers/TransferCards';
+import { MarketQueryScreen } from '@/components/market/MarketQueryScreen';
 import { TransferContents } from '@/components/transfers/TransferContents';
+import { TransferHero } from '@/components/transfers/TransferHero';
 import { Button } from '@/components/ui/Button';
 import { SelectField } from '@/components/ui/PickerSheet';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
@@ -25,7 +25,7 @@ interface TransferProps {
 export function TransferScreen({ route }: ScreenProps<'Transfer'>) {
   const { t } = useTranslation('transfers');
   return (
-    <QueryScreen
+    <MarketQueryScreen
       query={useTransfer(route.params.transferId)}
       title={t('detailTitle')}
       missingTitle={t('gone.title')}
@@ -33,7 +33,7 @@ export function TransferScreen({ route }: ScreenProps<'Transfer'>) {
       skeleton={<SkeletonList count={1} imageHeight={180} />}
     >
       {(transfer) => <TransferContent transfer={transfer} />}
-    </QueryScreen>
+    </MarketQueryScreen>
   );
 }
 
@@ -76,12 +76,13 @@ function TransferContent({ transfer }: TransferProps) {
   );
 
   return (
-    <Screen title={t('detailTitle')} footer={footer}>
+    <Screen overline={koiName} title={t('detailTitle')} footer={footer}>
       <ScreenScroll>
         <TransferHero transfer={transfer} />
         {needsAnswer && (
           <SelectField<string | null>
             label={t('pond')}
+            hint={t('quarantineHint')}
             options={pondOptions}
             value={pondId}
             onChange={setChosenPondId}

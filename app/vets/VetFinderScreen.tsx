@@ -4,10 +4,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { SkeletonList } from '@/components/ui/Skeleton';
 import { CityResults } from '@/components/vets/CityResults';
 import { MapsAppButton } from '@/components/vets/MapsAppButton';
 import { PositionPrompt } from '@/components/vets/PositionPrompt';
+import { VetListSkeleton } from '@/components/vets/VetCard';
 import { VetResults } from '@/components/vets/VetResults';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useSearchCenter } from '@/hooks/useVets';
@@ -102,7 +102,7 @@ function ResultStep({ search: { center, city, openCitySearch } }: StepProps) {
         <VetResults center={center} isMapShown={view === 'map'} />
       ) : (
         <ScreenScroll>
-          <SkeletonList />
+          <VetListSkeleton />
         </ScreenScroll>
       )}
     </Screen>

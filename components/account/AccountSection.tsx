@@ -11,7 +11,7 @@ import { signOut } from '@/lib/session/account';
 import { askConfirmation } from '@/lib/store/dialog';
 
 export function AccountSection() {
-  const { t } = useTranslation(['account', 'common']);
+  const { t } = useTranslation(['account', 'subscription', 'common']);
   const navigation = useNavigation();
   const pendingCount = usePendingRecordCount();
   const failedCount = useFailedOperations().length;
@@ -40,6 +40,13 @@ export function AccountSection() {
   return (
     <Section title={t('more.account')}>
       <ListCard>
+        <ListRow
+          icon="star-four-points"
+          hue="orange"
+          title={t('subscription:title')}
+          subtitle={t('subscription:subtitle')}
+          onPress={() => navigation.navigate('Subscription')}
+        />
         <ListRow
           icon={failedCount > 0 ? 'cloud-alert' : 'cloud-sync-outline'}
           hue={failedCount > 0 ? 'red' : 'cyan'}

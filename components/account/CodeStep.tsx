@@ -73,14 +73,14 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps) {
           isCompact
           label={t('signIn.changeEmail')}
           onPress={onChangeEmail}
-          className="flex-1"
+          className="flex-auto"
         />
         <Button
           variant="link"
           isCompact
           label={t('signIn.resend')}
           onPress={resendCode}
-          className="flex-1"
+          className="flex-auto"
         />
       </View>
     </>

@@ -8,6 +8,8 @@ import { Text } from '@/components/ui/Text';
 /** The height that the form below needs; the artwork takes the rest of the window. */
 const FORM_HEIGHT = 370;
 const MIN_HEIGHT = 280;
+/** The mark, name and tagline with their padding, which the koi stay clear of. */
+const BRAND_HEIGHT = 116;
 
 export function SignInHero() {
   const { t } = useTranslation('account');
@@ -15,30 +17,37 @@ export function SignInHero() {
     useWindowDimensions().height - FORM_HEIGHT,
     MIN_HEIGHT
   );
+  const artworkHeight = height - BRAND_HEIGHT;
+
   return (
     <Bowl className="justify-end px-6 pb-12" style={{ height }}>
       <Ripples left="54%" top="28%" />
-      <SwimmingKoi
-        variety="kohaku"
-        length={height * 0.6}
-        heading={36}
-        left="29%"
-        top="45%"
-      />
-      <SwimmingKoi
-        variety="showa"
-        length={height * 0.46}
-        heading={-32}
-        left="75%"
-        top="54%"
-      />
-      <SwimmingKoi
-        variety="yamabukiOgon"
-        length={height * 0.29}
-        heading={-104}
-        left="78%"
-        top="23%"
-      />
+      <View
+        className="absolute inset-x-0 top-0"
+        style={{ height: artworkHeight }}
+      >
+        <SwimmingKoi
+          variety="kohaku"
+          length={artworkHeight * 0.8}
+          heading={36}
+          left="29%"
+          top="60%"
+        />
+        <SwimmingKoi
+          variety="showa"
+          length={artworkHeight * 0.6}
+          heading={-32}
+          left="75%"
+          top="70%"
+        />
+        <SwimmingKoi
+          variety="yamabukiOgon"
+          length={artworkHeight * 0.38}
+          heading={-104}
+          left="78%"
+          top="30%"
+        />
+      </View>
       <View className="flex-row items-center gap-3">
         <Image
           source={require('@/assets/app-mark.png')}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { QueryContent } from '@/components/ui/QueryContent';
+import { SkeletonChat } from '@/components/ui/Skeleton';
 import type { AdvisorChat } from '@/hooks/useAdvisorChat';
 import { useSuggestedQuestions } from '@/hooks/useSuggestedQuestions';
 import { findVetCardIndex, mentionsHerpesvirus } from '@/lib/advisor/urgency';
@@ -48,7 +49,7 @@ export function Conversation({ chat }: { chat: AdvisorChat }) {
       contentContainerClassName="grow gap-3 px-4 py-3"
     >
       {attempts.length === 0 && (
-        <QueryContent query={query}>
+        <QueryContent query={query} skeleton={<SkeletonChat />}>
           {(conversation) => !conversation && <AnswerCard answer={greeting} />}
         </QueryContent>
       )}

@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScreenList } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { SkeletonList } from '@/components/ui/Skeleton';
+import { SkeletonCards, SkeletonRow } from '@/components/ui/Skeleton';
 import { useQuestionAttempts } from '@/hooks/useAdvisorQuestions';
 import { useAdvisorThreads } from '@/hooks/useAdvisorThreads';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -68,7 +68,14 @@ export function ThreadList({
         />
       )}
       ListFooterComponent={
-        <QueryContent query={query} skeleton={<SkeletonList count={3} />}>
+        <QueryContent
+          query={query}
+          skeleton={
+            <SkeletonCards count={3}>
+              <SkeletonRow />
+            </SkeletonCards>
+          }
+        >
           {() => (
             <Section title={t('home.suggestions')}>
               <ListCard>

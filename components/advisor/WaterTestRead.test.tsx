@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
+import { signOut } from '@/lib/session/account';
 import { updateRecord } from '@/lib/sync/writes';
 import { buildExchange, HEADLINE } from '@/testing/advisor';
-import { respondWithError } from '@/testing/fakeApi';
+import { installFakeApi, respondWithError } from '@/testing/fakeApi';
 import { buildPond, buildWaterTest } from '@/testing/records';
 import { getCurrentRoute, pressButton, renderApp } from '@/testing/renderApp';
 
@@ -12,16 +13,19 @@ const exchange = buildExchange({
 });
 const readTest = { ...waterTest, advisorReadId: exchange.answer.id };
 
+const READ_ROUTE = `GET /advisor/messages/${exchange.answer.id}`;
+
 function renderTestDetail(storedTest, api = {}) {
   return renderApp({
     route: 'WaterTestDetail',
     params: { testId: storedTest.id },
     records: { pond: [pond], waterTest: [storedTest] },
-    api: { [`GET /advisor/messages/${exchange.answer.id}`]: exchange, ...api },
+    api: { [READ_ROUTE]: exchange, ...api },
   });
 }
 
-test('shows the answer on the test after asking', async () => {
+/** Handlers of a server that links its answer to the test. */
+function createAnsweringApi() {
   const page = { changes: [], cursor: 1, hasMore: false, epoch: 'epoch' };
   function answerQuestion() {
     page.changes = [
@@ -30,10 +34,11 @@ test('shows the answer on the test after asking', async () => {
     page.cursor = 2;
     return exchange;
   }
-  await renderTestDetail(waterTest, {
-    'GET /sync': () => page,
-    'POST /advisor/messages': answerQuestion,
-  });
+  return { 'GET /sync': () => page, 'POST /advisor/messages': answerQuestion };
+}
+
+test('shows the answer on the test after asking', async () => {
+  await renderTestDetail(waterTest, createAnsweringApi());
 
   await pressButton('Ask advisor to read');
 
@@ -72,4 +77,46 @@ test('withholds a read of values that were edited since', async () => {
     await screen.findByRole('button', { name: 'Ask again' })
   ).toBeOnTheScreen();
   expect(screen.queryByText(HEADLINE)).toBeNull();
+});
+
+test('a read that was asked for on this phone opens offline', async () => {
+  const { restartApp } = await renderTestDetail(
+    waterTest,
+    createAnsweringApi()
+  );
+  await pressButton('Ask advisor to read');
+  await screen.findByText(HEADLINE);
+  installFakeApi({});
+
+  await restartApp();
+
+  expect(await screen.findByText(HEADLINE)).toBeOnTheScreen();
+});
+
+test('a read that was fetched once opens offline', async () => {
+  const { restartApp } = await renderTestDetail(readTest);
+  await screen.findByText(HEADLINE);
+  installFakeApi({});
+
+  await restartApp();
+
+  expect(await screen.findByText(HEADLINE)).toBeOnTheScreen();
+});
+
+test('sign-out removes a cached read', async () => {
+  const { services } = await renderTestDetail(readTest);
+  await screen.findByText(HEADLINE);
+
+  await act(signOut);
+
+  expect(services.files.contents.size).toBe(0);
+});
+
+test('warns against the steps of a read of an old test', async () => {
+  await renderTestDetail({ ...readTest, takenAt: '2020-06-01T10:00:00Z' });
+
+  await screen.findByText(HEADLINE);
+
+  // The findings above the read carry the same warning.
+  expect(screen.getAllByText(/This test is old/)).toHaveLength(2);
 });

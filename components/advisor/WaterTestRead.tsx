@@ -11,7 +11,8 @@ import {
   useQuestionAttempts,
   useSendQuestion,
 } from '@/hooks/useAdvisorQuestions';
-import { useAdvisorExchange } from '@/hooks/useAdvisorThreads';
+import { useTestRead } from '@/hooks/useAdvisorThreads';
+import { useWaterAssessment } from '@/hooks/useWaterAssessment';
 import { findVetCardIndex, mentionsHerpesvirus } from '@/lib/advisor/urgency';
 import type { AdvisorExchange } from '@/lib/api/services/advisor';
 import { WATER_PARAMETERS } from '@/lib/rules/waterStatus';
@@ -61,7 +62,7 @@ function StoredRead({ test, readId }: { test: WaterTest; readId: string }) {
   return (
     <Section title={t('read.title')}>
       <QueryContent
-        query={useAdvisorExchange(readId)}
+        query={useTestRead(readId)}
         skeleton={<SkeletonList count={2} />}
       >
         {(exchange) => <ReadAnswer test={test} exchange={exchange} />}
@@ -77,8 +78,9 @@ function ReadAnswer({
   test: WaterTest;
   exchange: AdvisorExchange;
 }) {
-  const { t } = useTranslation('advisor');
+  const { t } = useTranslation(['advisor', 'findings']);
   const navigation = useNavigation();
+  const validity = useWaterAssessment(test)?.validity ?? 'current';
   const { thread, question, answer } = exchange;
   const wasEdited = WATER_PARAMETERS.some(
     (parameter) => test[parameter] !== question.waterTest?.values[parameter]
@@ -94,6 +96,9 @@ function ReadAnswer({
   }
   return (
     <>
+      {validity !== 'current' && (
+        <Notice icon="history" message={t(`findings:${validity}`)} />
+      )}
       <AnswerCard answer={answer}>
         <Text variant="small" color="textSecondary">
           {t('disclaimer')}

@@ -31,7 +31,11 @@ export function ExportFiles({
         hue="green"
         icon="check-circle"
         title={t('export.ready')}
-        message={t('export.readyMessage', { count: parts.length })}
+        message={
+          parts.length === 1
+            ? t('export.readyMessage')
+            : t('export.partsMessage', { partCount: parts.length })
+        }
       />
       {omissions.length > 0 && (
         <Notice

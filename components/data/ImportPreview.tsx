@@ -25,9 +25,11 @@ export function ImportPreview({
 }: ImportPreviewProps) {
   const { t } = useTranslation('data');
   const formatter = useFormatter();
+  const hasQuestions = preview.questions.length > 0;
   return (
     <View className={`gap-3 ${isStale ? 'opacity-60' : 'opacity-100'}`}>
-      <ImportSummary preview={preview} />
+      {/* An open question makes every row unreadable, which is not yet a result. */}
+      {!hasQuestions && <ImportSummary preview={preview} />}
       {preview.sheetNames.length > 1 && (
         <SelectField<number>
           label={t('import.sheet')}
@@ -38,9 +40,7 @@ export function ImportPreview({
         />
       )}
       <ImportQuestions preview={preview} {...choice} />
-      {preview.questions.length === 0 && (
-        <ImportRowErrors errors={preview.rowErrors} />
-      )}
+      {!hasQuestions && <ImportRowErrors errors={preview.rowErrors} />}
       {preview.waterTests.length > 0 && (
         <Section title={t('import.firstRows')}>
           <ListCard>
@@ -62,9 +62,7 @@ export function ImportPreview({
         </Section>
       )}
       <ImportColumns preview={preview} isStale={isStale} {...choice} />
-      {preview.questions.length > 0 && (
-        <ImportRowErrors errors={preview.rowErrors} />
-      )}
+      {hasQuestions && <ImportRowErrors errors={preview.rowErrors} />}
     </View>
   );
 }

@@ -1,10 +1,8 @@
-import { useNavigation, StackActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { IconButton } from '@/components/ui/IconButton';
-import { Notice } from '@/components/ui/Notice';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { useFormatter } from '@/hooks/useFormatter';
 import {
@@ -13,12 +11,11 @@ import {
   type WaterTestImport,
 } from '@/hooks/useWaterTestImport';
 import { ApiError } from '@/lib/api/errors';
-import type { Schemas } from '@/lib/api/types';
 import { translateError } from '@/lib/i18n/errorMessages';
 import type { Pond } from '@/lib/sync/recordTypes';
 import { ImportPreview } from './ImportPreview';
-import { ImportRowErrors } from './ImportRowErrors';
-import { ProgressCard } from './ProgressCard';
+import { ImportProgress } from './ImportProgress';
+import { ImportResult } from './ImportResult';
 
 interface ImportReviewProps {
   pond: Pond;
@@ -123,61 +120,5 @@ function ReviewContent({
         />
       )}
     </EmptyState>
-  );
-}
-
-function ImportProgress({
-  title,
-  progress,
-}: { title: string } & Pick<WaterTestImport, 'progress'>) {
-  const { t } = useTranslation('data');
-  const { formatNumber } = useFormatter();
-
-  function getDetail(): string {
-    if (!progress) return t('import.sending');
-    if (progress.done === progress.total) return t('import.finishing');
-    return t('import.rowProgress', {
-      done: formatNumber(progress.done),
-      total: formatNumber(progress.total),
-    });
-  }
-  return (
-    <ProgressCard title={title} detail={getDetail()} progress={progress} />
-  );
-}
-
-function ImportResult({
-  pond,
-  result,
-}: {
-  pond: Pond;
-  result: Schemas['ImportResponse'];
-}) {
-  const { t } = useTranslation('data');
-  const navigation = useNavigation();
-  const { formatNumber } = useFormatter();
-  return (
-    <>
-      <EmptyState
-        icon="check-circle"
-        hue="green"
-        title={t('import.done', {
-          count: result.newCount,
-          number: formatNumber(result.newCount),
-        })}
-        message={t('import.doneMessage', { pond: pond.name })}
-        action={{
-          label: t('import.showTests'),
-          onPress: () =>
-            navigation.dispatch(
-              StackActions.popTo('WaterTestHistory', { pondId: pond.id })
-            ),
-        }}
-      />
-      <ImportRowErrors errors={result.rowErrors} />
-      {result.rowErrors.length > 0 && (
-        <Notice message={t('import.fixAndRepeat')} />
-      )}
-    </>
   );
 }

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -9,15 +8,9 @@ interface ProgressCardProps {
   detail: string;
   /** Null while the amount of work is unknown. */
   progress: { done: number; total: number } | null;
-  children?: ReactNode;
 }
 
-export function ProgressCard({
-  title,
-  detail,
-  progress,
-  children,
-}: ProgressCardProps) {
+export function ProgressCard({ title, detail, progress }: ProgressCardProps) {
   const colors = useColors();
   const percentage = progress?.total
     ? Math.round((progress.done / progress.total) * 100)
@@ -47,7 +40,6 @@ export function ProgressCard({
           style={{ width: `${percentage}%` }}
         />
       </View>
-      {children}
     </Card>
   );
 }

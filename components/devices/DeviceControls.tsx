@@ -2,15 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Card, ListCard } from '@/components/ui/Card';
+import { Card } from '@/components/ui/Card';
 import { IconCircle } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
-import { useDeviceActions, useDeviceStatus } from '@/hooks/useDevice';
+import { useDeviceActions } from '@/hooks/useDeviceActions';
+import { useDeviceStatus } from '@/hooks/useDeviceStatus';
 import { useFormatter } from '@/hooks/useFormatter';
 import {
-  canFollowPrice,
   getTopupLock,
   isDosing,
   needsCalibration,
@@ -18,13 +17,9 @@ import {
 import { formatUpcomingTime } from '@/lib/devices/format';
 import { CHANNEL_STYLES } from '@/lib/devices/styles';
 import type { DeviceContext, DeviceMode } from '@/lib/devices/types';
-import { DEVICE_RANGES } from '@/lib/generated/deviceRanges';
 import { showErrorToast } from '@/lib/store/toast';
-import { RemoteSwitch, StepperRow } from './Controls';
 import { FeedNowButton } from './FeedNowButton';
 import { TopupLockNotice, TopupUsage } from './TopupCard';
-
-const TARGET_STEP_C = 0.5;
 
 /** The state of a device, its mode and its main action. */
 export function DeviceControls({ context }: { context: DeviceContext }) {
@@ -116,39 +111,5 @@ function MainAction({ context }: { context: DeviceContext }) {
         />
       )}
     </>
-  );
-}
-
-export function AutomationSettings({ context }: { context: DeviceContext }) {
-  const { t } = useTranslation('devices');
-  const formatter = useFormatter();
-  const { device } = context;
-  const { updateDevice } = useDeviceActions(context);
-  if (!canFollowPrice(device.channel)) return null;
-  return (
-    <ListCard>
-      {device.channel === 'heater' && (
-        <StepperRow
-          label={t('detail.target')}
-          value={device.targetTempC}
-          text={formatter.formatQuantity('temperature', device.targetTempC)}
-          step={TARGET_STEP_C}
-          range={DEVICE_RANGES.targetTempC}
-          onChange={(targetTempC) => updateDevice({ targetTempC })}
-        />
-      )}
-      <ListRow
-        icon="lightning-bolt"
-        hue="orange"
-        title={t('detail.followsPrice')}
-        trailing={
-          <RemoteSwitch
-            label={t('detail.followsPrice')}
-            isOn={device.followsPrice}
-            onChange={(followsPrice) => updateDevice({ followsPrice })}
-          />
-        }
-      />
-    </ListCard>
   );
 }

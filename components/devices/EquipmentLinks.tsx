@@ -4,9 +4,10 @@ import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useIsSocketConnected } from '@/hooks/useConnection';
-import { useDeviceNames } from '@/hooks/useDevice';
+import { useDeviceNames } from '@/hooks/useDeviceNames';
 import { useProfile } from '@/hooks/useSession';
 import type { Gateway, PondEquipment } from '@/lib/devices/types';
+import { joinParts } from '@/lib/format/text';
 
 /** The pond's other equipment screens, and its controllers and plugs. */
 export function EquipmentLinks({ equipment }: { equipment: PondEquipment }) {
@@ -61,8 +62,10 @@ export function EquipmentLinks({ equipment }: { equipment: PondEquipment }) {
               }
               hue="slate"
               title={getGatewayName(gateway, equipment)}
-              subtitle={gateway.kind === 'plug' ? t('plug.name') : undefined}
-              value={t(isConnected && gateway.isOnline ? 'online' : 'offline')}
+              subtitle={joinParts([
+                gateway.kind === 'plug' && t('plug.name'),
+                t(isConnected && gateway.isOnline ? 'online' : 'offline'),
+              ])}
               onPress={() => openGateway(gateway)}
             />
           ))}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ChecksStoppedNotice } from '@/components/alerts/AlertNotices';
 import { Notice } from '@/components/ui/Notice';
 import { useIsSocketConnected } from '@/hooks/useConnection';
-import { useDeviceNames } from '@/hooks/useDevice';
+import { useDeviceNames } from '@/hooks/useDeviceNames';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Gateway, PondEquipment } from '@/lib/devices/types';
 

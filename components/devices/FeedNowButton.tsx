@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { FormNumberField } from '@/components/ui/FormFields';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
-import { useDeviceActions } from '@/hooks/useDevice';
+import { useDeviceActions } from '@/hooks/useDeviceActions';
 import { useFormatter } from '@/hooks/useFormatter';
 import { createPortionSchema } from '@/lib/devices/forms';
 import type { DeviceContext } from '@/lib/devices/types';

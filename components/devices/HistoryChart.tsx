@@ -15,6 +15,7 @@ import { convertFromMetric, getUnit } from '@/lib/format/units';
 
 const CHART_HEIGHT = 160;
 const LABEL_COUNT = 4;
+const LABEL_INTERVAL_HOURS = 6;
 
 interface HistoryChartProps {
   history: ReadingHistory;
@@ -47,6 +48,16 @@ export function HistoryChart({ history, range, metric }: HistoryChartProps) {
           min: formatMetric(formatter, metric, Math.min(...values)),
           max: formatMetric(formatter, metric, Math.max(...values)),
         });
+
+  function formatTimeLabel(date: Date, index: number): string {
+    if (range === 'day') {
+      const isRound =
+        date.getMinutes() === 0 && date.getHours() % LABEL_INTERVAL_HOURS === 0;
+      return isRound ? formatter.formatDate(date, 'time') : '';
+    }
+    const isLabeled = index % labelStep === Math.floor(labelStep / 2);
+    return isLabeled ? formatter.formatDate(date, 'shortDay') : '';
+  }
 
   return (
     <Card className="gap-2 p-3">
@@ -81,12 +92,7 @@ export function HistoryChart({ history, range, metric }: HistoryChartProps) {
             )}
             labelStrategy="show"
             formatXLabel={(date, index) =>
-              index % labelStep === Math.floor(labelStep / 2)
-                ? formatter.formatDate(
-                    new Date(date),
-                    range === 'day' ? 'time' : 'shortDay'
-                  )
-                : ''
+              formatTimeLabel(new Date(date), index)
             }
             formatYLabel={(value) =>
               formatter.formatNumber(value, { maxDigits: 1 })

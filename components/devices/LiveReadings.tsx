@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useIsSocketConnected } from '@/hooks/useConnection';
 import { useLiveValues } from '@/hooks/useEquipment';
 import { useFormatter } from '@/hooks/useFormatter';
 import { splitMetric } from '@/lib/devices/format';
@@ -45,6 +47,9 @@ export function LiveReading({
       </Text>
       <View className="flex-row items-center gap-1.5">
         {parts && <View className="h-2 w-2 rounded-full bg-live" />}
+        {!parts && hasFault && (
+          <Icon name="alert" size={14} color="accentOnHeader" />
+        )}
         <Text variant="small" color="overline" className="shrink">
           {parts ? t(LIVE_LABEL_KEYS[metric]) : idleLabel}
         </Text>
@@ -55,9 +60,13 @@ export function LiveReading({
 
 export function LiveReadings({ equipment }: { equipment: PondEquipment }) {
   const values = useLiveValues(equipment.pondId);
+  const isConnected = useIsSocketConnected();
+  const gateways = equipment.gateways.filter(
+    ({ isOnline }) => isConnected && isOnline
+  );
   const faults = {
-    tempC: equipment.gateways.some(({ reading }) => reading.hasTempFault),
-    levelPct: equipment.gateways.some(({ reading }) => reading.hasLevelFault),
+    tempC: gateways.some(({ reading }) => reading.hasTempFault),
+    levelPct: gateways.some(({ reading }) => reading.hasLevelFault),
     powerW: false,
   };
   return (

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { useDeviceNames } from '@/hooks/useDevice';
+import { useDeviceNames } from '@/hooks/useDeviceNames';
 import { useRecords } from '@/hooks/useRecords';
 import { selectDeviceContexts } from '@/lib/devices/equipment';
 import { CHANNEL_STYLES } from '@/lib/devices/styles';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { NumberedStep } from '@/components/ui/NumberedStep';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
 import { useEquipment } from '@/hooks/useEquipment';
@@ -38,14 +39,9 @@ export function PlugGuide({ address }: { address: PlugAddress }) {
       </View>
       <Card className="gap-3 p-3">
         {STEPS.map((step, index) => (
-          <View key={step} className="flex-row gap-3">
-            <View className="h-7 w-7 items-center justify-center rounded-full bg-primaryTint">
-              <Text variant="label" color="primary" maxFontSizeMultiplier={1.3}>
-                {index + 1}
-              </Text>
-            </View>
-            <Text className="flex-1 pt-0.5">{t(`plug.steps.${step}`)}</Text>
-          </View>
+          <NumberedStep key={step} stepNumber={index + 1}>
+            <Text>{t(`plug.steps.${step}`)}</Text>
+          </NumberedStep>
         ))}
         <View className="gap-1 rounded-control bg-surfaceMuted p-3">
           <Text selectable variant="strong">

@@ -6,12 +6,13 @@ import { Card } from '@/components/ui/Card';
 import { Icon, IconCircle } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useDeviceActions, useDeviceStatus } from '@/hooks/useDevice';
+import { useDeviceActions } from '@/hooks/useDeviceActions';
+import { useDeviceStatus } from '@/hooks/useDeviceStatus';
 import { useFormatter } from '@/hooks/useFormatter';
 import { getTopupLock, needsCalibration } from '@/lib/devices/equipment';
 import { CHANNEL_STYLES } from '@/lib/devices/styles';
 import type { DeviceContext, PondEquipment } from '@/lib/devices/types';
-import { RemoteSwitch } from './Controls';
+import { RemoteSwitch } from './RemoteSwitch';
 
 export function TopupCard({ context }: { context: DeviceContext }) {
   const { t } = useTranslation('devices');
@@ -39,7 +40,11 @@ export function TopupCard({ context }: { context: DeviceContext }) {
           </View>
           {needsCalibration(device) && <Icon name="chevron-right" size={22} />}
         </Pressable>
-        {!needsCalibration(device) && <TopupSwitch context={context} />}
+        {!needsCalibration(device) && (
+          <View className={isOnline ? 'opacity-100' : 'opacity-40'}>
+            <TopupSwitch context={context} />
+          </View>
+        )}
       </View>
       {!needsCalibration(device) && (
         <TopupUsage equipment={context.equipment} />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Chip } from '@/components/ui/Chip';
+import { Pressable, View } from 'react-native';
 import { Field } from '@/components/ui/Field';
+import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { formatWeekday, ISO_WEEKDAYS } from '@/lib/devices/format';
 
@@ -20,9 +20,10 @@ export function WeekdayField({ value, error, onChange }: WeekdayFieldProps) {
     );
   return (
     <Field label={t('schedules.days')} error={error}>
-      <View className="flex-row flex-wrap gap-2">
+      {/* The negative margin fits seven 44-point targets on a 320-point screen. */}
+      <View className="-mx-3 flex-row">
         {ISO_WEEKDAYS.map((day) => (
-          <Chip
+          <DayToggle
             key={day}
             label={formatWeekday(day, language)}
             isSelected={value.includes(day)}
@@ -31,5 +32,35 @@ export function WeekdayField({ value, error, onChange }: WeekdayFieldProps) {
         ))}
       </View>
     </Field>
+  );
+}
+
+interface DayToggleProps {
+  label: string;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+function DayToggle({ label, isSelected, onPress }: DayToggleProps) {
+  return (
+    <Pressable
+      role="checkbox"
+      aria-checked={isSelected}
+      aria-label={label}
+      onPress={onPress}
+      className="h-11 flex-1 items-center justify-center active:opacity-70"
+    >
+      <View
+        className={`h-10 w-10 items-center justify-center rounded-full border ${isSelected ? 'border-primary bg-primary' : 'border-inputBorder bg-surface'}`}
+      >
+        <Text
+          variant="captionStrong"
+          color={isSelected ? 'onPrimary' : 'text'}
+          maxFontSizeMultiplier={1.2}
+        >
+          {label}
+        </Text>
+      </View>
+    </Pressable>
   );
 }

@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useColors } from '@/hooks/useColors';
 import { useFormatter } from '@/hooks/useFormatter';
+import { getPriceTicks } from '@/lib/devices/priceAxis';
 import type { Energy } from '@/lib/devices/types';
 import type { ColorToken } from '@/lib/theme/tokens';
 
@@ -34,7 +35,12 @@ export function PriceChart(props: PriceChartProps) {
           </ChartFrame>
           <View className="flex-row flex-wrap justify-center gap-x-4">
             <LegendItem color="link" label={t('energy.mayRun')} />
-            <LegendItem color="greyBorder" label={t('energy.aboveLimit')} />
+            <LegendItem
+              color="inputBorder"
+              label={t('energy.aboveLimit', {
+                price: props.formatPrice(props.limit),
+              })}
+            />
           </View>
         </>
       ) : (
@@ -68,8 +74,9 @@ function PriceBars({
   const colors = useColors();
   const formatter = useFormatter();
   const prices = slots.flatMap(({ pricePerKwh }) => pricePerKwh ?? []);
-  const min = Math.min(0, limit, ...prices);
-  const max = Math.max(min + 0.01, 0, limit, ...prices);
+  const ticks = getPriceTicks([limit, ...prices]);
+  const min = Math.min(...ticks);
+  const max = Math.max(...ticks);
   const slotWidth = (width - PLOT.left) / slots.length;
   const getX = (index: number) => PLOT.left + index * slotWidth;
   const getY = (price: number) =>
@@ -99,7 +106,7 @@ function PriceBars({
     index: number
   ) {
     const color =
-      price !== null && price > limit ? colors.greyBorder : colors.link;
+      price !== null && price > limit ? colors.inputBorder : colors.link;
     return (
       <G key={startsAt}>
         {price !== null && (
@@ -130,7 +137,7 @@ function PriceBars({
         .join(', ')}
     >
       <Svg width={width} height={HEIGHT}>
-        {[min, (min + max) / 2, max].map((price) => (
+        {ticks.map((price) => (
           <SvgText key={price} {...axisText} x={0} y={getY(price) + 4}>
             {formatter.formatNumber(price, { minDigits: digits })}
           </SvgText>
@@ -144,15 +151,7 @@ function PriceBars({
           stroke={colors.text}
           strokeDasharray="4 3"
         />
-        <SvgText
-          {...axisText}
-          fill={colors.text}
-          fontWeight="500"
-          x={PLOT.left}
-          y={getY(limit) - 5}
-        >
-          {limitText}
-        </SvgText>
+
         {currentPrice !== null && (
           <>
             <Line

@@ -1,7 +1,7 @@
 import { Controller, useFieldArray, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ClockTimeField } from '@/components/devices/Controls';
+import { ClockTimeField } from '@/components/devices/ClockTimeField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FormNumberField } from '@/components/ui/FormFields';
@@ -10,7 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { SelectField } from '@/components/ui/PickerSheet';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
-import type { TariffValues } from '@/lib/devices/forms';
+import type { TariffValues } from '@/lib/devices/tariffForm';
 import type { Energy, EnergySettings } from '@/lib/devices/types';
 
 const DAY_TYPES = ['all', 'weekdays', 'weekend'] as const;

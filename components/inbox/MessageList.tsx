@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { PagedList } from '@/components/market/PagedList';
 import { Notice } from '@/components/ui/Notice';
+import { PagedList } from '@/components/ui/PagedList';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScreenScroll } from '@/components/ui/Screen';
+import { SkeletonChat } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useMessages } from '@/hooks/useInbox';
@@ -24,7 +25,9 @@ export function MessageList({
   if (!query.data?.length) {
     return (
       <ScreenScroll>
-        <QueryContent query={query}>{() => advice}</QueryContent>
+        <QueryContent query={query} skeleton={<SkeletonChat />}>
+          {() => advice}
+        </QueryContent>
       </ScreenScroll>
     );
   }

@@ -9,6 +9,7 @@ import { useKoi } from '@/hooks/useKoi';
 import { useMarketText } from '@/hooks/useMarketText';
 import { useTransfers } from '@/hooks/useTransfers';
 import type { Schemas } from '@/lib/api/types';
+import { joinParts } from '@/lib/format/text';
 
 interface ThreadProps {
   thread: Schemas['InboxThreadResponse'];
@@ -69,7 +70,11 @@ function TransferButton({ thread }: ThreadProps) {
       <Button
         {...button}
         variant={needsAnswer ? 'primary' : 'tinted'}
-        label={t(needsAnswer ? 'review' : `status.${transfer.status}`)}
+        label={
+          needsAnswer
+            ? t('review')
+            : joinParts([t('detailTitle'), t(`status.${transfer.status}`)])
+        }
         onPress={() =>
           navigation.navigate('Transfer', { transferId: transfer.id })
         }

@@ -37,7 +37,8 @@ export function ListingGallery({
     );
   }
   return (
-    <Bowl gradient="deepWater">
+    // The padding keeps the summary card, which overlaps the gallery, off the photo.
+    <Bowl gradient="deepWater" className="pb-6">
       <ScrollView
         horizontal
         pagingEnabled

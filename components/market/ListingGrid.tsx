@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { PagedList } from '@/components/ui/PagedList';
+import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useListingSearch } from '@/hooks/useListings';
 import { useMarketText } from '@/hooks/useMarketText';
@@ -12,7 +12,6 @@ import { useVarietyName } from '@/hooks/useVarietyName';
 import type { ListingQuery } from '@/lib/api/services/listings';
 import type { Schemas } from '@/lib/api/types';
 import { ListingPortrait } from './ListingPortrait';
-import { PagedList } from './PagedList';
 
 const SKELETON_CARD_COUNT = 6;
 /** Half of the row and no more, so that a last card on its own keeps its width. */
@@ -35,7 +34,7 @@ export function ListingGrid({ query, header, emptyState }: ListingGridProps) {
       renderItem={({ item, index }) => (
         <ListingCard listing={item} isRight={index % 2 === 1} />
       )}
-      skeleton={<GridSkeleton />}
+      skeleton={<ListingGridSkeleton />}
       emptyState={emptyState}
     />
   );
@@ -94,15 +93,9 @@ const ListingCard = memo(function ListingCard({
   );
 });
 
-function GridSkeleton() {
-  const { t } = useTranslation();
+export function ListingGridSkeleton() {
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('states.loading')}
-      className="flex-row flex-wrap gap-y-3"
-    >
+    <SkeletonGroup className="flex-row flex-wrap gap-y-3">
       {Array.from({ length: SKELETON_CARD_COUNT }, (_item, index) => (
         <View
           key={index}
@@ -118,6 +111,6 @@ function GridSkeleton() {
           </Card>
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }

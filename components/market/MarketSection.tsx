@@ -18,7 +18,7 @@ export function MarketSection() {
         <ListRow
           icon="email-outline"
           title={t('inbox:title')}
-          value={
+          subtitle={
             unreadCount > 0
               ? t('inbox:unread', { count: unreadCount })
               : undefined
@@ -35,7 +35,7 @@ export function MarketSection() {
           icon="swap-horizontal"
           hue="indigo"
           title={t('transfers:title')}
-          value={hasIncomingTransfers ? t('transfers:waiting') : undefined}
+          subtitle={hasIncomingTransfers ? t('transfers:waiting') : undefined}
           onPress={() => navigation.navigate('Transfers')}
         />
       </ListCard>

@@ -4,9 +4,9 @@ import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 
-/** The rows of More that lead to pairings, cards and the plan that pays for their images. */
+/** The rows of More that lead to pairings and studio cards. */
 export function StudioSection() {
-  const { t } = useTranslation(['studio', 'breeding', 'subscription']);
+  const { t } = useTranslation(['studio', 'breeding']);
   const navigation = useNavigation();
   return (
     <Section title={t('section')}>
@@ -24,13 +24,6 @@ export function StudioSection() {
           title={t('list.title')}
           subtitle={t('list.subtitle')}
           onPress={() => navigation.navigate('StudioCards')}
-        />
-        <ListRow
-          icon="star-four-points"
-          hue="orange"
-          title={t('subscription:title')}
-          subtitle={t('subscription:subtitle')}
-          onPress={() => navigation.navigate('Subscription')}
         />
       </ListCard>
     </Section>

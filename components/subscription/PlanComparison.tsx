@@ -45,7 +45,7 @@ export function PlanComparison() {
         <Text
           variant="label"
           color="textSecondary"
-          className="w-[22%] text-center"
+          className="w-[17%] text-center"
         >
           {t('plans.free')}
         </Text>
@@ -65,7 +65,7 @@ export function PlanComparison() {
             <IconCircle name={row.icon} hue={row.hue} size={32} />
             <Text className="shrink">{t(`features.${row.key}`)}</Text>
           </View>
-          <Text color="textSecondary" className="w-[22%] text-center">
+          <Text color="textSecondary" className="w-[17%] text-center">
             {row.free}
           </Text>
           <View className="w-[32%] justify-center self-stretch bg-primaryTint px-1">

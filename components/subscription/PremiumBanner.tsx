@@ -1,12 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Bowl, Ripples } from '@/components/ui/Bowl';
 import { Icon } from '@/components/ui/Icon';
 import { SwimmingKoi } from '@/components/ui/SwimmingKoi';
 import { Text } from '@/components/ui/Text';
 
+/** Below this window width, a long word in the display size would break beside the koi. */
+const MIN_DISPLAY_WIDTH = 360;
+
 export function PremiumBanner({ title }: { title: string }) {
   const { t } = useTranslation('upgrade');
+  const isNarrow = useWindowDimensions().width < MIN_DISPLAY_WIDTH;
   return (
     <Bowl gradient="deepWater" className="min-h-[156px] justify-end p-5">
       <Ripples left="88%" top="20%" />
@@ -30,7 +34,7 @@ export function PremiumBanner({ title }: { title: string }) {
         </View>
         <Text
           role="heading"
-          variant="display"
+          variant={isNarrow ? 'title' : 'display'}
           color="onHeader"
           maxFontSizeMultiplier={1.2}
         >

@@ -81,7 +81,7 @@ export function PurchaseActions({
           isBusy={claim.isPending && action === 'restore'}
           isDisabled={claim.isPending && action === 'purchase'}
           onPress={() => runAction('restore')}
-          className="flex-1"
+          className="flex-auto"
         />
       </View>
     </View>

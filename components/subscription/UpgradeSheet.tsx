@@ -22,7 +22,7 @@ export function UpgradeSheet() {
     onClose: closeUpgradeSheet,
     header: <PremiumBanner title={t(`reasons.${reason}.title`)} />,
   };
-  const closeButton = { onPress: closeUpgradeSheet, className: 'flex-1' };
+  const closeButton = { onPress: closeUpgradeSheet, className: 'flex-auto' };
 
   // A keeper who already has Premium has nothing to buy.
   if (profile?.plan === 'premium' && profile.studioCredits === 0) {

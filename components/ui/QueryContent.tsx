@@ -4,13 +4,15 @@ import { ErrorState } from './ErrorState';
 import { SignedOutState } from './SignedOutState';
 import { SkeletonList } from './Skeleton';
 
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: unknown;
+  isEnabled: boolean;
+  refetch(): Promise<unknown>;
+}
+
 interface QueryContentProps<Data> {
-  query: {
-    data: Data | undefined;
-    error: unknown;
-    isEnabled: boolean;
-    refetch(): Promise<unknown>;
-  };
+  query: QueryState<Data>;
   skeleton?: ReactNode;
   children(data: Data): ReactNode;
 }

@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconCircle } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { Skeleton, SkeletonCards, SkeletonRow } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Vet } from '@/lib/api/services/vets';
@@ -20,7 +21,14 @@ export function VetCard({ vet }: { vet: Vet }) {
       <View className="flex-row items-start gap-3">
         <IconCircle name="stethoscope" hue="teal" />
         <View className="flex-1">
-          <Text variant="bold">{name}</Text>
+          <View className="flex-row gap-2">
+            <Text variant="bold" className="flex-1">
+              {name}
+            </Text>
+            <Text variant="strong" color="primary">
+              {t('card.distance', { km })}
+            </Text>
+          </View>
           {address && (
             <Text variant="small" color="textSecondary">
               {address}
@@ -30,9 +38,6 @@ export function VetCard({ vet }: { vet: Vet }) {
             {phone ?? t('card.noPhone')}
           </Text>
         </View>
-        <Text variant="strong" color="primary">
-          {t('card.distance', { km })}
-        </Text>
       </View>
       <View className="flex-row flex-wrap gap-2">
         {phone && (
@@ -64,5 +69,17 @@ export function VetCard({ vet }: { vet: Vet }) {
         )}
       </View>
     </Card>
+  );
+}
+
+export function VetListSkeleton() {
+  return (
+    <SkeletonCards>
+      <SkeletonRow />
+      <View className="flex-row gap-2 px-3 pb-3">
+        <Skeleton className="h-11 flex-1" />
+        <Skeleton className="h-11 flex-1" />
+      </View>
+    </SkeletonCards>
   );
 }

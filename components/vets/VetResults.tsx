@@ -12,7 +12,7 @@ import { useVetSearch } from '@/hooks/useVets';
 import type { VetSearchResult } from '@/lib/api/services/vets';
 import { getServices } from '@/lib/services/registry';
 import type { Coordinates } from '@/lib/services/types';
-import { VetCard } from './VetCard';
+import { VetCard, VetListSkeleton } from './VetCard';
 import { VetMap } from './VetMap';
 
 interface ResultProps {
@@ -41,7 +41,7 @@ export function VetResults({
   if (!query.data?.vets.length) {
     return (
       <ScreenScroll>
-        <QueryContent query={query}>
+        <QueryContent query={query} skeleton={<VetListSkeleton />}>
           {(result) => (
             <NoVets
               result={result}

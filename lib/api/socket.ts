@@ -8,6 +8,7 @@ export type SocketEvents = Schemas['SocketEvents'];
 type Listener = (eventName: string, payload: unknown) => void;
 
 const MAX_RECONNECT_DELAY_MS = 15_000;
+const HANDSHAKE_RETRY_INTERVAL_MS = 30_000;
 const listeners = new Set<Listener>();
 
 /** Calls `handler` for each `eventName`, across reconnections. Returns the unsubscriber. */
@@ -47,9 +48,19 @@ export function openSocket(token: string, onConnect: () => void) {
       refuseToken(token, message);
   });
 
-  return {
-    close: () => void socket.disconnect(),
-    /** Skips the rest of the reconnection delay. */
-    connectNow: () => void (socket.connected || socket.disconnect().connect()),
-  };
+  /** Skips the rest of the reconnection delay. */
+  function connectNow(): void {
+    if (!socket.connected) socket.disconnect().connect();
+  }
+
+  // Socket.IO retries a lost transport, but not a handshake that the server refuses or never
+  // answers, as it does while its database is down.
+  const retryTimer = setInterval(connectNow, HANDSHAKE_RETRY_INTERVAL_MS);
+
+  function close(): void {
+    clearInterval(retryTimer);
+    socket.disconnect();
+  }
+
+  return { connectNow, close };
 }

@@ -9,11 +9,11 @@ export type AdvisorConversation = Schemas['AdvisorConversation'];
 export type AdvisorExchange = Schemas['AdvisorExchange'];
 export type ScannedFish = Schemas['ScannedFish'];
 
-export function listAdvisorThreads() {
+export function fetchAdvisorThreads() {
   return sendRequest((api) => api.GET('/advisor/threads'));
 }
 
-export function getAdvisorConversation(id: string) {
+export function fetchAdvisorConversation(id: string) {
   return sendRequest((api) =>
     api.GET('/advisor/threads/{id}', { params: { path: { id } } })
   );
@@ -25,7 +25,7 @@ export function deleteAdvisorThread(id: string) {
   );
 }
 
-export function getAdvisorExchange(id: string) {
+export function fetchAdvisorExchange(id: string) {
   return sendRequest((api) =>
     api.GET('/advisor/messages/{id}', { params: { path: { id } } })
   );

@@ -1,6 +1,8 @@
 import { LONG_TIMEOUT_MS, sendRequest } from '@/lib/api/client';
 import type { Schemas } from '@/lib/api/types';
 
+export type Transfer = Schemas['TransferResponse'];
+
 export function fetchTransfers() {
   return sendRequest((api) => api.GET('/transfers'));
 }

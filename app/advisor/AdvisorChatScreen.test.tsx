@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   buildExchange,
@@ -6,105 +5,23 @@ import {
   listSentQuestions,
   THREAD_ID,
 } from '@/testing/advisor';
+import {
+  ASK_ROUTE,
+  THREAD_ROUTE,
+  renderChat,
+  sendQuestion,
+  buildConversation,
+} from '@/testing/advisorChat';
 import { respondWithError } from '@/testing/fakeApi';
 import { buildKoi, buildPond, buildWaterTest } from '@/testing/records';
 import {
   getCurrentRoute,
   listRecords,
   pressButton,
-  renderApp,
   typeInto,
 } from '@/testing/renderApp';
 
-const ASK_ROUTE = 'POST /advisor/messages';
-const THREAD_ROUTE = `GET /advisor/threads/${THREAD_ID}`;
 const EMERGENCY = 'fish gasping, lying on bottom';
-const answerQuestion = ({ body }) => buildExchange(body);
-
-function renderChat({ api = {}, ...options } = {}) {
-  const threadHandler = jest
-    .fn()
-    .mockReturnValueOnce(respondWithError(404, 'notFound'));
-  return renderApp({
-    route: 'AdvisorChat',
-    params: { threadId: THREAD_ID },
-    api: {
-      // Later loads fail, so that a test sees what the response to the question put on the screen.
-      [THREAD_ROUTE]: threadHandler.mockReturnValue(
-        respondWithError(503, 'serviceUnavailable')
-      ),
-      [ASK_ROUTE]: answerQuestion,
-      ...api,
-    },
-    ...options,
-  });
-}
-
-async function sendQuestion(text) {
-  await typeInto('Ask a question', text);
-  await pressButton('Send');
-}
-
-function buildConversation({ thread, question, answer }) {
-  return { thread, messages: [question, answer] };
-}
-
-describe('Advisor tab', () => {
-  test('lets a guest find a vet', async () => {
-    await renderApp({ route: 'Advisor', profile: null });
-
-    await pressButton(/Find a fish vet nearby/);
-
-    expect(getCurrentRoute().name).toBe('VetFinder');
-  });
-
-  test('says "Needs connection" when offline', async () => {
-    await renderApp({ route: 'Advisor', isOffline: true });
-
-    expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
-  });
-
-  test('opens a listed conversation', async () => {
-    const exchange = buildExchange();
-    const api = {
-      'GET /advisor/threads': { threads: [exchange.thread] },
-      [THREAD_ROUTE]: buildConversation(exchange),
-    };
-    await renderApp({ route: 'Advisor', api });
-
-    await pressButton(/Low KH/);
-
-    expect(
-      await screen.findByText('KH is too low to hold it.')
-    ).toBeOnTheScreen();
-  });
-
-  test('answers a suggested question in a new conversation', async () => {
-    const api = {
-      'GET /advisor/threads': { threads: [] },
-      [ASK_ROUTE]: answerQuestion,
-    };
-    await renderApp({ route: 'Advisor', api });
-
-    await pressButton(/How much should I feed/);
-
-    expect(
-      await screen.findByRole('heading', { name: HEADLINE })
-    ).toBeOnTheScreen();
-  });
-
-  test('lists a question that got no answer', async () => {
-    await renderApp({ route: 'Advisor', isOffline: true });
-    await pressButton('Ask a question');
-    await sendQuestion('Why is the water green?');
-
-    await pressButton('Back');
-
-    expect(
-      await screen.findByRole('button', { name: /water green/ })
-    ).toHaveTextContent(/Not answered yet/);
-  });
-});
 
 describe('conversation', () => {
   test('shows the answer to a routine question without the vet card', async () => {
@@ -212,86 +129,6 @@ describe('"Call a vet" card', () => {
     expect(
       await screen.findByText(/Do not move or sell any fish/)
     ).toBeOnTheScreen();
-  });
-});
-
-describe('a question without an answer', () => {
-  test('is sent again under the same id', async () => {
-    const handler = jest
-      .fn(answerQuestion)
-      .mockReturnValueOnce(respondWithError(504, 'modelTimeout'));
-    const { requests } = await renderChat({ api: { [ASK_ROUTE]: handler } });
-    await sendQuestion('Is my water fine?');
-    await screen.findByText('That took too long');
-
-    await pressButton('Retry');
-
-    await screen.findByText(HEADLINE);
-    const [firstRequest, secondRequest] = listSentQuestions(requests);
-    expect(secondRequest).toEqual(firstRequest);
-  });
-
-  test('survives a restart', async () => {
-    const { restartApp } = await renderChat({ isOffline: true });
-    await sendQuestion('Is my water fine?');
-
-    await restartApp();
-
-    expect(await screen.findByText('Is my water fine?')).toBeOnTheScreen();
-  });
-
-  test('stays on the screen when the phone cannot store it', async () => {
-    await renderChat();
-    jest
-      .mocked(AsyncStorage.setItem)
-      .mockRejectedValueOnce(new Error('Disk full'));
-
-    await sendQuestion('Is my water fine?');
-
-    await screen.findByText('No answer came');
-    expect(screen.getByText('Is my water fine?')).toBeOnTheScreen();
-  });
-
-  test('can be edited', async () => {
-    await renderChat({ isOffline: true });
-    await sendQuestion('Is my water fine?');
-
-    await pressButton('Edit');
-
-    expect(screen.getByLabelText('Ask a question')).toHaveDisplayValue(
-      'Is my water fine?'
-    );
-  });
-
-  test('shows once when the server had answered it after all', async () => {
-    let conversation = respondWithError(404, 'notFound');
-    function loseResponse({ body }) {
-      conversation = buildConversation(buildExchange(body));
-      throw new TypeError('Network request failed');
-    }
-    const { restartApp } = await renderChat({
-      api: { [THREAD_ROUTE]: () => conversation, [ASK_ROUTE]: loseResponse },
-    });
-    await sendQuestion('Is my water fine?');
-    await screen.findByText('Needs connection');
-
-    await restartApp();
-
-    await screen.findByText(HEADLINE);
-    expect(screen.getAllByText('Is my water fine?')).toHaveLength(1);
-  });
-
-  test('has no Retry when no model is configured', async () => {
-    await renderChat({
-      api: { [ASK_ROUTE]: respondWithError(503, 'modelUnavailable') },
-    });
-
-    await sendQuestion('Is my water fine?');
-
-    expect(
-      await screen.findByText('The advisor is not available')
-    ).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
   });
 });
 

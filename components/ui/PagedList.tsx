@@ -2,9 +2,9 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, type FlatListProps } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { QueryContent } from '@/components/ui/QueryContent';
-import { ScreenList } from '@/components/ui/Screen';
+import { Button } from './Button';
+import { QueryContent } from './QueryContent';
+import { ScreenList } from './Screen';
 import { useColors } from '@/hooks/useColors';
 import { usePressHandler } from '@/hooks/usePressHandler';
 

@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Icon, IconCircle } from '@/components/ui/Icon';
+import { IconCircle } from '@/components/ui/Icon';
+import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { useDeviceActions, useDeviceStatus } from '@/hooks/useDevice';
+import { useDeviceStatus } from '@/hooks/useDeviceStatus';
 import { useRecord } from '@/hooks/useRecords';
-import { needsCalibration } from '@/lib/devices/equipment';
 import { CHANNEL_STYLES } from '@/lib/devices/styles';
-import type { Device, DeviceContext } from '@/lib/devices/types';
-import { RemoteSwitch } from './Controls';
-import { FeedNowButton } from './FeedNowButton';
-import { TopupSwitch } from './TopupCard';
+import type { DeviceContext } from '@/lib/devices/types';
+import { TileControl } from './TileControl';
 
-/** With any other reason a rule holds the output, and a switch would misstate the mode. */
-const SWITCHABLE_REASONS: Device['reason'][] = ['manual', 'paused', 'notReady'];
+const GRID_CLASSES = 'flex-row flex-wrap gap-3';
+
+const TILE_CLASSES = 'grow basis-2/5';
+
+const SKELETON_TILE_COUNT = 6;
 
 interface DeviceGridProps {
   contexts: readonly DeviceContext[];
@@ -23,7 +23,7 @@ interface DeviceGridProps {
 
 export function DeviceGrid({ contexts, showsPond }: DeviceGridProps) {
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <View className={GRID_CLASSES}>
       {contexts.map((context) => (
         <DeviceTile
           key={context.device.id}
@@ -31,7 +31,24 @@ export function DeviceGrid({ contexts, showsPond }: DeviceGridProps) {
           showsPond={showsPond}
         />
       ))}
+      {contexts.length % 2 === 1 && <View className={TILE_CLASSES} />}
     </View>
+  );
+}
+
+export function DeviceGridSkeleton() {
+  return (
+    <SkeletonGroup className={GRID_CLASSES}>
+      {Array.from({ length: SKELETON_TILE_COUNT }, (_item, index) => (
+        <Card key={index} className={TILE_CLASSES}>
+          <View className="gap-2.5 p-3">
+            <View className="h-9 w-9 rounded-full bg-surfaceMuted" />
+            <Skeleton className="h-3.5 w-1/2" />
+            <Skeleton className="h-3 w-3/4" />
+          </View>
+        </Card>
+      ))}
+    </SkeletonGroup>
   );
 }
 
@@ -49,7 +66,7 @@ function DeviceTile({
   const { icon, hue } = CHANNEL_STYLES[device.channel];
   return (
     <Card
-      className="grow basis-2/5"
+      className={TILE_CLASSES}
       borderColor={color === 'red' ? 'redBorder' : 'border'}
     >
       <Pressable
@@ -76,43 +93,13 @@ function DeviceTile({
           </Text>
         )}
       </Pressable>
+      {/* Offline, the control shows the last confirmed state, dimmed, and refuses a press. */}
       <View
         pointerEvents="box-none"
-        className="absolute right-3 top-2 h-11 justify-center"
+        className={`absolute right-3 top-2 h-11 justify-center ${isOnline ? 'opacity-100' : 'opacity-40'}`}
       >
         <TileControl context={context} />
       </View>
     </Card>
-  );
-}
-
-function TileControl({ context }: { context: DeviceContext }) {
-  const { t } = useTranslation('devices');
-  const { device } = context;
-  const { name, isOnline } = useDeviceStatus(context);
-  const { setMode } = useDeviceActions(context);
-  if (needsCalibration(device)) return null;
-  if (device.channel === 'feeder')
-    return <FeedNowButton context={context} isCompact />;
-  if (device.channel === 'topup') return <TopupSwitch context={context} />;
-  if (device.mode !== 'auto' && SWITCHABLE_REASONS.includes(device.reason))
-    return (
-      <RemoteSwitch
-        label={name}
-        isOn={isOnline && device.isOn === true}
-        onChange={(isOn) => setMode(isOn ? 'on' : 'off')}
-      />
-    );
-  return (
-    <View className="pointer-events-none min-h-7 flex-row items-center gap-1 rounded-full bg-primaryTint px-2.5">
-      <Icon
-        name={device.mode === 'auto' ? 'autorenew' : 'shield-check-outline'}
-        size={16}
-        color="primary"
-      />
-      <Text variant="label" color="primary" maxFontSizeMultiplier={1.3}>
-        {t(`modes.${device.mode}`)}
-      </Text>
-    </View>
   );
 }

@@ -1,66 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { VarietyPortrait } from '@/components/koi/VarietyPortrait';
 import { Card } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
-import { StatusPill } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useMarketText } from '@/hooks/useMarketText';
+import { useOtherParty } from '@/hooks/useOtherParty';
 import { useVarietyName } from '@/hooks/useVarietyName';
 import { getPrivateImageSource } from '@/lib/api/images';
 import type { Schemas } from '@/lib/api/types';
-
-type Transfer = Schemas['TransferResponse'];
-
-const STATUS_STYLES = {
-  pending: { status: 'amber', icon: 'clock-outline' },
-  accepted: { status: 'green', icon: 'check-circle' },
-  declined: { status: 'grey', icon: 'close-circle-outline' },
-  cancelled: { status: 'grey', icon: 'cancel' },
-  expired: { status: 'grey', icon: 'timer-sand-complete' },
-} as const;
-
-function TransferStatusPill({ status }: Pick<Transfer, 'status'>) {
-  const { t } = useTranslation('transfers');
-  return (
-    <StatusPill {...STATUS_STYLES[status]} label={t(`status.${status}`)} />
-  );
-}
-
-/** Returns "From …" or "To …". */
-function useOtherParty({ isIncoming, toEmail, otherName }: Transfer): string {
-  const { t } = useTranslation('transfers');
-  const { getKeeperName } = useMarketText();
-  return t(isIncoming ? 'from' : 'to', {
-    name: toEmail ?? getKeeperName(otherName),
-  });
-}
-
-export function TransferCard({ transfer }: { transfer: Transfer }) {
-  const navigation = useNavigation();
-  const { formatDay } = useFormatter();
-  return (
-    <Card>
-      <ListRow
-        leading={
-          <VarietyPortrait
-            variety={transfer.variety}
-            className="h-11 w-11 rounded-field"
-          />
-        }
-        title={transfer.koiName}
-        subtitle={`${useOtherParty(transfer)} · ${formatDay(transfer.createdAt)}`}
-        trailing={<TransferStatusPill status={transfer.status} />}
-        onPress={() =>
-          navigation.navigate('Transfer', { transferId: transfer.id })
-        }
-      />
-    </Card>
-  );
-}
+import { TransferStatusPill } from './TransferStatusPill';
 
 export function TransferHero({
   transfer,

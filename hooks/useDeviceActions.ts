@@ -2,53 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { ApiError } from '@/lib/api/errors';
 import * as api from '@/lib/api/services/devices';
 import type { Schemas } from '@/lib/api/types';
-import { getTopupLock, isLifeSupport } from '@/lib/devices/equipment';
-import { describeDeviceStatus } from '@/lib/devices/statusText';
-import type {
-  Device,
-  DeviceContext,
-  DeviceMode,
-  Gateway,
-  PondEquipment,
-} from '@/lib/devices/types';
+import { isLifeSupport } from '@/lib/devices/equipment';
+import type { DeviceContext, DeviceMode } from '@/lib/devices/types';
 import { askConfirmation } from '@/lib/store/dialog';
 import { syncNow } from '@/lib/sync/accountSync';
 import { useIsSocketConnected } from './useConnection';
+import { useDeviceNames } from './useDeviceNames';
 import { storeEquipment } from './useEquipment';
-import { useFormatter } from './useFormatter';
 
 const PAUSE_MINUTES = 30;
-
-export function useDeviceNames() {
-  const { t } = useTranslation('devices');
-  const getDeviceName = (device: Device) =>
-    device.name ?? t(`channels.${device.channel}`);
-
-  function getGatewayName(gateway: Gateway, equipment: PondEquipment): string {
-    const device = equipment.devices.find(
-      ({ gatewayId }) => gatewayId === gateway.id
-    );
-    if (gateway.kind === 'plug' && device) return getDeviceName(device);
-    return gateway.name ?? t('controller.name');
-  }
-
-  return { getDeviceName, getGatewayName };
-}
-
-export function useDeviceStatus(context: DeviceContext) {
-  const { t } = useTranslation('devices');
-  const formatter = useFormatter();
-  const { device, gateway } = context;
-  const isOnline = useIsSocketConnected() && gateway.isOnline;
-  const hasFault =
-    isOnline && (device.hasPowerFault || getTopupLock(device) !== undefined);
-  return {
-    name: useDeviceNames().getDeviceName(device),
-    isOnline,
-    text: isOnline ? describeDeviceStatus(context, t, formatter) : t('offline'),
-    color: hasFault ? ('red' as const) : ('textSecondary' as const),
-  };
-}
 
 /** Each action rejects with an `ApiError`. */
 export function useDeviceActions({ device, gateway }: DeviceContext) {
