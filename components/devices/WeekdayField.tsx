@@ -21,7 +21,7 @@ export function WeekdayField({ value, error, onChange }: WeekdayFieldProps) {
   return (
     <Field label={t('schedules.days')} error={error}>
       {/* The negative margin fits seven 44-point targets on a 320-point screen. */}
-      <View className="-mx-3 flex-row">
+      <View className="-mx-2.5 flex-row">
         {ISO_WEEKDAYS.map((day) => (
           <DayToggle
             key={day}
@@ -51,7 +51,7 @@ function DayToggle({ label, isSelected, onPress }: DayToggleProps) {
       className="h-11 flex-1 items-center justify-center active:opacity-70"
     >
       <View
-        className={`h-10 w-10 items-center justify-center rounded-full border ${isSelected ? 'border-primary bg-primary' : 'border-inputBorder bg-surface'}`}
+        className={`h-9 w-9 items-center justify-center rounded-full border ${isSelected ? 'border-primary bg-primary' : 'border-inputBorder bg-surface'}`}
       >
         <Text
           variant="captionStrong"

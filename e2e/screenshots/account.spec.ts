@@ -31,5 +31,23 @@ defineScreenshots(
     await getButton(page, t('common:actions.back')).click();
     await getButton(page, t('account:more.language')).click();
     await capture(page, 'account-language');
+    await getButton(page, t('common:actions.close')).click();
+    await getButton(page, t('account:signOut.action')).scrollIntoViewIfNeeded();
+    await capture(page, 'account-more-end');
+    await getButton(page, t('account:sync.upToDate')).click();
+    await capture(page, 'account-sync');
+  }
+);
+
+defineScreenshots(
+  'expired session',
+  async ({ t, capture, openPhone, createAccount }) => {
+    const account = await createAccount();
+    await account.call('POST', '/auth/logout');
+    const page = await openPhone({ account });
+    await expect(
+      getText(page, t('account:signIn.expired.message'))
+    ).toBeVisible();
+    await capture(page, 'account-sign-in-expired');
   }
 );

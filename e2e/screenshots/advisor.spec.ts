@@ -5,6 +5,7 @@ import {
   configureFakeModel,
   createCrashingPond,
 } from '../support/advisor';
+import { API_URL } from '../support/environment';
 import {
   chooseFiles,
   expect,
@@ -106,6 +107,10 @@ defineScreenshots(
     await getButton(page, t('advisor:read.ask')).click();
     await getButton(page, t('advisor:read.continue')).scrollIntoViewIfNeeded();
     await capture(page, 'advisor-read');
+    await page.route(`${API_URL}/**`, (route) => route.abort());
+    await page.reload();
+    await getButton(page, t('advisor:read.continue')).scrollIntoViewIfNeeded();
+    await capture(page, 'advisor-read-offline');
   }
 );
 
@@ -147,6 +152,9 @@ defineScreenshots('vet finder', async ({ t, capture, openPhone }) => {
   const searchField = deniedPage.getByRole('searchbox');
   await expect(searchField).toBeVisible();
   await capture(deniedPage, 'vets-denied');
+  await searchField.fill('Qqqqq');
+  await expect(getText(deniedPage, t('vets:city.noMatchTitle'))).toBeVisible();
+  await capture(deniedPage, 'vets-no-city');
   await searchField.fill('Leipzig');
   await expect(getButton(deniedPage, /^Leipzig/)).toBeVisible();
   await capture(deniedPage, 'vets-cities');

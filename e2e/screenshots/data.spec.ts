@@ -87,5 +87,22 @@ defineScreenshots(
     await getButton(page, t('data:export.again')).click();
     await expect(getText(page, t('data:export.incomplete'))).toBeVisible();
     await capture(page, 'export-offline');
+    await getButton(page, t('common:actions.back')).click();
+    await capture(page, 'deletion-offline');
+  }
+);
+
+defineScreenshots(
+  'import without a pond or a connection',
+  async ({ t, capture, openPhone, createAccount }) => {
+    const account = await createAccount();
+    const page = await openPhone({ account, path: '/import' });
+    await expect(getText(page, t('data:import.noPond'))).toBeVisible();
+    await capture(page, 'import-no-pond');
+    await account.createRecord('pond', { name: 'Garden', volumeL: 12000 });
+    await expect(getText(page, t('data:import.introTitle'))).toBeVisible();
+    await page.context().setOffline(true);
+    await expect(getText(page, t('data:import.offline'))).toBeVisible();
+    await capture(page, 'import-offline');
   }
 );

@@ -72,6 +72,7 @@ defineScreenshots('energy, history and panels', async (tools) => {
   await getButton(page, new RegExp(`^${t('devices:controller.name')}`)).click();
   await capture(page, 'devices-controller');
   await goBack(page, t, 'close');
+  await getButton(page, t('devices:plug.add')).scrollIntoViewIfNeeded();
   await capture(page, 'devices-links');
   await getButton(page, t('devices:panels.title')).click();
   await expect(getText(page, 'Evening round')).toBeVisible();
@@ -107,12 +108,21 @@ defineScreenshots(
     await capture(page, 'devices-plug-guide');
     await getButton(page, t('common:actions.done')).click();
     await capture(page, 'devices-waiting');
+    await getButton(page, t('devices:history.subtitle')).click();
+    await expect(getText(page, t('devices:history.emptyTitle'))).toBeVisible();
+    await capture(page, 'devices-history-empty');
+    await goBack(page, t);
     await getButton(page, t('devices:panels.title')).click();
     await expect(getText(page, t('devices:panels.emptyTitle'))).toBeVisible();
     await capture(page, 'devices-panels-empty');
+    await getButton(page, t('devices:panels.add')).click();
+    await capture(page, 'devices-panels-locked');
     await page.goto('/alerts');
     await expect(getText(page, t('alerts:emptyTitle'))).toBeVisible();
     await capture(page, 'alerts-empty');
+    await page.context().setOffline(true);
+    await expect(getText(page, t('alerts:outdated'))).toBeVisible();
+    await capture(page, 'alerts-outdated');
   }
 );
 

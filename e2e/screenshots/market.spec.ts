@@ -135,6 +135,10 @@ defineScreenshots(
     const page = await openPhone({ account: buyer, path: '/inbox' });
     await expect(getText(page, t('inbox:empty.title'))).toBeVisible();
     await capture(page, 'inbox-empty');
+    await getButton(page, t('transfers:title')).click();
+    await expect(getText(page, t('transfers:empty.title'))).toBeVisible();
+    await capture(page, 'transfer-empty');
+    await getButton(page, t('common:actions.back')).click();
 
     const listingId = await createListing(seller, koiId);
     const thread = await buyer.call('POST', `/listings/${listingId}/thread`);

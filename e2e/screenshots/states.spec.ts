@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { BERLIN } from '../support/advisor';
 import { API_URL } from '../support/environment';
 import { expect, getButton } from '../support/fixtures';
 import {
@@ -13,35 +15,91 @@ const SERVER_ERROR = {
   json: { code: 'internalServerError', message: 'Injected', details: {} },
 };
 
-function isFeatureRequest(url) {
-  return (
-    url.origin === API_URL && !['/sync', '/profile'].includes(url.pathname)
-  );
-}
-
-const FAULTS = {
-  loading: () => undefined,
-  failed: (route) => route.fulfill(SERVER_ERROR),
-  offline: (route) => route.abort(),
+/** No request reaches the server, so any id will do. */
+const DETAIL_SCREENS = {
+  'advisor-chat': `/advisor/${randomUUID()}`,
+  vets: '/vets',
+  device: `/devices/${randomUUID()}`,
+  'device-settings': `/devices/${randomUUID()}/settings`,
+  schedule: `/devices/${randomUUID()}/schedule`,
+  controller: `/controllers/${randomUUID()}`,
+  'panel-form': '/panels/edit',
+  listing: `/listings/${randomUUID()}`,
+  'inbox-thread': `/inbox/${randomUUID()}`,
+  transfer: `/transfers/${randomUUID()}`,
 };
 
-for (const [state, handleRequest] of Object.entries(FAULTS)) {
+const isApiRequest = (url) => url.origin === API_URL;
+const isFeatureRequest = (url) =>
+  isApiRequest(url) && !['/sync', '/profile'].includes(url.pathname);
+
+const FAULTS = {
+  async loading(page) {
+    // Without this, a pending request would time out during the walk.
+    await page.addInitScript(() => {
+      AbortController.prototype.abort = () => undefined;
+    });
+    await page.route(isFeatureRequest, () => undefined);
+  },
+  failed: (page) =>
+    page.route(isFeatureRequest, (route) => route.fulfill(SERVER_ERROR)),
+  offline: (page) => page.route(isApiRequest, (route) => route.abort()),
+};
+
+/** Syncs the records of `account`, then restarts the app under the fault of `state`. */
+async function openWithFault(openPhone, account, state) {
+  const page = await openPhone({ account, ...BERLIN });
+  await expect(getButton(page, /^Garden/)).toBeVisible();
+  await FAULTS[state](page);
+  await page.reload();
+  await expect(getButton(page, /^Garden/)).toBeVisible();
+  return page;
+}
+
+async function captureScreens(capture, page, state, paths) {
+  for (const [name, path] of Object.entries(paths)) {
+    await openScreen(page, path, false);
+    await capture(page, `state-${state}-${name}`);
+  }
+}
+
+for (const state of Object.keys(FAULTS)) {
   defineScreenshots(
     `online screens when ${state}`,
     async ({ capture, openPhone, openDemoAccount }) => {
       const account = await openDemoAccount();
       const paths = listOnlineScreens(await findRecordIds(account));
-      const page = await openPhone({ account });
-      await expect(getButton(page, /^Garden/)).toBeVisible();
-      await page.route(isFeatureRequest, handleRequest);
+      const page = await openWithFault(openPhone, account, state);
+      await captureScreens(capture, page, state, paths);
+    }
+  );
 
-      for (const [name, path] of Object.entries(paths)) {
-        // A request that never ends would time out during a long walk, so loading starts afresh.
-        if (state === 'loading' || name === 'advisor') await page.goto(path);
-        else await openScreen(page, path, false);
-        await expect(page.getByRole('heading').first()).toBeVisible();
-        await capture(page, `state-${state}-${name}`);
-      }
+  defineScreenshots(
+    `detail screens when ${state}`,
+    async ({ t, capture, openPhone, openDemoAccount }) => {
+      const page = await openWithFault(
+        openPhone,
+        await openDemoAccount(),
+        state
+      );
+      await captureScreens(capture, page, state, DETAIL_SCREENS);
+      await openScreen(page, '/market', false);
+      await page
+        .getByRole('radio', { name: t('market:sections.shop') })
+        .click();
+      await capture(page, `state-${state}-shop`);
     }
   );
 }
+
+defineScreenshots('screens of a guest', async ({ t, capture, openPhone }) => {
+  const page = await openPhone();
+  await expect(getButton(page, t('common:actions.signIn'))).toBeVisible();
+  await captureScreens(capture, page, 'guest', {
+    more: '/more',
+    alerts: '/alerts',
+    inbox: '/inbox',
+    transfers: '/transfers',
+    sync: '/sync',
+  });
+});

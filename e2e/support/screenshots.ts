@@ -7,6 +7,10 @@ const OUTPUT_DIRECTORY = 'e2e/screenshots/output';
 const LANGUAGES = (process.env.SCREENSHOT_LANGUAGES ?? 'en,de,ja').split(',');
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 
+/** The preview's stand-in for a system notification would cover the screen. */
+const HIDDEN_NOTIFICATION_STYLE =
+  '[data-testid="notification"] { display: none !important }';
+
 async function saveScreenshot(page, fileName) {
   await page.evaluate(async () => {
     await document.fonts.ready;
@@ -21,7 +25,10 @@ async function saveScreenshot(page, fileName) {
   });
   // Lets layout callbacks and image transitions finish.
   await page.waitForTimeout(250);
-  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}.png` });
+  await page.screenshot({
+    path: `${OUTPUT_DIRECTORY}/${fileName}.png`,
+    style: HIDDEN_NOTIFICATION_STYLE,
+  });
   expect.soft(await page.evaluate(findScreenProblems), fileName).toEqual([]);
 }
 
