@@ -16,6 +16,7 @@ from openpyxl import load_workbook
 from openpyxl.worksheet.worksheet import Worksheet
 
 from ikemori.core.errors import ApiError
+from ikemori.core.translations import Language
 from ikemori.ponds.spreadsheet_import.dates import format_spreadsheet_datetime
 from ikemori.ponds.spreadsheet_import.headers import HEADER_SEARCH_ROW_COUNT, Row, score_table
 from ikemori.reference_data import load_table
@@ -29,8 +30,9 @@ HEADER_ROW_ALLOWANCE = HEADER_SEARCH_ROW_COUNT + 1
 XLSX_LAST_ROW = 1_048_576
 DELIMITERS = ",;\t|"
 DELIMITER_SAMPLE_LENGTH = 32_000
-# What Excel saves in the five languages.
-ENCODINGS = ["utf_8", "utf_16", "cp1252", "cp932"]
+# What Excel saves, in order of preference. A short file can be valid in several of them.
+WESTERN_ENCODINGS = ["utf_8", "utf_16", "cp1252", "cp932"]
+JAPANESE_ENCODINGS = ["utf_8", "utf_16", "cp932", "cp1252"]
 ZIP_SIGNATURE = b"PK\x03\x04"
 # The signatures of legacy or encrypted Excel files, PDF, PNG and JPEG.
 UNSUPPORTED_SIGNATURES = (b"\xd0\xcf\x11\xe0", b"%PDF", b"\x89PNG", b"\xff\xd8\xff")
@@ -49,7 +51,11 @@ class Table:
     sheet_index: int = 0
 
 
-def read_table(content: bytes, sheet_index: int | None, encodings: list[str] = ENCODINGS) -> Table:
+def get_encodings(language: Language) -> list[str]:
+    return JAPANESE_ENCODINGS if language == "ja" else WESTERN_ENCODINGS
+
+
+def read_table(content: bytes, sheet_index: int | None, encodings: list[str]) -> Table:
     """Read `content`. Without `sheet_index`, take the sheet that looks most like a water log."""
     if content.startswith(UNSUPPORTED_SIGNATURES):
         raise _create_unreadable_error()
@@ -85,7 +91,12 @@ def _collect_rows(rows: Iterable[Row]) -> list[Row]:
 
 
 def _read_csv(content: bytes, encodings: list[str]) -> Table:
-    decoded = from_bytes(content, cp_isolation=encodings).best()
+    # The library's own ranking needs more text than a short file has.
+    decoded = min(
+        from_bytes(content, cp_isolation=encodings, threshold=1.0),
+        key=lambda match: encodings.index(match.encoding),
+        default=None,
+    )
     if decoded is None:
         raise _create_unreadable_error()
     text = DELIMITER_HINT_PATTERN.sub("", str(decoded))

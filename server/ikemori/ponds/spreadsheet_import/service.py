@@ -16,7 +16,12 @@ from ikemori.core.errors import NotFoundError
 from ikemori.core.realtime import emit_event
 from ikemori.ponds.limits import check_pond_editable
 from ikemori.ponds.models import Pond, WaterTest
-from ikemori.ponds.spreadsheet_import.files import IMPORT_LIMITS, create_size_error, read_table
+from ikemori.ponds.spreadsheet_import.files import (
+    IMPORT_LIMITS,
+    create_size_error,
+    get_encodings,
+    read_table,
+)
 from ikemori.ponds.spreadsheet_import.reader import ParsedRow, TableReader
 from ikemori.ponds.spreadsheet_import.schemas import (
     ImportedWaterTest,
@@ -41,7 +46,9 @@ def import_water_tests(
     content = file.read(IMPORT_LIMITS["fileBytes"] + 1)
     if len(content) > IMPORT_LIMITS["fileBytes"]:
         raise create_size_error("fileBytes")
-    table = run_blocking(partial(read_table, content, options.sheet_index))
+    table = run_blocking(
+        partial(read_table, content, options.sheet_index, get_encodings(profile.language))
+    )
     reader = run_blocking(
         partial(TableReader, table, options, profile.language, get_current_time(), zone)
     )

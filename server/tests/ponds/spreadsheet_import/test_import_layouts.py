@@ -77,6 +77,25 @@ def test_excel_encodings_are_decoded(preview, encoding, header, note):
 
 
 @pytest.mark.parametrize(
+    ("language", "encoding", "note"),
+    [
+        ("no", "cp1252", "Blåbær"),
+        ("nl", "cp1252", "één keer"),
+        ("de", "cp1252", "Ä"),
+        ("nl", "utf-8", "€5"),
+        ("ja", "utf-8", "薬浴"),
+        ("ja", "cp932", "塩0.5%"),
+    ],
+)
+def test_short_file_is_decoded_by_language_of_account(keeper, preview, language, encoding, note):
+    keeper.client.patch("/profile", json={"language": language})
+
+    [test] = preview(f"Date,pH,Note\r\n2025-06-16,7.5,{note}\r\n".encode(encoding))["waterTests"]
+
+    assert test["note"] == note
+
+
+@pytest.mark.parametrize(
     ("header", "cell", "field", "expected"),
     [
         ("Temp (°F)", "68", "tempC", 20),

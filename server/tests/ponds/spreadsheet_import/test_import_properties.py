@@ -8,7 +8,7 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from ikemori.core.errors import ApiError
-from ikemori.ponds.spreadsheet_import.files import read_table
+from ikemori.ponds.spreadsheet_import.files import get_encodings, read_table
 from ikemori.ponds.spreadsheet_import.reader import ParsedRow, TableReader
 from ikemori.ponds.spreadsheet_import.schemas import ImportOptions
 from ikemori.ponds.spreadsheet_import.values import parse_value
@@ -23,7 +23,7 @@ cells = st.lists(cell_fragments, max_size=12).map("".join) | st.text(st.characte
 
 
 def read_content(content, **options):
-    table = read_table(content, None)
+    table = read_table(content, None, get_encodings("en"))
     reader = TableReader(table, ImportOptions(**options), "en", NOW, ZoneInfo("UTC"))
     return reader.read_rows(reader.rows)
 
