@@ -1,5 +1,6 @@
 """The simulator against gunicorn, over real sockets."""
 
+import signal
 from contextlib import ExitStack, closing, contextmanager, suppress
 from datetime import timedelta
 
@@ -143,12 +144,15 @@ def test_bad_device_loses_only_its_own_connection(keeper, other_keeper, live_ser
         assert switch_light_on(keeper).status_code == 200
 
 
-def test_valve_closes_at_expiry_after_server_is_gone(keeper, settings, live_server_url):
+@pytest.mark.parametrize("kill_signal", [signal.SIGTERM, signal.SIGKILL])
+def test_valve_closes_at_expiry_after_server_is_gone(
+    keeper, settings, live_server_url, kill_signal
+):
     with run_controller(keeper, "light", live_server_url, SimulatedPond(level_pct=85)):
         pond_id = keeper.client.get("/equipment").json["ponds"][0]["pondId"]
         firmware = ShellyFirmware(SimulatedPond(), "topup")
         with ExitStack() as device_stack:
-            with run_gunicorn(settings) as base_url:
+            with run_gunicorn(settings, kill_signal=kill_signal) as base_url:
                 secret = add_plug(keeper, "topup", pond_id)
                 valve = device_stack.enter_context(run_device(keeper, firmware, base_url, secret))
                 path = f"/devices/{get_device(keeper, 'topup')['id']}"

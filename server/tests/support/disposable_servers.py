@@ -6,42 +6,10 @@ import shutil
 import signal
 import subprocess
 import sys
-from contextlib import suppress
 from pathlib import Path
 
 from tests.support.live_server import SERVER_DIRECTORY, build_environment
-from tests.support.network import wait_until
-
-
-class ChildProcess:
-    """A command in a process group of its own."""
-
-    def __init__(self, command, kill_signal=signal.SIGKILL, is_ready=lambda: True, **options):
-        self.command = [str(argument) for argument in command]
-        self.kill_signal = kill_signal
-        self.is_ready = is_ready
-        self.options = options
-
-    def __enter__(self):
-        self.start()
-        return self
-
-    def __exit__(self, *_error):
-        self.kill()
-
-    def start(self):
-        self.process = subprocess.Popen(self.command, start_new_session=True, **self.options)
-        try:
-            wait_until(self.is_ready, timeout_seconds=120)
-        except BaseException:
-            self.kill()
-            raise
-
-    def kill(self):
-        """End the process and its children without letting them finish any work."""
-        with suppress(ProcessLookupError):
-            os.killpg(self.process.pid, self.kill_signal)
-        self.process.wait()
+from tests.support.processes import ChildProcess, run_check
 
 
 def find_postgres_program(name):
@@ -50,10 +18,6 @@ def find_postgres_program(name):
     path = shutil.which(name, path=os.pathsep.join([os.environ["PATH"], *map(str, directories)]))
     assert path, f"{name} must be on PATH"
     return path
-
-
-def succeeds(*command):
-    return subprocess.run(list(map(str, command)), capture_output=True).returncode == 0
 
 
 def create_postgres(directory, port):
@@ -71,7 +35,7 @@ def create_postgres(directory, port):
         [find_postgres_program("postgres"), "-D", directory, "-k", "", *address],
         # Every backend exits at once with no checkpoint, so the next start is a crash recovery.
         kill_signal=signal.SIGQUIT,
-        is_ready=lambda: succeeds(find_postgres_program("pg_isready"), *address),
+        is_ready=lambda: run_check(find_postgres_program("pg_isready"), *address),
         **options,
     )
 
@@ -80,7 +44,7 @@ def create_redis(directory, port):
     """Nothing is persisted, so a restart loses every key."""
     return ChildProcess(
         ["redis-server", "--bind", "127.0.0.1", "--port", port, "--save", "", "--dir", directory],
-        is_ready=lambda: succeeds("redis-cli", "-p", port, "ping"),
+        is_ready=lambda: run_check("redis-cli", "-p", port, "ping"),
     )
 
 

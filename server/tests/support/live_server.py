@@ -1,15 +1,17 @@
 import os
-import subprocess
+import signal
 import sys
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from pathlib import Path
+from typing import Any
 
 import httpx
 import socketio
 
 from ikemori.core.settings import Settings
-from tests.support.network import find_free_port, wait_until
+from tests.support.network import find_free_port
+from tests.support.processes import ChildProcess
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
 
@@ -37,27 +39,35 @@ def is_healthy(base_url: str) -> bool:
         return False
 
 
+class Gunicorn(ChildProcess):
+    """gunicorn on a free loopback port. `launcher` is a command that runs its arguments."""
+
+    def __init__(
+        self,
+        settings: Settings,
+        entry_point: str = "dev.wsgi:app",
+        worker_count: int = 1,
+        cwd: Path = SERVER_DIRECTORY,
+        kill_signal: int = signal.SIGTERM,
+        launcher: Sequence[str] = (),
+    ) -> None:
+        address = f"127.0.0.1:{find_free_port()}"
+        self.base_url = f"http://{address}"
+        options = [f"--bind={address}", f"--workers={worker_count}", "--graceful-timeout=1"]
+        super().__init__(
+            [*launcher, sys.executable, "-m", "gunicorn", entry_point, *options],
+            kill_signal,
+            is_ready=lambda: is_healthy(self.base_url),
+            cwd=cwd,
+            env=build_environment(settings),
+        )
+
+
 @contextmanager
-def run_gunicorn(
-    settings: Settings,
-    entry_point: str = "dev.wsgi:app",
-    worker_count: int = 1,
-    cwd: Path = SERVER_DIRECTORY,
-) -> Iterator[str]:
-    """Run gunicorn on a free loopback port and yield its base URL."""
-    address = f"127.0.0.1:{find_free_port()}"
-    options = [f"--bind={address}", f"--workers={worker_count}", "--graceful-timeout=1"]
-    process = subprocess.Popen(
-        [sys.executable, "-m", "gunicorn", entry_point, *options],
-        cwd=cwd,
-        env=build_environment(settings),
-    )
-    try:
-        wait_until(lambda: is_healthy(f"http://{address}"), timeout_seconds=90)
-        yield f"http://{address}"
-    finally:
-        process.terminate()
-        process.wait()
+def run_gunicorn(*arguments: Any, **options: Any) -> Iterator[str]:
+    """Run `Gunicorn(*arguments, **options)` and yield its base URL."""
+    with Gunicorn(*arguments, **options) as gunicorn:
+        yield gunicorn.base_url
 
 
 @contextmanager

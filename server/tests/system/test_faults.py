@@ -1,9 +1,8 @@
-"""Kills each part of a disposable deployment while clients write to it."""
+"""Kills each part of a disposable deployment, and fills its disk, while clients write to it."""
 
 import os
 import signal
 import subprocess
-import sys
 from contextlib import ExitStack
 from dataclasses import dataclass
 from pathlib import Path
@@ -15,21 +14,13 @@ import pytest
 
 from dev.database import prepare_database
 from dev.settings import DevelopmentSettings
-from tests.support.disposable_servers import (
-    ChildProcess,
-    create_celery_worker,
-    create_postgres,
-    create_redis,
-)
-from tests.support.live_server import (
-    SERVER_DIRECTORY,
-    build_environment,
-    connect_socket,
-    is_healthy,
-)
+from tests.support.disposable_servers import create_celery_worker, create_postgres, create_redis
+from tests.support.live_server import Gunicorn, connect_socket
 from tests.support.load import RECOVERY_TIMEOUT_SECONDS, RetryingClient, run_load
 from tests.support.market import LISTING_VALUES
+from tests.support.media_volume import MediaVolume
 from tests.support.network import find_free_port, wait_until
+from tests.support.processes import ChildProcess
 from tests.support.sync import build_create
 
 
@@ -39,7 +30,8 @@ class Deployment:
     postgres: ChildProcess
     redis: ChildProcess
     celery: ChildProcess
-    gunicorn: ChildProcess
+    gunicorn: Gunicorn
+    media_volume: MediaVolume
 
 
 @pytest.fixture(scope="module")
@@ -59,19 +51,14 @@ def deployment(tmp_path_factory):
         )
         prepare_database(settings.database_url)
         celery = stack.enter_context(create_celery_worker(settings))
-        address = f"127.0.0.1:{find_free_port()}"
-        gunicorn = ChildProcess(
-            [sys.executable, "-m", "gunicorn", "dev.wsgi:app", f"--bind={address}"],
-            is_ready=lambda: is_healthy(f"http://{address}"),
-            cwd=SERVER_DIRECTORY,
-            env=build_environment(settings),
+        volume = MediaVolume(settings.media_directory)
+        gunicorn = stack.enter_context(
+            Gunicorn(settings, kill_signal=signal.SIGKILL, launcher=volume.launcher)
         )
-        yield Deployment(
-            f"http://{address}", postgres, redis, celery, stack.enter_context(gunicorn)
-        )
+        yield Deployment(gunicorn.base_url, postgres, redis, celery, gunicorn, volume)
 
 
-def kill_web_worker(deployment):
+def kill_web_worker(deployment, _load):
     """gunicorn's master process replaces the worker."""
     command = ["pgrep", "-P", str(deployment.gunicorn.process.pid)]
     os.kill(int(subprocess.check_output(command)), signal.SIGKILL)
@@ -84,43 +71,58 @@ def restart_backend(deployment, backend):
     assert status == 503
 
 
-def restart_postgres(deployment):
+def restart_postgres(deployment, _load):
     restart_backend(deployment, deployment.postgres)
 
 
-def restart_redis(deployment):
+def restart_redis(deployment, _load):
     restart_backend(deployment, deployment.redis)
 
 
-def restart_celery_worker(deployment):
+def restart_celery_worker(deployment, _load):
     deployment.celery.kill()
     deployment.celery.start()
+
+
+def fill_media_volume(deployment, load):
+    """The volume stays full until it has refused an upload and a studio card."""
+    with deployment.media_volume.fill(deployment.gunicorn.process.pid):
+        load.wait_until(
+            lambda: 507 in load.writer.retried_statuses & load.buyers[-1].retried_statuses
+        )
 
 
 def queue_push_to_new_seller(base_url):
     """Send a buyer's message, whose push is a Celery task, and return the seller."""
     seller, buyer = RetryingClient(base_url), RetryingClient(base_url)
     [koi_id] = seller.create_records(build_create("koi"))
-    listing = seller.call("PUT", f"/koi/{koi_id}/listing", LISTING_VALUES)
-    thread = buyer.call("POST", f"/listings/{listing['id']}/thread")
+    listing = seller.call_api("PUT", f"/koi/{koi_id}/listing", LISTING_VALUES)
+    thread = buyer.call_api("POST", f"/listings/{listing['id']}/thread")
     message = {"idempotencyKey": str(uuid4()), "text": "Hello"}
-    buyer.call("POST", f"/inbox/threads/{thread['id']}/messages", message)
+    buyer.call_api("POST", f"/inbox/threads/{thread['id']}/messages", message)
     return seller
 
 
 def wait_for_pushes(client):
     path = f"/dev/pushes?to={client.email}"
-    return wait_until(lambda: client.call("GET", path), RECOVERY_TIMEOUT_SECONDS)
+    return wait_until(lambda: client.call_api("GET", path), RECOVERY_TIMEOUT_SECONDS)
 
 
 @pytest.fixture(
-    scope="module", params=[kill_web_worker, restart_celery_worker, restart_redis, restart_postgres]
+    scope="module",
+    params=[
+        kill_web_worker,
+        restart_celery_worker,
+        restart_redis,
+        restart_postgres,
+        fill_media_volume,
+    ],
 )
 def finished_load(request, deployment):
     """A load that ran before, during and after one fault, and never saw a 500."""
     with run_load(deployment.base_url) as load:
         load.wait_for_progress()
-        request.param(deployment)
+        request.param(deployment, load)
         load.wait_for_progress()
     return load
 
@@ -129,11 +131,19 @@ def test_no_acknowledged_write_is_lost(finished_load):
     assert finished_load.writer.list_record_ids() == set(finished_load.acknowledged_ids)
 
 
+def test_no_acknowledged_upload_is_lost(finished_load):
+    responses = [
+        finished_load.writer.send_request("GET", url) for url in finished_load.uploaded_urls
+    ]
+
+    assert {response.status_code for response in responses} == {200}
+
+
 def test_no_credit_is_spent_twice(finished_load):
     outcomes = {
         (
-            buyer.call("GET", "/profile")["studioCredits"],
-            len(buyer.call("GET", "/studio-cards")["cards"]),
+            buyer.call_api("GET", "/profile")["studioCredits"],
+            len(buyer.call_api("GET", "/studio-cards")["cards"]),
         )
         for buyer in finished_load.buyers
     }
