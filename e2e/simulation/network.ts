@@ -40,8 +40,8 @@ export class FaultyNetwork {
       },
     });
     return {
-      pushOperations: (operations) =>
-        readResponse(api.POST('/sync', { body: buildPushRequest(operations) })),
+      pushOperations: (operations, epoch) =>
+        readResponse(api.POST('/sync', buildPushRequest(operations, epoch))),
       pullChanges: (cursor) =>
         readResponse(api.GET('/sync', { params: { query: { cursor } } })),
       uploadPhoto: (photoId, file) =>

@@ -1,7 +1,7 @@
 /** The real server under gunicorn, on a disposable database. */
-import { execFileSync, spawn } from 'node:child_process';
+import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
@@ -28,6 +28,10 @@ function recreateDatabase(): void {
   runSql(`CREATE DATABASE ${DATABASE_NAME} ENCODING 'UTF8' TEMPLATE template0`);
 }
 
+function buildPoetryArguments(moduleCommand: string): string[] {
+  return `-C server run python -m ${moduleCommand}`.split(' ');
+}
+
 async function waitUntilHealthy(): Promise<void> {
   const deadline = Date.now() + STARTUP_TIMEOUT_MS;
   while (!(await fetch(`${API_URL}/health`).catch(() => null))?.ok) {
@@ -37,53 +41,88 @@ async function waitUntilHealthy(): Promise<void> {
   }
 }
 
-export interface Server {
-  backUpDatabase(): void;
-  restoreDatabase(): void;
-}
-
-export async function runWithServer(
-  task: (server: Server) => Promise<void>
-): Promise<void> {
-  const directory = mkdtempSync(path.join(tmpdir(), 'ikemori-simulation-'));
-  const dumpPath = path.join(directory, 'database.dump');
-  const env = {
+/** Backs up and restores by the commands of docs/server.md. */
+export class Server {
+  private readonly directory = mkdtempSync(
+    path.join(tmpdir(), 'ikemori-simulation-')
+  );
+  private readonly dumpPath = path.join(this.directory, 'database.dump');
+  private readonly archivePath = path.join(this.directory, 'media.tar');
+  private readonly mediaDirectory = path.join(this.directory, 'media');
+  private readonly env = {
     ...process.env,
     DATABASE_URL,
     REDIS_KEY_PREFIX: DATABASE_NAME,
-    MEDIA_DIRECTORY: path.join(directory, 'media'),
+    MEDIA_DIRECTORY: this.mediaDirectory,
   };
-  const buildArguments = (command: string) =>
-    `-C server run python -m ${command}`.split(' ');
-  const runModule = (command: string) =>
-    execFileSync('poetry', buildArguments(command), { env, stdio: 'pipe' });
+  private gunicorn?: ChildProcess;
 
-  recreateDatabase();
-  runModule('alembic upgrade head');
-  const gunicorn = spawn(
-    'poetry',
-    buildArguments(
-      `gunicorn dev.wsgi:app --bind=127.0.0.1:${API_PORT} --log-level=warning --keep-alive=3600`
-    ),
-    { env, stdio: 'inherit' }
-  );
-  const exited = once(gunicorn, 'exit');
-  try {
-    await waitUntilHealthy();
-    await task({
-      backUpDatabase() {
-        execFileSync('pg_dump', ['-Fc', `--file=${dumpPath}`, DATABASE_URL]);
-      },
-      restoreDatabase() {
-        recreateDatabase();
-        execFileSync('pg_restore', [`--dbname=${DATABASE_URL}`, dumpPath]);
-        runModule('flask --app dev.wsgi:app rotate-sync-epoch');
-      },
-    });
-  } finally {
-    gunicorn.kill();
-    await exited;
+  async install(): Promise<void> {
+    recreateDatabase();
+    mkdirSync(this.mediaDirectory);
+    this.runModule('alembic upgrade head');
+    await this.start();
+  }
+
+  async uninstall(): Promise<void> {
+    await this.stop();
     dropDatabase();
-    rmSync(directory, { recursive: true });
+    rmSync(this.directory, { recursive: true });
+  }
+
+  createBackup(): void {
+    execFileSync('pg_dump', [
+      '--format=custom',
+      `--file=${this.dumpPath}`,
+      DATABASE_URL,
+    ]);
+    execFileSync('tar', [
+      '-cf',
+      this.archivePath,
+      '-C',
+      this.mediaDirectory,
+      '.',
+    ]);
+  }
+
+  async restoreBackup({
+    isMediaLost,
+  }: {
+    isMediaLost: boolean;
+  }): Promise<void> {
+    await this.stop();
+    recreateDatabase();
+    if (isMediaLost) rmSync(this.mediaDirectory, { recursive: true });
+    mkdirSync(this.mediaDirectory, { recursive: true });
+
+    execFileSync('pg_restore', [
+      '--no-owner',
+      `--dbname=${DATABASE_URL}`,
+      this.dumpPath,
+    ]);
+    execFileSync('tar', ['-xf', this.archivePath, '-C', this.mediaDirectory]);
+    this.runModule('alembic upgrade head');
+    this.runModule('flask --app dev.wsgi:app rotate-sync-epoch');
+    await this.start();
+  }
+
+  private async start(): Promise<void> {
+    const command = `gunicorn dev.wsgi:app --bind=127.0.0.1:${API_PORT} --log-level=warning --keep-alive=3600 --graceful-timeout=1`;
+    this.gunicorn = spawn('poetry', buildPoetryArguments(command), {
+      env: this.env,
+      stdio: 'inherit',
+    });
+    await waitUntilHealthy();
+  }
+
+  private async stop(): Promise<void> {
+    if (this.gunicorn?.kill()) await once(this.gunicorn, 'exit');
+  }
+
+  private runModule(command: string): void {
+    execFileSync('poetry', buildPoetryArguments(command), {
+      env: this.env,
+      stdio: 'pipe',
+    });
   }
 }

@@ -1,9 +1,10 @@
 /** Three phones of one account that write, sync and fail in a seeded order. */
 import assert from 'node:assert/strict';
 import { callApi, createEmail } from '@/e2e/support/accounts';
+import { API_URL } from '@/e2e/support/environment';
 import type { Operation } from '@/lib/sync/operations';
 import { RECORD_TYPES } from '@/lib/sync/recordDefinitions';
-import { Ledger, type ServerRecords } from './ledger';
+import { Expectations, type ServerRecords } from './expectations';
 import { FaultyNetwork } from './network';
 import { Phone } from './phone';
 import { Random } from './random';
@@ -24,8 +25,10 @@ const STEP_WEIGHTS = {
 export class Simulation {
   readonly phones: Phone[];
   readonly network: FaultyNetwork;
-  readonly ledger = new Ledger();
+  readonly expectations = new Expectations();
   operationCount = 0;
+  /** A cache that is lost around a restore may hold the only copy of a save. */
+  canCorruptCache = true;
   private readonly email = createEmail();
   private readonly random: Random;
   private readonly workload: Workload;
@@ -67,7 +70,7 @@ export class Simulation {
   }
 
   /** Syncs every phone, still with faults, until each has seen what the others sent. */
-  async settle(): Promise<void> {
+  async synchronizeAll(): Promise<void> {
     await this.network.deliverLateDuplicates();
     for (const phone of this.phones) while (!(await phone.synchronize()));
     await this.network.deliverLateDuplicates();
@@ -82,7 +85,7 @@ export class Simulation {
       count = this.listUnsent().length;
       for (const { store } of this.phones)
         await store.retryOperations(store.queue.operations.map(({ id }) => id));
-      await this.settle();
+      await this.synchronizeAll();
     }
   }
 
@@ -92,7 +95,7 @@ export class Simulation {
         for (let failed; (failed = findFailed(phone)[0]);)
           await this.discardOperation(phone, failed);
       }
-      await this.settle();
+      await this.synchronizeAll();
     }
   }
 
@@ -127,6 +130,20 @@ export class Simulation {
     }
   }
 
+  async assertImagesExist(): Promise<void> {
+    const headers = {
+      Authorization: `Bearer ${await this.setPlan('premium')}`,
+    };
+    for (const record of (await this.readServerRecords()).values()) {
+      if (!record?.url) continue;
+      const response = await fetch(API_URL + record.url, {
+        method: 'HEAD',
+        headers,
+      });
+      assert(response.ok, `The image of photo ${record.id} was lost`);
+    }
+  }
+
   private async runStep(phone: Phone): Promise<unknown> {
     switch (this.random.drawWeighted(STEP_WEIGHTS)) {
       case 'save':
@@ -145,6 +162,7 @@ export class Simulation {
       case 'revokeTokens':
         return callApi('DELETE', `/dev/sessions?email=${this.email}`);
       case 'corruptCache':
+        if (!this.canCorruptCache) return;
         phone.files.contents.set('accounts/account/records/manifest.json', '{');
         return phone.startApp();
     }
@@ -163,7 +181,7 @@ export class Simulation {
     );
     // The first storage write queues the writes, so they take effect despite a later crash.
     if (!isConfirmed && phone.storageWriteCount === storageWriteCount) return;
-    this.ledger.addWrites(writes);
+    this.expectations.addWrites(writes);
     this.operationCount += writes.length;
   }
 
@@ -178,7 +196,7 @@ export class Simulation {
   }
 
   private discardOperation(phone: Phone, operation: Operation) {
-    this.ledger.addDiscard(operation);
+    this.expectations.addDiscard(operation);
     return phone.runUnlessCrashed(() =>
       phone.store.discardOperation(operation)
     );

@@ -1,5 +1,10 @@
 /** The writes of a keeper, chosen at random from what the phone's screens show. */
-import type { Write } from '@/lib/sync/operations';
+import {
+  buildDelete,
+  buildUpdate,
+  buildUpload,
+  type Write,
+} from '@/lib/sync/operations';
 import type { Fields, WritableRecordType } from '@/lib/sync/recordTypes';
 import type { Phone } from './phone';
 import type { Random } from './random';
@@ -47,11 +52,13 @@ export class Workload {
     const koiId = this.drawId(phone, 'koi');
     switch (this.random.drawWeighted(ACTION_WEIGHTS)) {
       case 'createPond':
-        return [this.create('pond', { name: 'Garden', volumeL: 12_000 })];
+        return [this.buildCreate('pond', { name: 'Garden', volumeL: 12_000 })];
       case 'createTest':
         return pondId ? this.drawTest(pondId) : [];
       case 'createKoi':
-        return [this.create('koi', { name: 'Hana', variety: 'showa', pondId })];
+        return [
+          this.buildCreate('koi', { name: 'Hana', variety: 'showa', pondId }),
+        ];
       case 'createPondChild':
         return pondId ? [this.drawPondChild(pondId)] : [];
       case 'createKoiChild':
@@ -62,18 +69,16 @@ export class Workload {
         return this.drawExclusiveEdit(phone);
       case 'editKoi':
         return koiId
-          ? [buildUpdateWrite('koi', koiId, this.drawKoiFields(phone))]
+          ? [buildUpdate('koi', koiId, this.drawKoiFields(phone))]
           : [];
       case 'archivePond': {
         const archivedAt = this.random.drawItem([TIME, null]);
-        return pondId ? [buildUpdateWrite('pond', pondId, { archivedAt })] : [];
+        return pondId ? [buildUpdate('pond', pondId, { archivedAt })] : [];
       }
       case 'deleteRecord': {
         const recordType = this.random.drawWeighted(DELETION_WEIGHTS);
         const recordId = this.drawId(phone, recordType);
-        return recordId
-          ? [{ action: 'delete', recordType, recordId, fields: {} }]
-          : [];
+        return recordId ? [buildDelete(recordType, recordId)] : [];
       }
     }
   }
@@ -88,7 +93,7 @@ export class Workload {
     return this.random.drawItem(visibleIds) ?? null;
   }
 
-  private create(recordType: WritableRecordType, fields: Fields): Write {
+  private buildCreate(recordType: WritableRecordType, fields: Fields): Write {
     const recordId = this.random.drawUuid();
     const ids = this.createdIds.get(recordType) ?? [];
     ids.push(recordId);
@@ -103,7 +108,7 @@ export class Workload {
 
   private drawTest(pondId: string): Write[] {
     const values = { pondId, takenAt: TIME, pH: 7.5, tempC: this.drawValue() };
-    const test = this.create('waterTest', values);
+    const test = this.buildCreate('waterTest', values);
     const hasPhoto = this.random.drawChance(0.1);
     return [
       test,
@@ -116,30 +121,41 @@ export class Workload {
       ownerType === 'koi'
         ? ['koiId', 'coverPhotoId']
         : ['testId', 'stripPhotoId'];
-    const photo = this.create('photo', {
+    const photo = this.buildCreate('photo', {
       [ownerField]: ownerId,
       takenAt: TIME,
     });
     return [
       photo,
-      { ...photo, action: 'upload', fields: {} },
-      buildUpdateWrite(ownerType, ownerId, { [photoField]: photo.recordId }),
+      buildUpload(photo.recordId),
+      buildUpdate(ownerType, ownerId, { [photoField]: photo.recordId }),
     ];
   }
 
   private drawPondChild(pondId: string): Write {
     const reminder = { pondId, title: 'Filter', type: 'other', dueAt: TIME };
     return this.random.drawChance(0.5)
-      ? this.create('reminder', reminder)
-      : this.create('pondEvent', { pondId, at: TIME, type: 'waterChange' });
+      ? this.buildCreate('reminder', reminder)
+      : this.buildCreate('pondEvent', {
+          pondId,
+          at: TIME,
+          type: 'waterChange',
+        });
   }
 
   private drawKoiChild(koiId: string, pondId: string | null): Write[] {
     if (this.random.drawChance(0.7))
-      return [this.create('measurement', { koiId, date: DAY, lengthCm: 42 })];
+      return [
+        this.buildCreate('measurement', { koiId, date: DAY, lengthCm: 42 }),
+      ];
     return [
-      buildUpdateWrite('koi', koiId, { pondId }),
-      this.create('historyEvent', { koiId, date: DAY, type: 'move', pondId }),
+      buildUpdate('koi', koiId, { pondId }),
+      this.buildCreate('historyEvent', {
+        koiId,
+        date: DAY,
+        type: 'move',
+        pondId,
+      }),
     ];
   }
 
@@ -148,9 +164,7 @@ export class Workload {
     const recordId = this.drawId(phone, recordType);
     const field = EXCLUSIVE_FIELDS[recordType]?.[phone.index];
     if (!recordId || !field) return [];
-    return [
-      buildUpdateWrite(recordType, recordId, { [field]: this.drawValue() }),
-    ];
+    return [buildUpdate(recordType, recordId, { [field]: this.drawValue() })];
   }
 
   private drawKoiFields(phone: Phone): Fields {
@@ -164,12 +178,4 @@ export class Workload {
     ];
     return this.random.drawItem(choices) ?? {};
   }
-}
-
-function buildUpdateWrite(
-  recordType: WritableRecordType,
-  recordId: string,
-  fields: Fields
-): Write {
-  return { action: 'update', recordType, recordId, fields };
 }

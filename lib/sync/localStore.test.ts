@@ -1,10 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import {
-  createMemoryFiles,
-  createMemoryKeyValueStorage,
-} from '@/testing/memoryStorage';
+import { buildChange, createMemoryDisk, openStore } from '@/testing/localStore';
 import { buildPond } from '@/testing/records';
-import { LocalStore } from './localStore';
 import {
   buildCreate,
   buildDelete,
@@ -28,29 +24,12 @@ const createTest = buildCreate('waterTest', randomUUID(), {
 let disk;
 
 beforeEach(() => {
-  disk = {
-    files: createMemoryFiles(),
-    keyValueStorage: createMemoryKeyValueStorage(),
-  };
+  disk = createMemoryDisk();
 });
 
-async function openStore(accountId = 'account') {
-  const store = new LocalStore({
-    ...disk,
-    accountId,
-    createId: randomUUID,
-    onChange: () => undefined,
-  });
-  await store.load();
-  return store;
-}
-
 async function openStoreWithPond() {
-  const store = await openStore();
-  await store.saveChanges(
-    [{ recordType: 'pond', recordId: pond.id, record: pond }],
-    POSITION
-  );
+  const store = await openStore(disk);
+  await store.saveChanges([buildChange('pond', pond)], POSITION);
   return store;
 }
 
@@ -66,17 +45,17 @@ const listSendableTypes = (store) =>
   );
 
 test('a write is visible after a restart', async () => {
-  await (await openStore()).saveWrites([createPond]);
+  await (await openStore(disk)).saveWrites([createPond]);
 
-  expect((await openStore()).view.listRecords('pond')).toMatchObject([
+  expect((await openStore(disk)).view.listRecords('pond')).toMatchObject([
     { name: 'Garden' },
   ]);
 });
 
 test('another account does not see the queue', async () => {
-  await (await openStore()).saveWrites([createPond]);
+  await (await openStore(disk)).saveWrites([createPond]);
 
-  expect((await openStore('other')).queue.operations).toEqual([]);
+  expect((await openStore(disk, 'other')).queue.operations).toEqual([]);
 });
 
 test('an unsent edit stays on top of a pulled change to another field', async () => {
@@ -84,13 +63,7 @@ test('an unsent edit stays on top of a pulled change to another field', async ()
   await store.saveWrites([buildUpdate('pond', pond.id, { name: 'Courtyard' })]);
 
   await store.saveChanges(
-    [
-      {
-        recordType: 'pond',
-        recordId: pond.id,
-        record: { ...pond, volumeL: 500 },
-      },
-    ],
+    [buildChange('pond', { ...pond, volumeL: 500 })],
     POSITION
   );
 
@@ -107,7 +80,7 @@ test('an unreadable cache restarts the pull and keeps the queue', async () => {
   );
   disk.files.contents.set(shardPath, '[{"id":');
 
-  const store = await openStore();
+  const store = await openStore(disk);
 
   expect([store.cache.position.cursor, store.queue.operations.length]).toEqual([
     0, 1,
@@ -135,7 +108,7 @@ describe('after a refused create', () => {
   let store;
 
   beforeEach(async () => {
-    store = await openStore();
+    store = await openStore(disk);
     await store.saveWrites([createPond, createTest]);
     await refuseAll(store);
   });

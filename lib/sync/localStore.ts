@@ -2,12 +2,15 @@ import type { FileStorage } from '@/lib/services/types';
 import { correctHeldOperations, correctOperation } from './corrections';
 import { OperationQueue, type KeyValueStorage } from './operationQueue';
 import {
+  buildDelete,
   findWaitingOperations,
   type Operation,
   type OperationFailure,
   type Write,
 } from './operations';
+import { PhotoFiles } from './photoFiles';
 import { RecordCache, type SyncPosition } from './recordCache';
+import { RECORD_TYPES } from './recordDefinitions';
 import type { RecordChange } from './recordTypes';
 import { RecordView } from './recordView';
 
@@ -21,7 +24,7 @@ export interface LocalStoreOptions {
 }
 
 export type OperationOutcome = { operation: Operation } & (
-  { record: RecordChange['record'] } | { failure: OperationFailure }
+  Pick<RecordChange, 'record' | 'revision'> | { failure: OperationFailure }
 );
 
 /** One account's records and unsent writes on this phone. Every method is durable on return. */
@@ -29,15 +32,25 @@ export class LocalStore {
   readonly view = new RecordView();
   readonly queue: OperationQueue;
   readonly cache: RecordCache;
+  readonly photos: PhotoFiles;
   private lastTask: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly options: LocalStoreOptions) {
     this.queue = new OperationQueue(options.keyValueStorage, options.accountId);
     this.cache = new RecordCache(options.files, this.getDirectory('records'));
+    this.photos = new PhotoFiles(
+      options.files,
+      this.getDirectory('photos'),
+      this.queue
+    );
   }
 
   async load(): Promise<void> {
-    await Promise.all([this.queue.load(), this.cache.load()]);
+    await Promise.all([
+      this.queue.load(),
+      this.cache.load(),
+      this.photos.load(),
+    ]);
     this.view.loadCache(this.cache);
     this.publishChanges([]);
   }
@@ -48,7 +61,7 @@ export class LocalStore {
   }
 
   getPhotoPath(photoId: string): string {
-    return `${this.getDirectory('photos')}/${photoId}.jpg`;
+    return this.photos.getPath(photoId);
   }
 
   readPhoto(photoId: string): Promise<Blob | null> {
@@ -101,29 +114,20 @@ export class LocalStore {
   async discardOperation(operation: Operation): Promise<void> {
     const { action, recordType, recordId } = operation;
     if (action === 'create' || action === 'upload') {
-      await this.saveWrites([
-        { action: 'delete', recordType, recordId, fields: {} },
-      ]);
+      await this.saveWrites([buildDelete(recordType, recordId)]);
     }
     await this.runTask(() => this.removeOperations([operation]));
   }
 
   /** Saves each stored record before removing its operation, so that a crash only replays. */
   async saveOutcomes(outcomes: readonly OperationOutcome[]): Promise<void> {
+    const successes = outcomes.filter((outcome) => 'record' in outcome);
     const changes: RecordChange[] = [];
     const finished: Operation[] = [];
-    for (const outcome of outcomes) {
-      if ('failure' in outcome) continue;
-      const { operation, record } = outcome;
+    for (const { operation, record, revision } of successes) {
+      const { recordType, recordId } = operation;
       const deletions = this.view.listDeletions(operation);
-      changes.push(
-        {
-          recordType: operation.recordType,
-          recordId: operation.recordId,
-          record,
-        },
-        ...deletions
-      );
+      changes.push({ recordType, recordId, record, revision }, ...deletions);
       finished.push(
         operation,
         ...this.listOperationsBefore(operation, deletions)
@@ -132,7 +136,11 @@ export class LocalStore {
     await this.cache.save(changes);
     await this.runTask(async () => {
       await this.saveFailures(outcomes);
+      await this.photos.markUploaded(
+        successes.map(({ operation }) => operation)
+      );
       await this.removeOperations(finished);
+      await this.photos.pruneUploadedFiles(this.cache);
     }, changes);
   }
 
@@ -141,12 +149,30 @@ export class LocalStore {
     position: SyncPosition
   ): Promise<void> {
     await this.cache.save(changes, position);
-    await this.runTask(async () => undefined, changes);
+    await this.runTask(
+      () => this.photos.pruneUploadedFiles(this.cache),
+      changes
+    );
+  }
+
+  /** Empties the cache first, so that a crash cannot leave a mix of old and new records. */
+  async replaceRecords(
+    changes: readonly RecordChange[],
+    position: SyncPosition
+  ): Promise<void> {
+    const removals = RECORD_TYPES.flatMap((recordType) =>
+      this.cache
+        .listRecords(recordType)
+        .map(({ id }) => ({ recordType, recordId: id, record: null }))
+    );
+    await this.cache.clear();
+    await this.saveChanges([...removals, ...changes], position);
   }
 
   /** Removes what the server can send again. The queue and unsent photos stay. */
-  removeCache(): Promise<void> {
-    return this.options.files.removeDirectory(this.getDirectory('records'));
+  async removeCache(): Promise<void> {
+    await this.photos.removeUploadedFiles();
+    await this.options.files.removeDirectory(this.getDirectory('records'));
   }
 
   async removeEverything(): Promise<void> {
@@ -234,10 +260,7 @@ export class LocalStore {
     operations: readonly Operation[]
   ): Promise<void> {
     await this.queue.remove(operations);
-    for (const { action, recordId } of operations) {
-      if (action === 'upload')
-        await this.options.files.removeFile(this.getPhotoPath(recordId));
-    }
+    await this.photos.removeCancelledFiles(operations);
   }
 }
 

@@ -14,6 +14,8 @@ export interface Write {
   recordType: WritableRecordType;
   recordId: string;
   fields: Fields;
+  /** Set when `fields` are returned after a restore: the revision at which they were current. */
+  revision?: number;
 }
 
 /** A write in the queue. This is the stored format: migrate it when it changes. */
@@ -47,20 +49,33 @@ export function buildDelete(
   return { action: 'delete', recordType, recordId, fields: {} };
 }
 
-export function buildPushRequest(
-  operations: readonly Operation[]
-): Schemas['PushRequest'] {
+export function buildUpload(photoId: string): Write {
   return {
+    action: 'upload',
+    recordType: 'photo',
+    recordId: photoId,
+    fields: {},
+  };
+}
+
+/** Returns the options of `POST /sync`. */
+export function buildPushRequest(
+  operations: readonly Operation[],
+  epoch: string | null
+) {
+  const body = {
     operations: operations.map(
-      ({ id, action, recordType, recordId, fields }) => ({
+      ({ id, action, recordType, recordId, fields, revision }) => ({
         id,
         action,
         recordType,
         recordId,
+        revision,
         ...(action !== 'delete' && { fields }),
       })
     ),
   } as Schemas['PushRequest'];
+  return { body, params: { query: { epoch } } };
 }
 
 export function listNamedRecordIds(operation: Write): unknown[] {

@@ -2,12 +2,28 @@ import type { FileStorage } from '@/lib/services/types';
 import type { RecordChange, RecordType, StoredRecord } from './recordTypes';
 
 const FORMAT_VERSION = 1;
+const INITIAL_POSITION: SyncPosition = { cursor: 0, epoch: null };
 
 export interface SyncPosition {
   cursor: number;
   /** Null until the first page has been pulled. */
   epoch: string | null;
 }
+
+export interface CacheEntry {
+  record: StoredRecord;
+  /** Absent after an upload, and in a cache that version 1.0 wrote. */
+  revision?: number;
+}
+
+interface Shard {
+  entries: Map<string, CacheEntry>;
+  deletedIds: Set<string>;
+}
+
+/** Version 1.0 wrote a list of records. */
+type ShardFile =
+  { entries: CacheEntry[]; deletedIds: string[] } | StoredRecord[];
 
 interface Manifest extends SyncPosition {
   formatVersion: number;
@@ -19,11 +35,24 @@ function getShardName(recordType: RecordType, recordId: string): string {
   return `${recordType}-${recordId[0]}`;
 }
 
-/** The server's records as this phone last saw them, in memory and in files. */
+function parseShard(file: ShardFile): Shard {
+  const { entries, deletedIds } = Array.isArray(file)
+    ? { entries: file.map((record) => ({ record })), deletedIds: [] }
+    : file;
+  const shard: Shard = { entries: new Map(), deletedIds: new Set(deletedIds) };
+  for (const entry of entries) shard.entries.set(entry.record.id, entry);
+  return shard;
+}
+
+function serializeShard({ entries, deletedIds }: Shard): ShardFile {
+  return { entries: [...entries.values()], deletedIds: [...deletedIds] };
+}
+
+/** The server's records and deletions as this phone last saw them, in memory and in files. */
 export class RecordCache {
-  position: SyncPosition = { cursor: 0, epoch: null };
-  private readonly shards = new Map<string, Map<string, StoredRecord>>();
-  private readonly unsavedShardNames = new Set<string>();
+  position = INITIAL_POSITION;
+  private readonly shards = new Map<string, Shard>();
+  private readonly unsavedShards = new Map<string, Shard>();
 
   constructor(
     private readonly files: FileStorage,
@@ -36,14 +65,13 @@ export class RecordCache {
       const { formatVersion, shardNames, ...position } =
         await this.readJson<Manifest>('manifest');
       if (formatVersion !== FORMAT_VERSION) return;
-      const contents = await Promise.all(
-        shardNames.map((name) => this.readJson<StoredRecord[]>(name))
+      const shards = await Promise.all(
+        shardNames.map(async (name) => ({
+          name,
+          shard: parseShard(await this.readJson<ShardFile>(name)),
+        }))
       );
-      shardNames.forEach((name, index) => {
-        const shard = new Map<string, StoredRecord>();
-        contents[index]?.forEach((record) => shard.set(record.id, record));
-        this.shards.set(name, shard);
-      });
+      for (const { name, shard } of shards) this.shards.set(name, shard);
       this.position = position;
     } catch {
       this.shards.clear();
@@ -54,13 +82,29 @@ export class RecordCache {
     recordType: RecordType,
     recordId: string
   ): StoredRecord | undefined {
-    return this.shards.get(getShardName(recordType, recordId))?.get(recordId);
+    const shard = this.shards.get(getShardName(recordType, recordId));
+    return shard?.entries.get(recordId)?.record;
+  }
+
+  isDeleted(recordType: RecordType, recordId: string): boolean {
+    const shard = this.shards.get(getShardName(recordType, recordId));
+    return shard?.deletedIds.has(recordId) ?? false;
   }
 
   listRecords(recordType: RecordType): StoredRecord[] {
-    return [...this.shards]
-      .filter(([name]) => name.startsWith(`${recordType}-`))
-      .flatMap(([, shard]) => [...shard.values()]);
+    return this.listEntries(recordType).map(({ record }) => record);
+  }
+
+  listEntries(recordType: RecordType): CacheEntry[] {
+    return this.listShards(recordType).flatMap(({ entries }) => [
+      ...entries.values(),
+    ]);
+  }
+
+  listDeletedIds(recordType: RecordType): string[] {
+    return this.listShards(recordType).flatMap(({ deletedIds }) => [
+      ...deletedIds,
+    ]);
   }
 
   /** Writes the manifest last, so that the cursor is never ahead of the records. */
@@ -68,22 +112,46 @@ export class RecordCache {
     changes: readonly RecordChange[],
     position = this.position
   ): Promise<void> {
-    for (const { recordType, recordId, record } of changes) {
-      const name = getShardName(recordType, recordId);
-      const shard = this.shards.get(name) ?? new Map<string, StoredRecord>();
-      if (record) shard.set(recordId, record);
-      else shard.delete(recordId);
-      this.shards.set(name, shard);
-      this.unsavedShardNames.add(name);
+    for (const change of changes) this.applyChange(change);
+    for (const [name, shard] of [...this.unsavedShards]) {
+      await this.writeJson(name, serializeShard(shard));
+      this.unsavedShards.delete(name);
     }
-    for (const name of [...this.unsavedShardNames]) {
-      await this.writeJson(name, [...(this.shards.get(name)?.values() ?? [])]);
-      this.unsavedShardNames.delete(name);
-    }
+    await this.writeManifest(position, [...this.shards.keys()]);
+  }
+
+  async clear(): Promise<void> {
+    await this.writeManifest(INITIAL_POSITION, []);
+    this.shards.clear();
+    this.unsavedShards.clear();
+  }
+
+  private applyChange(change: RecordChange): void {
+    const { recordType, recordId, record, revision } = change;
+    const name = getShardName(recordType, recordId);
+    const shard = this.shards.get(name) ?? parseShard([]);
+    if (record) shard.entries.set(recordId, { record, revision });
+    else shard.entries.delete(recordId);
+    // A deletion without a revision is only this phone's prediction of a cascade.
+    if (!record && revision !== undefined) shard.deletedIds.add(recordId);
+    this.shards.set(name, shard);
+    this.unsavedShards.set(name, shard);
+  }
+
+  private listShards(recordType: RecordType): Shard[] {
+    return [...this.shards]
+      .filter(([name]) => name.startsWith(`${recordType}-`))
+      .map(([, shard]) => shard);
+  }
+
+  private async writeManifest(
+    position: SyncPosition,
+    shardNames: string[]
+  ): Promise<void> {
     const manifest: Manifest = {
       ...position,
       formatVersion: FORMAT_VERSION,
-      shardNames: [...this.shards.keys()],
+      shardNames,
     };
     await this.writeJson('manifest', manifest);
     this.position = position;

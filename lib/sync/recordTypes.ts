@@ -35,6 +35,8 @@ export interface RecordChange {
   recordType: RecordType;
   recordId: string;
   record: StoredRecord | null;
+  /** A revision of the account at which the server held this state. */
+  revision?: number;
 }
 
 export type Pond = Records['pond'];

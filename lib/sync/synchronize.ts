@@ -1,9 +1,9 @@
-import { ApiError, createNetworkError } from '@/lib/api/errors';
+import { ApiError, createNetworkError, hasErrorCode } from '@/lib/api/errors';
 import type { Schemas } from '@/lib/api/types';
 import type { LocalStore, OperationOutcome } from './localStore';
 import { listSendableOperations, type Operation } from './operations';
-import type { RecordChange, StoredRecord } from './recordTypes';
-import { buildRestoreWrites, findLostRecords } from './restore';
+import type { RecordChange } from './recordTypes';
+import { buildRestoreWrites, RestoredServer } from './restore';
 
 /** Keeps a batch of the longest notes under the server's 2 MB body limit. */
 const PUSH_BATCH_SIZE = 100;
@@ -11,7 +11,8 @@ const PUSH_BATCH_SIZE = 100;
 /** The three requests of sync. Each throws `ApiError`. */
 export interface SyncTransport {
   pushOperations(
-    operations: readonly Operation[]
+    operations: readonly Operation[],
+    epoch: string | null
   ): Promise<Schemas['PushResponse']>;
   pullChanges(cursor: number): Promise<Schemas['PullResponse']>;
   uploadPhoto(photoId: string, file: Blob): Promise<Schemas['PhotoRecord']>;
@@ -25,12 +26,19 @@ export async function synchronizeStore(
   store: LocalStore,
   transport: SyncTransport
 ): Promise<void> {
+  // The results of a push can be cached only under a known epoch.
+  if (store.cache.position.epoch === null) await pullChanges(store, transport);
   do {
-    await pushOperations(store, transport);
+    await pushOperations(store, transport).catch(ignoreEpochChange);
     await pullChanges(store, transport);
     // One upload at a time, so that a new water test never waits behind many photos.
     await uploadNextPhoto(store, transport);
   } while (listPushableOperations(store).length > 0 || findNextUpload(store));
+}
+
+/** The pull that follows handles a restore, after which the push is repeated. */
+function ignoreEpochChange(error: unknown): void {
+  if (!hasErrorCode(error, 'epochChanged')) throw error;
 }
 
 function listPushableOperations(store: LocalStore): Operation[] {
@@ -56,12 +64,16 @@ async function pushOperations(
 ): Promise<void> {
   const operations = listPushableOperations(store).slice(0, PUSH_BATCH_SIZE);
   if (operations.length === 0) return;
-  const response = await transport.pushOperations(operations);
+  const response = await transport.pushOperations(
+    operations,
+    store.cache.position.epoch
+  );
   const outcomes = operations.map((operation, index): OperationOutcome => {
     const result = response?.results?.[index];
     if (result?.id !== operation.id)
       throw createNetworkError(`no result for operation ${operation.id}`);
-    if (!result.error) return { operation, record: result.record };
+    if (!result.error)
+      return { operation, record: result.record, revision: response.revision };
     const { code, message, details } = result.error;
     return convertRefusal(
       operation,
@@ -143,14 +155,9 @@ async function recoverFromRestore(
     page = await pullPage(transport, page.cursor);
     changes.push(...page.changes);
   }
-  const lostRecords = findLostRecords(store, changes);
-  await store.saveWritesFirst(buildRestoreWrites(lostRecords));
-  const removals = lostRecords.map((change) => ({
-    ...change,
-    record: null as StoredRecord | null,
-  }));
-  await store.saveChanges([...changes, ...removals], {
-    cursor: page.cursor,
-    epoch,
-  });
+  const server = new RestoredServer(changes, page.backupRevision);
+  await store.saveWritesFirst(
+    buildRestoreWrites(store.cache, server, store.photos.uploadedIds)
+  );
+  await store.replaceRecords(changes, { cursor: page.cursor, epoch });
 }

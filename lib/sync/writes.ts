@@ -6,6 +6,7 @@ import {
   buildCreate,
   buildDelete,
   buildUpdate,
+  buildUpload,
   type Operation,
   type Write,
 } from './operations';
@@ -69,7 +70,7 @@ export async function preparePhoto(
       ...owner,
       takenAt: new Date().toISOString(),
     }),
-    { action: 'upload', recordType: 'photo', recordId: photoId, fields: {} },
+    buildUpload(photoId),
   ];
   return { photoId, writes };
 }

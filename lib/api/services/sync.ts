@@ -23,9 +23,9 @@ export function createSyncTransport(accountId: string): SyncTransport {
   };
 
   return {
-    pushOperations: (operations) =>
+    pushOperations: (operations, epoch) =>
       sendAsAccount((api) =>
-        api.POST('/sync', { body: buildPushRequest(operations) })
+        api.POST('/sync', buildPushRequest(operations, epoch))
       ),
     pullChanges: (cursor) =>
       sendAsAccount(

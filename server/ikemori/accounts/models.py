@@ -51,6 +51,8 @@ class Profile(Base):
     hardness_unit: Mapped[HardnessUnit] = mapped_column(default="dh")
     # The highest revision given to any synced record of this account.
     revision: Mapped[int] = mapped_column(default=0)
+    # The value of `revision` in the backup that was restored last. Null if there was none.
+    backup_revision: Mapped[int | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     # Set when deletion is requested. Public queries exclude such a profile until it is purged.
     deleted_at: Mapped[datetime | None]

@@ -18,7 +18,7 @@ from ikemori.sync.statements import get_column_values
 
 def apply_operation(records: RecordSet, plan: Plan, operation: ValidOperation) -> None:
     model, record_id = operation.model, operation.record_id
-    stored = records.get(model, record_id)
+    stored = records.get_record(model, record_id)
     if records.is_foreign(model, record_id) or (stored is None and operation.action == "update"):
         raise NotFoundError(model.__name__, record_id)
     if records.is_deleted(model, record_id):
@@ -28,13 +28,13 @@ def apply_operation(records: RecordSet, plan: Plan, operation: ValidOperation) -
         write = _propose_write(records, stored, operation)
         check_write(records, plan, write)
         if write.changed_columns:
-            records.save(write.proposed)
+            records.save_record(write.proposed)
     elif operation.action == "delete" and stored:
         check_deletion(records, stored)
         _delete_with_dependents(records, stored)
     elif operation.action == "delete":
         # The tombstone stops another phone from returning the record after a restore.
-        records.delete(model, record_id)
+        records.delete_record(model, record_id)
 
 
 def _propose_write(
@@ -42,7 +42,7 @@ def _propose_write(
 ) -> Write:
     values = operation.values
     if operation.model is Koi:
-        values = values | derive_koi_values(records.get(Koi, operation.record_id), values)
+        values = values | derive_koi_values(records.get_record(Koi, operation.record_id), values)
     if stored is None:
         server_values: dict[str, Any] = {
             "id": operation.record_id,
@@ -57,7 +57,7 @@ def _propose_write(
 
 
 def _delete_with_dependents(records: RecordSet, record: SyncedRecord) -> None:
-    records.delete(type(record), record.id)
+    records.delete_record(type(record), record.id)
     for reference in REFERENCES_TO[type(record)]:
         for referrer in records.find_referrers(reference, record):
             if reference.on_delete == "cascade":
@@ -67,9 +67,9 @@ def _delete_with_dependents(records: RecordSet, record: SyncedRecord) -> None:
             if isinstance(record, Koi) and reference in PARENT_REFERENCES:
                 external_column = EXTERNAL_PARENT_COLUMNS[reference.column]
                 setattr(referrer, external_column, convert_to_external_parent(record))
-            records.save(referrer)
+            records.save_record(referrer)
     if isinstance(record, WaterTest) and record.strip_photo_id:
-        photo = records.get(Photo, record.strip_photo_id)
+        photo = records.get_record(Photo, record.strip_photo_id)
         # A photo that names a koi or another test belongs to that record.
         if photo and photo.koi_id is None and photo.test_id is None:
             _delete_with_dependents(records, photo)

@@ -34,7 +34,7 @@ def flush_records(records: RecordSet) -> None:
 def _write_rows(records: RecordSet, model: Model, revisions: Iterator[int]) -> None:
     # New rows sort first: SQLAlchemy splits a long statement, and a koi may refer to a new koi.
     changed = sorted(
-        records.get_many(model, records.changed_ids[model]),
+        records.get_records(model, records.changed_ids[model]),
         key=attrgetter("revision", "created_at"),
     )
     rows = [get_column_values(record) | {"revision": next(revisions)} for record in changed]

@@ -8,7 +8,7 @@ from pydantic import BaseModel, ValidationError
 from pydantic_core import to_json
 
 from ikemori.core.errors import ApiError, convert_validation_error
-from ikemori.sync.record_types import RECORD_TYPES, Model
+from ikemori.sync.record_types import RECORD_TYPES, REFERENCES_FROM, Model, Reference
 from ikemori.sync.schemas import FIELDS_SCHEMAS, Action, Operation
 
 
@@ -20,6 +20,16 @@ class ValidOperation:
     record_id: UUID
     # By column name: every writable column for a create, the given ones for an update.
     values: dict[str, Any]
+    given_columns: set[str]
+    revision: int | None
+
+    def list_targets(self) -> list[tuple[Reference, UUID]]:
+        """Return the id of each record that `values` refers to."""
+        return [
+            (reference, target_id)
+            for reference in REFERENCES_FROM[self.model]
+            if (target_id := self.values.get(reference.column))
+        ]
 
 
 def parse_operation(raw_operation: object) -> ValidOperation | ApiError:
@@ -29,11 +39,17 @@ def parse_operation(raw_operation: object) -> ValidOperation | ApiError:
         definition = RECORD_TYPES[operation.record_type]
         if definition.fields_schema is None:
             return ApiError(422, "readOnlyRecord", f"{operation.record_type} is read-only")
-        values = {} if operation.action == "delete" else _parse_fields(operation)
+        values, given_columns = _parse_fields(operation)
     except ValidationError as error:
         return convert_validation_error(error)
     return ValidOperation(
-        operation.id, operation.action, definition.model, operation.record_id, values
+        id=operation.id,
+        action=operation.action,
+        model=definition.model,
+        record_id=operation.record_id,
+        values=values,
+        given_columns=given_columns,
+        revision=operation.revision,
     )
 
 
@@ -42,15 +58,19 @@ def get_raw_operation_id(raw_operation: object) -> str:
     return operation_id if isinstance(operation_id, str) else ""
 
 
-def _parse_fields(operation: Operation) -> dict[str, Any]:
+def _parse_fields(operation: Operation) -> tuple[dict[str, Any], set[str]]:
+    """Return the column values, and the names of those that are not defaults."""
+    if operation.action == "delete":
+        return {}, set()
     # Strict JSON mode reads ids and dates from strings, but not `true` or "7" as a number.
     schema = FIELDS_SCHEMAS[operation.record_type, operation.action]
     fields = schema.model_validate_json(to_json(operation.fields), strict=True)
-    return {
+    values = {
         name: _convert_to_column_value(value)
         for name, value in fields
         if operation.action == "create" or name in fields.model_fields_set
     }
+    return values, fields.model_fields_set
 
 
 def _convert_to_column_value(value: object) -> object:

@@ -33,11 +33,10 @@ def _load_named_records(records: RecordSet, operations: Sequence[ValidOperation]
     ids: dict[Model, set[UUID]] = defaultdict(set)
     for operation in operations:
         ids[operation.model].add(operation.record_id)
-        for reference in REFERENCES_FROM[operation.model]:
-            if target_id := operation.values.get(reference.column):
-                ids[reference.target].add(target_id)
+        for reference, target_id in operation.list_targets():
+            ids[reference.target].add(target_id)
     for model in reversed(RECORD_TYPE_NAMES):
-        for record in records.get_many(model, ids[model]):
+        for record in records.get_records(model, ids[model]):
             for reference in REFERENCES_FROM[model]:
                 if reference.on_delete == "cascade" and getattr(record, reference.column):
                     ids[reference.target].add(getattr(record, reference.column))
@@ -53,7 +52,7 @@ def _load_relatives(records: RecordSet, operations: Sequence[ValidOperation]) ->
     for reference in PARENT_REFERENCES:
         records.load_referrers(reference, koi_ids)
     generation_ids = koi_ids
-    while generation := records.get_many(Koi, generation_ids):
+    while generation := records.get_records(Koi, generation_ids):
         generation_ids = {parent_id for koi in generation for parent_id in list_parent_ids(koi)}
         generation_ids -= koi_ids
         koi_ids |= generation_ids
@@ -65,7 +64,7 @@ def _load_dependents(records: RecordSet, deletions: Sequence[ValidOperation]) ->
     for operation in deletions:
         ids[operation.model].add(operation.record_id)
     for model in RECORD_TYPE_NAMES:
-        targets: list[SyncedRecord] = records.get_many(model, ids[model])
+        targets: list[SyncedRecord] = records.get_records(model, ids[model])
         for reference in REFERENCES_TO[model]:
             records.load_referrers(reference, [target.id for target in targets])
             if reference.on_delete == "cascade":

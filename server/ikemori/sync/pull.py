@@ -1,5 +1,6 @@
 """Reads the changes of an account after a cursor, in revision order."""
 
+from operator import attrgetter
 from typing import Any
 from uuid import UUID
 
@@ -51,7 +52,7 @@ def pull_changes(profile: Profile, cursor: int) -> PullResponse:
     # Authentication read the counter before any row, so every revision up to it is committed.
     bounds = {"owner_id": profile.id, "cursor": cursor, "last_revision": profile.revision}
     last_revision = profile.revision
-    changes: dict[int, Change] = {}
+    changes: list[Change] = []
     if cursor < profile.revision:
         summary = db_session.execute(SELECT_PAGE_SUMMARY, bounds | {"page_size": PAGE_SIZE}).all()
         if sum(row_count for _name, row_count, _revision in summary) == PAGE_SIZE:
@@ -59,23 +60,23 @@ def pull_changes(profile: Profile, cursor: int) -> PullResponse:
         table_names = {table_name for table_name, _row_count, _revision in summary}
         changes = _read_changes(table_names, bounds | {"last_revision": last_revision})
     return PullResponse(
-        changes=[changes[revision] for revision in sorted(changes)],
+        changes=sorted(changes, key=attrgetter("revision")),
         cursor=last_revision,
         has_more=last_revision < profile.revision,
         epoch=str(get_epoch()),
+        backup_revision=profile.backup_revision,
     )
 
 
-def _read_changes(table_names: set[str], bounds: dict[str, object]) -> dict[int, Change]:
-    """Return the changes within `bounds` by revision."""
-    changes = {}
+def _read_changes(table_names: set[str], bounds: dict[str, object]) -> list[Change]:
+    changes = []
     for record_type, definition in RECORD_TYPES.items():
         if definition.model.__tablename__ in table_names:
             for row in _read_rows(definition.model, bounds):
-                changes[row["revision"]] = _create_change(record_type, row["id"], row)
+                changes.append(_create_change(record_type, row["id"], row["revision"], row))
     if Tombstone.__tablename__ in table_names:
         for row in _read_rows(Tombstone, bounds):
-            changes[row["revision"]] = _create_change(row["record_type"], row["record_id"], None)
+            changes.append(_create_change(row["record_type"], row["record_id"], row["revision"]))
     return changes
 
 
@@ -86,6 +87,8 @@ def _read_rows(model: Model | type[Tombstone], bounds: dict[str, object]) -> lis
     return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
 
-def _create_change(record_type: RecordType, record_id: UUID, row: dict[str, Any] | None) -> Change:
-    values = {"recordType": record_type, "recordId": record_id, "record": row}
+def _create_change(
+    record_type: RecordType, record_id: UUID, revision: int, row: dict[str, Any] | None = None
+) -> Change:
+    values = {"recordType": record_type, "recordId": record_id, "record": row, "revision": revision}
     return CHANGE_SCHEMAS[record_type].model_validate(values)

@@ -1,6 +1,7 @@
 """Applies the operations of a push in memory, then writes the outcome in one transaction."""
 
 from collections.abc import Collection, Sequence
+from functools import partial
 from uuid import UUID
 
 from sqlalchemy import insert, select
@@ -20,11 +21,12 @@ from ikemori.sync.operations import ValidOperation, get_raw_operation_id, parse_
 from ikemori.sync.preload import preload_records
 from ikemori.sync.record_set import RecordSet
 from ikemori.sync.record_types import RECORD_TYPE_NAMES, RECORD_TYPES
-from ikemori.sync.schemas import OperationResult
+from ikemori.sync.restore import RestoreMerge
+from ikemori.sync.schemas import OperationResult, PushResponse
 from ikemori.sync.statements import match_any_id
 
 
-def push_operations(owner_id: UUID, raw_operations: Sequence[object]) -> list[OperationResult]:
+def push_operations(owner_id: UUID, raw_operations: Sequence[object]) -> PushResponse:
     parsed_operations = [parse_operation(raw_operation) for raw_operation in raw_operations]
     operations = [item for item in parsed_operations if isinstance(item, ValidOperation)]
 
@@ -32,6 +34,8 @@ def push_operations(owner_id: UUID, raw_operations: Sequence[object]) -> list[Op
     replayed_ids = _find_applied_ids(owner_id, [operation.id for operation in operations])
     records = RecordSet(owner_id)
     preload_records(records, operations)
+    merge = None if profile.backup_revision is None else RestoreMerge(records, profile, operations)
+    apply = merge.apply_operation if merge else partial(apply_operation, records, profile.plan)
 
     applied: dict[UUID, ValidOperation] = {}
     results = []
@@ -42,7 +46,7 @@ def push_operations(owner_id: UUID, raw_operations: Sequence[object]) -> list[Op
             continue
         try:
             if operation.id not in replayed_ids and operation.id not in applied:
-                apply_operation(records, profile.plan, operation)
+                apply(operation)
                 applied[operation.id] = operation
         except ApiError as error:
             results.append(_create_failure(result_id, error))
@@ -50,7 +54,11 @@ def push_operations(owner_id: UUID, raw_operations: Sequence[object]) -> list[Op
             results.append(_create_success(result_id, records, operation))
 
     _store_outcome(records, applied.values())
-    return results
+    if merge:
+        merge.save_field_revisions()
+    response = PushResponse(results=results, revision=profile.revision)
+    db_session.commit()
+    return response
 
 
 def _find_applied_ids(owner_id: UUID, operation_ids: list[UUID]) -> set[UUID]:
@@ -68,7 +76,7 @@ def _create_failure(result_id: str, error: ApiError) -> OperationResult:
 def _create_success(
     result_id: str, records: RecordSet, operation: ValidOperation
 ) -> OperationResult:
-    stored = records.get(operation.model, operation.record_id)
+    stored = records.get_record(operation.model, operation.record_id)
     schema = RECORD_TYPES[RECORD_TYPE_NAMES[operation.model]].record_schema
     record = schema.model_validate(stored) if stored else None
     return OperationResult(id=result_id, status=200, record=record, error=None)
@@ -94,4 +102,3 @@ def _store_outcome(records: RecordSet, applied_operations: Collection[ValidOpera
             for operation in applied_operations
         ]
         db_session.connection().execute(insert(AppliedOperation), rows)
-    db_session.commit()

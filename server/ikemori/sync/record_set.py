@@ -38,30 +38,30 @@ class RecordSet:
         # Every record that has ever referred to a target; `find_referrers` checks each again.
         self._referrer_ids: dict[tuple[Reference, UUID], set[UUID]] = defaultdict(set)
 
-    def get(self, model: type[Record], record_id: UUID) -> Record | None:
+    def get_record(self, model: type[Record], record_id: UUID) -> Record | None:
         if record_id not in self._records[model]:
             self.load_records(model, [record_id])
         return cast(Record | None, self._records[model][record_id])
 
-    def get_many(self, model: type[Record], record_ids: Collection[UUID]) -> list[Record]:
+    def get_records(self, model: type[Record], record_ids: Collection[UUID]) -> list[Record]:
         self.load_records(model, record_ids)
-        return [record for record_id in record_ids if (record := self.get(model, record_id))]
+        return [record for record_id in record_ids if (record := self.get_record(model, record_id))]
 
-    def list_all(self, model: type[Record]) -> list[Record]:
+    def list_records(self, model: type[Record]) -> list[Record]:
         if model not in self._complete_models:
-            self._load(model, model.owner_id == self.owner_id)
+            self._load_rows(model, model.owner_id == self.owner_id)
             self._complete_models.add(model)
         return [cast(Record, record) for record in self._records[model].values() if record]
 
     def find_referrers(self, reference: Reference, target: SyncedRecord) -> list[SyncedRecord]:
         if target.revision != UNSAVED_REVISION:
             self.load_referrers(reference, [target.id])
-        candidates = self.get_many(reference.source, self._referrer_ids[reference, target.id])
+        candidates = self.get_records(reference.source, self._referrer_ids[reference, target.id])
         return [record for record in candidates if getattr(record, reference.column) == target.id]
 
     def is_foreign(self, model: Model, record_id: UUID) -> bool:
         """Whether `record_id` names a record of another account."""
-        self.get(model, record_id)
+        self.get_record(model, record_id)
         return (model, record_id) in self._foreign_keys
 
     def is_deleted(self, model: Model, record_id: UUID) -> bool:
@@ -69,11 +69,11 @@ class RecordSet:
         has_tombstone = (RECORD_TYPE_NAMES[model], record_id) in self._tombstone_keys
         return has_tombstone or record_id in self.deleted_ids[model]
 
-    def save(self, record: SyncedRecord) -> None:
-        self._cache(record)
+    def save_record(self, record: SyncedRecord) -> None:
+        self._cache_record(record)
         self.changed_ids[type(record)].add(record.id)
 
-    def delete(self, model: Model, record_id: UUID) -> None:
+    def delete_record(self, model: Model, record_id: UUID) -> None:
         self._records[model][record_id] = None
         self.changed_ids[model].discard(record_id)
         self.deleted_ids[model].add(record_id)
@@ -81,7 +81,7 @@ class RecordSet:
     def load_records(self, model: Model, record_ids: Iterable[UUID]) -> None:
         records = self._records[model]
         if unknown_ids := [record_id for record_id in record_ids if record_id not in records]:
-            self._load(model, match_any_id(model.id, unknown_ids))
+            self._load_rows(model, match_any_id(model.id, unknown_ids))
             for record_id in unknown_ids:
                 records.setdefault(record_id, None)
 
@@ -89,7 +89,7 @@ class RecordSet:
         if unknown_ids := set(target_ids) - self._loaded_target_ids[reference]:
             source = reference.source
             is_referrer = match_any_id(getattr(source, reference.column), unknown_ids)
-            self._load(source, (source.owner_id == self.owner_id) & is_referrer)
+            self._load_rows(source, (source.owner_id == self.owner_id) & is_referrer)
             self._loaded_target_ids[reference] |= unknown_ids
 
     def load_tombstones(self, record_ids: Collection[UUID]) -> None:
@@ -98,15 +98,15 @@ class RecordSet:
         )
         self._tombstone_keys.update((row[0], row[1]) for row in db_session.execute(statement))
 
-    def _load(self, model: Model, condition: ColumnElement[Any]) -> None:
+    def _load_rows(self, model: Model, condition: ColumnElement[Any]) -> None:
         for record in db_session.scalars(select(model).where(condition)).all():
             db_session.expunge(record)
             if record.owner_id != self.owner_id:
                 self._foreign_keys.add((model, record.id))
             elif record.id not in self._records[model]:
-                self._cache(record)
+                self._cache_record(record)
 
-    def _cache(self, record: SyncedRecord) -> None:
+    def _cache_record(self, record: SyncedRecord) -> None:
         self._records[type(record)][record.id] = record
         for reference in REFERENCES_FROM[type(record)]:
             if target_id := getattr(record, reference.column):

@@ -69,7 +69,7 @@ def _find_containers(records: RecordSet, record: SyncedRecord) -> Iterator[Synce
     """Yield the records that `record` belongs to, such as a strip photo's test and pond."""
     for reference in REFERENCES_FROM[type(record)]:
         target_id = getattr(record, reference.column) if reference.on_delete == "cascade" else None
-        if target_id and (container := records.get(reference.target, target_id)):
+        if target_id and (container := records.get_record(reference.target, target_id)):
             yield container
             yield from _find_containers(records, container)
 
@@ -79,7 +79,7 @@ def _check_references(records: RecordSet, write: Write) -> None:
         if reference.column not in write.changed_columns:
             continue
         target_id = getattr(write.proposed, reference.column)
-        if target_id and records.get(reference.target, target_id) is None:
+        if target_id and records.get_record(reference.target, target_id) is None:
             field = to_camel(reference.column)
             raise ApiError(404, "notFound", f"{field} {target_id} does not exist", {"field": field})
 
@@ -120,7 +120,7 @@ def _list_counted(records: RecordSet, plan: Plan, model: Model) -> list[SyncedRe
     limit_name, is_counted = PLAN_LIMITS[model]
     if get_plan_limit(plan, limit_name) is None:
         return []
-    return [record for record in records.list_all(model) if is_counted(record)]
+    return [record for record in records.list_records(model) if is_counted(record)]
 
 
 def _check_family(records: RecordSet, koi: Koi) -> None:
@@ -129,5 +129,5 @@ def _check_family(records: RecordSet, koi: Koi) -> None:
         for reference in PARENT_REFERENCES
         for child in records.find_referrers(reference, koi)
     ]
-    if problem := find_parent_problem(koi, partial(records.get, Koi), offspring):
+    if problem := find_parent_problem(koi, partial(records.get_record, Koi), offspring):
         raise ApiError(422, problem, f"Koi {koi.id} fails the parent check with {problem}")

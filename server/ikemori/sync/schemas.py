@@ -13,7 +13,7 @@ from ikemori.core.schemas import QuerySchema, RequestSchema, ResponseSchema
 from ikemori.sync.record_types import RECORD_TYPES
 
 MAX_OPERATIONS_PER_PUSH = 500
-MAX_CURSOR = 2**53 - 1
+MAX_REVISION = 2**53 - 1
 
 Action = Literal["create", "update", "delete"]
 
@@ -26,12 +26,20 @@ class Operation(RequestSchema):
     record_type: RecordType
     record_id: UUID
     fields: Any = None
+    revision: int | None = Field(
+        default=None,
+        strict=True,
+        ge=0,
+        le=MAX_REVISION,
+        description="Only for a record returned after a restore: the revision of `fields`.",
+    )
 
 
 class Change(ResponseSchema):
     record_type: RecordType
     record_id: UUID
     record: Any
+    revision: int
 
 
 def _create_literal(value: str) -> Any:
@@ -115,6 +123,13 @@ SyncRecord = _create_union_schema(
 )
 
 
+class PushQuery(QuerySchema):
+    epoch: str | None = Field(
+        default=None,
+        description="The epoch of the last pull. Another one is refused with 409 `epochChanged`.",
+    )
+
+
 class PushRequest(RequestSchema):
     # Each operation is validated when it is applied, so that an invalid one fails alone.
     operations: list[Annotated[object, _document_as(SyncOperation)]] = Field(
@@ -133,10 +148,11 @@ class OperationResult(ResponseSchema):
 
 class PushResponse(ResponseSchema):
     results: list[OperationResult]
+    revision: int = Field(description="The account's revision after the push.")
 
 
 class PullQuery(QuerySchema):
-    cursor: int = Field(default=0, ge=0, le=MAX_CURSOR)
+    cursor: int = Field(default=0, ge=0, le=MAX_REVISION)
 
 
 class PullResponse(ResponseSchema):
@@ -144,3 +160,6 @@ class PullResponse(ResponseSchema):
     cursor: int
     has_more: bool
     epoch: str = Field(description="Changes when a backup is restored, which voids the cursor.")
+    backup_revision: int | None = Field(
+        description="The last revision that the restored backup held. Null if there was none."
+    )

@@ -12,7 +12,7 @@ from tests.support.demo import create_demo_keeper, open_session
 from tests.support.live_server import connect_socket
 from tests.support.market import add_koi, add_listing, open_thread, send_message, transfer_koi
 from tests.support.network import wait_until
-from tests.support.sync import build_delete, create_record, pull_records, push
+from tests.support.sync import build_delete, create_record, pull_records, push_operations
 
 
 def fill_account(keeper):
@@ -24,7 +24,7 @@ def fill_account(keeper):
     koi_id = create_record(keeper, "koi", pondId=pond_id, motherId=mother_id)
     create_record(keeper, "measurement", koiId=koi_id)
     create_record(keeper, "historyEvent", koiId=koi_id)
-    push(keeper, build_delete("koi", create_record(keeper, "koi")))
+    push_operations(keeper, build_delete("koi", create_record(keeper, "koi")))
     photo_id = create_record(keeper, "photo", koiId=koi_id)
     with keeper.app.app_context():
         store_image(keeper.id, UUID(photo_id), DecodedImage(b"full", b"thumbnail"))

@@ -14,7 +14,7 @@ OMITTED_TABLES = {
     "profiles",
     # Credentials and bookkeeping.
     *("sessions", "sign_in_codes", "deleted_accounts", "tombstones", "applied_operations"),
-    *("sync_epoch", "blocks"),
+    *("sync_epoch", "field_revisions", "blocks"),
     # Exported as hourly means.
     "readings",
     # Shared by all accounts.

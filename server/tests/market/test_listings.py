@@ -10,8 +10,14 @@ from tests.support.market import (
     add_listing,
     add_photo,
     get_koi_status,
-    push_operation,
     put_listing,
+)
+from tests.support.sync import (
+    build_create,
+    build_delete,
+    build_operation,
+    build_update,
+    push_operation,
 )
 
 
@@ -149,7 +155,7 @@ def test_death_or_deletion_withdraws_the_listing(keeper, client, action, fields)
     koi = add_koi(keeper)
     add_listing(keeper, koi)
 
-    push_operation(keeper, action, "koi", koi.id, **fields)
+    push_operation(keeper, build_operation(action, "koi", koi.id, fields))
 
     assert client.get("/listings").json["listings"] == []
 
@@ -158,7 +164,7 @@ def test_synced_edit_updates_the_listing(keeper, client):
     koi = add_koi(keeper)
     add_listing(keeper, koi)
 
-    push_operation(keeper, "update", "koi", koi.id, variety="showa")
+    push_operation(keeper, build_update("koi", koi.id, variety="showa"))
 
     assert len(client.get("/listings?variety=showa&search=showa").json["listings"]) == 1
 
@@ -168,7 +174,7 @@ def test_synced_measurement_updates_the_listed_length(keeper, client):
     add_listing(keeper, koi)
 
     push_operation(
-        keeper, "create", "measurement", uuid4(), koiId=koi.id, date="2026-09-01", lengthCm=45
+        keeper, build_create("measurement", uuid4(), koiId=koi.id, date="2026-09-01", lengthCm=45)
     )
 
     assert client.get("/listings").json["listings"][0]["lengthCm"] == 45
@@ -179,7 +185,7 @@ def test_deleted_photo_leaves_the_listing(keeper, client):
     photo_id = add_photo(keeper, koi)
     add_listing(keeper, koi, photoIds=[photo_id])
 
-    push_operation(keeper, "delete", "photo", photo_id)
+    push_operation(keeper, build_delete("photo", photo_id))
 
     assert client.get("/listings").json["listings"][0]["thumbnailUrl"] is None
 

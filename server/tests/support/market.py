@@ -8,7 +8,7 @@ from PIL import Image
 
 from ikemori.koi.models import Koi, Measurement
 from ikemori.media.models import Photo
-from tests.support.sync import build_operation, pull_changes, push_one
+from tests.support.sync import pull_changes
 
 LISTING_VALUES = {"price": 89000, "currency": "EUR", "town": "Utrecht", "country": "NL"}
 
@@ -70,7 +70,3 @@ def list_records(keeper, record_type):
 def get_koi_status(keeper):
     (koi,) = list_records(keeper, "koi")
     return koi["status"]
-
-
-def push_operation(keeper, action, record_type, record_id, **fields):
-    return push_one(keeper, build_operation(action, record_type, record_id, fields))

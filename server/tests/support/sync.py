@@ -41,15 +41,15 @@ def build_delete(record_type, record_id):
     return build_operation("delete", record_type, record_id)
 
 
-def push(keeper, *operations):
+def push_operations(keeper, *operations):
     """Return the results of `operations`."""
     response = keeper.client.post("/sync", json={"operations": operations})
     assert response.status_code == 200, response.text
     return response.json["results"]
 
 
-def push_one(keeper, operation):
-    return push(keeper, operation)[0]
+def push_operation(keeper, operation):
+    return push_operations(keeper, operation)[0]
 
 
 def get_outcome(result):
@@ -59,7 +59,7 @@ def get_outcome(result):
 
 def create_record(keeper, record_type, **fields):
     """Create a record through sync and return its id."""
-    result = push_one(keeper, build_create(record_type, **fields))
+    result = push_operation(keeper, build_create(record_type, **fields))
     assert result["status"] == 200, result
     return result["record"]["id"]
 

@@ -8,8 +8,8 @@ from tests.support.sync import (
     build_update,
     create_record,
     get_outcome,
-    push,
-    push_one,
+    push_operation,
+    push_operations,
 )
 
 
@@ -19,7 +19,7 @@ def transferred_koi_id(keeper):
 
 
 def update_koi(keeper, koi_id, **fields):
-    return push_one(keeper, build_update("koi", koi_id, **fields))
+    return push_operation(keeper, build_update("koi", koi_id, **fields))
 
 
 def test_date_of_death_drives_status(keeper):
@@ -55,7 +55,10 @@ def test_external_father_replaces_own_father(keeper):
 def test_own_and_external_mother_together_are_refused(keeper):
     parents = {"motherId": create_record(keeper, "koi"), "externalMother": {"name": "Beni"}}
 
-    assert get_outcome(push_one(keeper, build_create("koi", **parents))) == (422, "invalidInput")
+    assert get_outcome(push_operation(keeper, build_create("koi", **parents))) == (
+        422,
+        "invalidInput",
+    )
 
 
 def test_cycle_through_stored_generations_is_refused(keeper):
@@ -81,7 +84,7 @@ def test_edit_of_parent_is_checked_against_offspring(keeper, fields, code):
 def test_refused_update_leaves_no_trace_in_later_operation(keeper):
     koi_id = create_record(keeper, "koi", name="Hana")
 
-    results = push(
+    results = push_operations(
         keeper,
         build_update("koi", koi_id, name="Lost", motherId=koi_id),
         build_update("koi", koi_id, sex="f"),
@@ -93,7 +96,7 @@ def test_refused_update_leaves_no_trace_in_later_operation(keeper):
 def test_transferred_koi_and_its_children_are_read_only(keeper, transferred_koi_id):
     measurement = keeper.add_record(Measurement(koi_id=transferred_koi_id, date=DAY, length_cm=40))
 
-    results = push(
+    results = push_operations(
         keeper,
         build_update("koi", transferred_koi_id, name="Renamed"),
         build_update("koi", transferred_koi_id, diedOn=DAY),
@@ -109,7 +112,7 @@ def test_transferred_koi_and_its_children_are_read_only(keeper, transferred_koi_
 def test_sender_can_delete_transferred_koi(keeper, transferred_koi_id):
     keeper.add_record(HistoryEvent(koi_id=transferred_koi_id, date=DAY, type="transfer"))
 
-    assert push_one(keeper, build_delete("koi", transferred_koi_id))["status"] == 200
+    assert push_operation(keeper, build_delete("koi", transferred_koi_id))["status"] == 200
 
 
 def test_transfer_events_are_server_owned(keeper):
@@ -117,7 +120,7 @@ def test_transfer_events_are_server_owned(keeper):
     note_id = create_record(keeper, "historyEvent", koiId=koi_id)
     transfer = keeper.add_record(HistoryEvent(koi_id=koi_id, date=DAY, type="transfer"))
 
-    results = push(
+    results = push_operations(
         keeper,
         build_create("historyEvent", koiId=koi_id, type="transfer"),
         build_update("historyEvent", note_id, type="transfer"),

@@ -14,8 +14,8 @@ from tests.support.sync import (
     get_outcome,
     pull_changes,
     pull_records,
-    push,
-    push_one,
+    push_operation,
+    push_operations,
 )
 
 property_settings = settings(
@@ -85,7 +85,7 @@ def build_operations(keeper, steps):
 
 def create_populated_keeper(create_keeper):
     keeper = create_keeper()
-    push(keeper, *build_operations(keeper, INITIAL_STEPS))
+    push_operations(keeper, *build_operations(keeper, INITIAL_STEPS))
     return keeper
 
 
@@ -106,8 +106,8 @@ def describe_records(keeper):
 def test_one_push_equals_separate_pushes(create_keeper, steps):
     batching, stepping = (create_populated_keeper(create_keeper) for _ in range(2))
 
-    batch_results = push(batching, *build_operations(batching, steps))
-    step_results = [push_one(stepping, item) for item in build_operations(stepping, steps)]
+    batch_results = push_operations(batching, *build_operations(batching, steps))
+    step_results = [push_operation(stepping, item) for item in build_operations(stepping, steps)]
 
     assert list(map(get_outcome, batch_results)) == list(map(get_outcome, step_results))
     assert describe_records(batching) == describe_records(stepping)
@@ -118,13 +118,13 @@ def test_one_push_equals_separate_pushes(create_keeper, steps):
 def test_replay_of_successful_operations_changes_nothing(create_keeper, steps):
     keeper = create_populated_keeper(create_keeper)
     operations = build_operations(keeper, steps)
-    results = push(keeper, *operations)
+    results = push_operations(keeper, *operations)
     successful = [
         item for item, result in zip(operations, results, strict=True) if not result["error"]
     ]
     expected = pull_changes(keeper)
 
-    replay_results = push(keeper, *successful)
+    replay_results = push_operations(keeper, *successful)
 
     assert list(map(get_outcome, replay_results)) == [200] * len(successful)
     assert pull_changes(keeper) == expected
@@ -136,7 +136,7 @@ def test_incremental_pull_equals_full_pull(create_keeper, steps):
     keeper = create_populated_keeper(create_keeper)
     initial_changes, cursor = pull_changes(keeper)
 
-    push(keeper, *build_operations(keeper, steps))
+    push_operations(keeper, *build_operations(keeper, steps))
 
     changes = initial_changes + pull_changes(keeper, cursor)[0]
     assert {change["recordId"]: change["record"] for change in changes} == pull_records(keeper)
@@ -147,7 +147,7 @@ def test_incremental_pull_equals_full_pull(create_keeper, steps):
 def test_no_record_refers_to_a_deleted_one(create_keeper, steps):
     keeper = create_populated_keeper(create_keeper)
 
-    push(keeper, *build_operations(keeper, steps))
+    push_operations(keeper, *build_operations(keeper, steps))
 
     records = pull_records(keeper)
     deleted_ids = [record_id for record_id, record in records.items() if record is None]

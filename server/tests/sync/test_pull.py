@@ -12,7 +12,7 @@ from tests.support.sync import (
     build_update,
     create_record,
     pull_changes,
-    push,
+    push_operations,
 )
 
 
@@ -31,7 +31,7 @@ def test_pull_returns_only_changes_after_cursor(keeper):
     create_record(keeper, "pond")
     _changes, cursor = pull_changes(keeper)
 
-    push(keeper, build_update("koi", koi_id, name="Renamed"))
+    push_operations(keeper, build_update("koi", koi_id, name="Renamed"))
 
     assert list_record_ids(pull_changes(keeper, cursor)[0]) == [koi_id]
 
@@ -39,7 +39,7 @@ def test_pull_returns_only_changes_after_cursor(keeper):
 def test_pull_omits_other_accounts(keeper, other_keeper):
     koi_id = create_record(keeper, "koi")
     create_record(other_keeper, "koi")
-    push(other_keeper, build_delete("koi", create_record(other_keeper, "koi")))
+    push_operations(other_keeper, build_delete("koi", create_record(other_keeper, "koi")))
 
     assert list_record_ids(pull_changes(keeper)[0]) == [koi_id]
 
@@ -48,8 +48,8 @@ def test_pull_omits_other_accounts(keeper, other_keeper):
 def test_pages_hold_every_change_once_in_revision_order(keeper, monkeypatch, page_size):
     monkeypatch.setattr(pull, "PAGE_SIZE", page_size)
     ids = [create_record(keeper, name) for name in ("koi", "pond", "photo", "koi", "photo")]
-    push(keeper, build_delete("pond", ids[1]))
-    push(keeper, build_update("koi", ids[0], name="Renamed"))
+    push_operations(keeper, build_delete("pond", ids[1]))
+    push_operations(keeper, build_update("koi", ids[0], name="Renamed"))
 
     changes, _cursor = pull_changes(keeper)
 
@@ -65,15 +65,6 @@ def test_cursor_ahead_of_server_is_answered_with_server_cursor(keeper):
     create_record(keeper, "koi")
 
     assert pull_changes(keeper, cursor=99) == ([], 1)
-
-
-def test_rotate_command_changes_epoch_each_time(app, keeper):
-    epochs = {keeper.client.get("/sync").json["epoch"]}
-    for _ in range(2):
-        app.test_cli_runner().invoke(args=["rotate-sync-epoch"])
-        epochs.add(keeper.client.get("/sync").json["epoch"])
-
-    assert len(epochs) == 3
 
 
 def test_pull_misses_no_write_of_concurrent_pushes(keeper):
@@ -96,7 +87,7 @@ def test_pull_misses_no_write_of_concurrent_pushes(keeper):
 def test_statement_count_does_not_grow_with_rows(app, keeper):
     statement_counts = []
     for photo_count in (1, 100):
-        push(keeper, *(build_create("photo") for _ in range(photo_count)))
+        push_operations(keeper, *(build_create("photo") for _ in range(photo_count)))
         with record_statements(app) as statements:
             pull_changes(keeper)
         statement_counts.append(len(statements))

@@ -14,11 +14,14 @@ from tests.support.market import (
     add_koi,
     add_photo,
     list_records,
-    push_operation,
     start_transfer,
     transfer_koi,
 )
 from tests.support.statements import record_statements
+from tests.support.sync import (
+    build_update,
+    push_operation,
+)
 
 
 def add_pond(keeper, name="Garden", **values):
@@ -136,7 +139,7 @@ def test_family_tree_is_linked_by_lineage_ids(keeper, other_keeper):
 
 def test_cover_photo_points_to_its_copy(keeper, other_keeper):
     koi = add_koi(keeper)
-    push_operation(keeper, "update", "koi", koi.id, coverPhotoId=add_photo(keeper, koi))
+    push_operation(keeper, build_update("koi", koi.id, coverPhotoId=add_photo(keeper, koi)))
 
     transfer_koi(keeper, koi.id, other_keeper)
 

@@ -17,9 +17,13 @@ from tests.support.market import (
     get_koi_status,
     list_records,
     open_thread,
-    push_operation,
     send_message,
     start_transfer,
+)
+from tests.support.sync import (
+    build_create,
+    build_operation,
+    push_operation,
 )
 
 
@@ -208,7 +212,7 @@ def test_edit_that_arrives_after_the_accept_fails(sender, recipient, koi, transf
     accept_transfer(recipient, transfer_id)
 
     result = push_operation(
-        sender, "create", "measurement", uuid4(), koiId=koi.id, date="2026-06-01", lengthCm=50
+        sender, build_create("measurement", uuid4(), koiId=koi.id, date="2026-06-01", lengthCm=50)
     )
 
     assert result["error"]["code"] == "koiTransferred"
@@ -219,7 +223,7 @@ def test_edit_that_arrives_after_the_accept_fails(sender, recipient, koi, transf
     ("action", "fields"), [("update", {"diedOn": "2026-06-01"}), ("delete", {})]
 )
 def test_death_or_deletion_cancels_the_transfer(sender, recipient, koi, action, fields):
-    push_operation(sender, action, "koi", koi.id, **fields)
+    push_operation(sender, build_operation(action, "koi", koi.id, fields))
 
     assert list_statuses(recipient) == ["cancelled"]
 
