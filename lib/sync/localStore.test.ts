@@ -145,3 +145,27 @@ describe('after a refused create', () => {
     expect(store.queue.operations).toEqual([]);
   });
 });
+
+describe('after a record that was returned to a restored server is refused', () => {
+  let store;
+
+  beforeEach(async () => {
+    store = await openStore(disk);
+    await store.saveWritesFirst([{ ...createPond, revision: 7 }]);
+    await refuseAll(store);
+  });
+
+  test('its deletion is sent', async () => {
+    await store.saveWrites([buildDelete('pond', pond.id)]);
+
+    expect(listSendableOperations(store.queue.operations)).toMatchObject([
+      { action: 'delete' },
+    ]);
+  });
+
+  test('discarding it sends nothing', async () => {
+    await store.discardOperation(store.queue.operations[0]);
+
+    expect(store.queue.operations).toEqual([]);
+  });
+});

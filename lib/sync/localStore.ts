@@ -71,18 +71,12 @@ export class LocalStore {
   /** Queues `writes` in one storage transaction. */
   saveWrites(writes: readonly Write[]): Promise<void> {
     return this.runTask(async () => {
-      const operations = this.buildOperations(
-        writes,
-        this.queue.operations.at(-1)?.sequence ?? 0
-      );
-      const corrections = correctHeldOperations(
-        this.queue.operations,
-        operations
-      );
-      await this.queue.save([...corrections, ...operations]);
-      for (const operation of operations) {
+      for (const operation of await this.queueWrites(writes)) {
+        // Another phone can return the same record after a restore, so its deletion is sent.
         if (operation.action === 'delete')
-          await this.cancelUnsentCreate(operation);
+          await this.cancelUnsentCreate(operation, {
+            keepsDeletion: this.isReturned(operation.recordId),
+          });
       }
     });
   }
@@ -111,12 +105,17 @@ export class LocalStore {
   }
 
   /** Discarding a create deletes its record, with the unsent records that belong to it. */
-  async discardOperation(operation: Operation): Promise<void> {
+  discardOperation(operation: Operation): Promise<void> {
     const { action, recordType, recordId } = operation;
-    if (action === 'create' || action === 'upload') {
-      await this.saveWrites([buildDelete(recordType, recordId)]);
-    }
-    await this.runTask(() => this.removeOperations([operation]));
+    const writes =
+      action === 'create' || action === 'upload'
+        ? [buildDelete(recordType, recordId)]
+        : [];
+    return this.runTask(async () => {
+      for (const deletion of await this.queueWrites(writes))
+        await this.cancelUnsentCreate(deletion, { keepsDeletion: false });
+      await this.removeOperations([operation]);
+    });
   }
 
   /** Saves each stored record before removing its operation, so that a crash only replays. */
@@ -201,6 +200,26 @@ export class LocalStore {
     this.options.onChange(serverChanges);
   }
 
+  private async queueWrites(writes: readonly Write[]): Promise<Operation[]> {
+    const { operations: queued } = this.queue;
+    const operations = this.buildOperations(
+      writes,
+      queued.at(-1)?.sequence ?? 0
+    );
+    await this.queue.save([
+      ...correctHeldOperations(queued, operations),
+      ...operations,
+    ]);
+    return operations;
+  }
+
+  private isReturned(recordId: string): boolean {
+    return this.queue.operations.some(
+      (operation) =>
+        operation.recordId === recordId && operation.revision !== undefined
+    );
+  }
+
   private buildOperations(
     writes: readonly Write[],
     previousSequence: number
@@ -234,13 +253,16 @@ export class LocalStore {
     }
   }
 
-  /** Deleting a record that the server refused needs no request. */
-  private async cancelUnsentCreate(deletion: Operation): Promise<void> {
+  /** Removes the unsent operations of a deleted record that the server refused. */
+  private async cancelUnsentCreate(
+    deletion: Operation,
+    { keepsDeletion }: { keepsDeletion: boolean }
+  ): Promise<void> {
     if (!findWaitingOperations(this.queue.operations).has(deletion)) return;
     this.view.refresh(this.cache, this.queue.operations, []);
     await this.removeOperations([
       ...this.listOperationsBefore(deletion, this.view.listDeletions(deletion)),
-      deletion,
+      ...(keepsDeletion ? [] : [deletion]),
     ]);
   }
 
