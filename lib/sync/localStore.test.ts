@@ -104,6 +104,16 @@ test('a refused edit is no longer shown as applied', async () => {
   expect(store.view.getRecord('pond', pond.id).name).toBe('Garden');
 });
 
+test('a refused create that a queued edit corrects is sent again with what followed it', async () => {
+  const store = await openStore(disk);
+  const edit = buildUpdate('pond', pond.id, { volumeL: 500 });
+  await store.saveWrites([createPond, createTest, edit]);
+
+  await refuseAll(store);
+
+  expect(listSendableTypes(store)).toEqual(['pond', 'waterTest', 'pond']);
+});
+
 describe('after a refused create', () => {
   let store;
 

@@ -234,23 +234,28 @@ export class LocalStore {
   }
 
   /** An operation that failed only because an earlier create did is left waiting instead. */
-  private async saveFailures(
-    outcomes: readonly OperationOutcome[]
-  ): Promise<void> {
+  private saveFailures(outcomes: readonly OperationOutcome[]): Promise<void> {
+    let { operations } = this.queue;
+    const failedOperations: Operation[] = [];
     for (const outcome of outcomes) {
       if (!('failure' in outcome)) continue;
-      const operation = this.queue.operations.find(
+      const operation = operations.find(
         ({ id }) => id === outcome.operation.id
       );
-      if (
-        !operation ||
-        findWaitingOperations(this.queue.operations).has(operation)
-      )
+      if (!operation || findWaitingOperations(operations).has(operation))
         continue;
       const failed = { ...operation, failure: outcome.failure };
-      const { operations } = this.queue;
-      await this.queue.save([correctOperation(failed, operations) ?? failed]);
+      failedOperations.push(failed);
+      operations = operations.map((item) =>
+        item === operation ? failed : item
+      );
     }
+    // A correction clears the failure, so it comes after the search for what waited.
+    return this.queue.save(
+      failedOperations.map(
+        (failed) => correctOperation(failed, operations) ?? failed
+      )
+    );
   }
 
   /** Removes the unsent operations of a deleted record that the server refused. */
