@@ -2,7 +2,7 @@ from uuid import UUID
 
 from ikemori.koi.models import Koi
 from ikemori.ponds.models import Pond
-from tests.support.sync import build_create, build_update, push_one
+from tests.support.sync import build_create, build_update, push_operation
 from tests.support.vectors import parametrize_with_vectors
 
 
@@ -15,7 +15,7 @@ def get_limit_outcome(keeper, vector, record_type):
     """Return whether a record can be added, and the vector ids of those that cannot be renamed."""
 
     def is_refused(operation):
-        return push_one(keeper, operation)["status"] == 402
+        return push_operation(keeper, operation)["status"] == 402
 
     beyond_limit_ids = [
         record["id"]
