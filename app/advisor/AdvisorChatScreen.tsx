@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Composer } from '@/components/advisor/Composer';
 import { Conversation } from '@/components/advisor/Conversation';
 import { DisclaimerBanner } from '@/components/advisor/DisclaimerBanner';
-import { ChatScreen } from '@/components/ui/ChatScreen';
 import { IconButton } from '@/components/ui/IconButton';
+import { KeyboardAvoidingScreen } from '@/components/ui/KeyboardAvoidingScreen';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
 import { removeQuestion, useAdvisorChat } from '@/hooks/useAdvisorChat';
 import { useDeleteAdvisorThread } from '@/hooks/useAdvisorThreads';
@@ -46,7 +46,7 @@ function Chat({ threadId }: RouteParams['AdvisorChat']) {
   }
 
   return (
-    <ChatScreen
+    <KeyboardAvoidingScreen
       overline={t('common:tabs.Advisor')}
       title={thread?.title ?? fallbackTitle}
       actions={
@@ -62,6 +62,6 @@ function Chat({ threadId }: RouteParams['AdvisorChat']) {
     >
       <DisclaimerBanner />
       <Conversation chat={chat} />
-    </ChatScreen>
+    </KeyboardAvoidingScreen>
   );
 }

@@ -7,8 +7,8 @@ import { MarketQueryScreen } from '@/components/market/MarketQueryScreen';
 import { ReportSheet } from '@/components/market/ReportSheet';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
-import { ChatScreen } from '@/components/ui/ChatScreen';
 import { IconButton } from '@/components/ui/IconButton';
+import { KeyboardAvoidingScreen } from '@/components/ui/KeyboardAvoidingScreen';
 import { SkeletonChat } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useReportThread, useSetBlock, useThread } from '@/hooks/useInbox';
@@ -64,7 +64,7 @@ function ThreadContent({ thread }: { thread: Schemas['InboxThreadResponse'] }) {
   } as const;
 
   return (
-    <ChatScreen
+    <KeyboardAvoidingScreen
       overline={t(thread.isSeller ? 'thread.buyer' : 'thread.seller')}
       title={name}
       actions={
@@ -109,6 +109,6 @@ function ThreadContent({ thread }: { thread: Schemas['InboxThreadResponse'] }) {
           onClose={() => setSheet(undefined)}
         />
       )}
-    </ChatScreen>
+    </KeyboardAvoidingScreen>
   );
 }

@@ -5,11 +5,11 @@ import {
 } from '@/components/market/ListingGrid';
 import { MarketQueryScreen } from '@/components/market/MarketQueryScreen';
 import { SellButton } from '@/components/market/SellButton';
-import { Ripples } from '@/components/ui/Bowl';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
+import { Ripples } from '@/components/ui/Ripples';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';

@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { FormNumberField, FormTextField } from '@/components/ui/FormFields';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
-import { SelectField } from '@/components/ui/PickerSheet';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SelectField } from '@/components/ui/SelectField';
 import { usePonds } from '@/hooks/usePonds';
 import { useRecord } from '@/hooks/useRecords';
 import {

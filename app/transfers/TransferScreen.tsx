@@ -6,8 +6,8 @@ import { MarketQueryScreen } from '@/components/market/MarketQueryScreen';
 import { TransferContents } from '@/components/transfers/TransferContents';
 import { TransferHero } from '@/components/transfers/TransferHero';
 import { Button } from '@/components/ui/Button';
-import { SelectField } from '@/components/ui/PickerSheet';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
+import { SelectField } from '@/components/ui/SelectField';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import {
   useAbortTransfer,

@@ -1,7 +1,8 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { Bowl, Ripples } from '@/components/ui/Bowl';
+import { Bowl } from '@/components/ui/Bowl';
+import { Ripples } from '@/components/ui/Ripples';
 import { SwimmingKoi } from '@/components/ui/SwimmingKoi';
 import { Text } from '@/components/ui/Text';
 

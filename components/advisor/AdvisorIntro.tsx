@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Bowl, Ripples } from '@/components/ui/Bowl';
+import { Bowl } from '@/components/ui/Bowl';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Ripples } from '@/components/ui/Ripples';
 import { SwimmingKoi } from '@/components/ui/SwimmingKoi';
 import { Text } from '@/components/ui/Text';
 

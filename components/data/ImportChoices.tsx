@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
-import { SelectField } from '@/components/ui/PickerSheet';
+import { SelectField } from '@/components/ui/SelectField';
 import {
   assignUnit,
   type ImportColumn,

@@ -4,8 +4,8 @@ import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { ListRow } from '@/components/ui/ListRow';
-import { SelectField } from '@/components/ui/PickerSheet';
 import { Section } from '@/components/ui/Section';
+import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Schemas } from '@/lib/api/types';
 import {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListCard } from '@/components/ui/Card';
-import { SelectField } from '@/components/ui/PickerSheet';
 import { Section } from '@/components/ui/Section';
+import { SelectField } from '@/components/ui/SelectField';
 import { Text } from '@/components/ui/Text';
 import { WaterValueChips } from '@/components/water/WaterValueChips';
 import { useFormatter } from '@/hooks/useFormatter';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListCard, Card } from '@/components/ui/Card';
-import { SelectField } from '@/components/ui/PickerSheet';
+import { SelectField } from '@/components/ui/SelectField';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Pond } from '@/lib/sync/recordTypes';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { SelectField } from '@/components/ui/PickerSheet';
+import { SelectField } from '@/components/ui/SelectField';
 
 export function ThermostatField({
   value,

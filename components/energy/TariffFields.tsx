@@ -7,9 +7,10 @@ import { Card } from '@/components/ui/Card';
 import { FormNumberField } from '@/components/ui/FormFields';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
-import { SelectField } from '@/components/ui/PickerSheet';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SelectField } from '@/components/ui/SelectField';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/hooks/useTextSpace';
 import type { TariffValues } from '@/lib/devices/tariffForm';
 import type { Energy, EnergySettings } from '@/lib/devices/types';
 
@@ -31,6 +32,7 @@ export function TariffPeriodFields({ control, currency }: TariffFieldsProps) {
     value,
     label: t(`tariff.days.${value}`),
   }));
+  const hasLargeText = useHasLargeText();
   return (
     <>
       <Text variant="small" color="textSecondary">
@@ -38,8 +40,8 @@ export function TariffPeriodFields({ control, currency }: TariffFieldsProps) {
       </Text>
       {fields.map(({ id }, index) => (
         <Card key={id} className="gap-3 p-3">
-          <View className="flex-row flex-wrap gap-3">
-            <View className="min-w-[130px] flex-1">
+          <View className={`gap-3 ${hasLargeText ? '' : 'flex-row flex-wrap'}`}>
+            <View className={hasLargeText ? '' : 'min-w-[130px] flex-1'}>
               <Controller
                 control={control}
                 name={`tariffPeriods.${index}.startTime`}
@@ -52,7 +54,7 @@ export function TariffPeriodFields({ control, currency }: TariffFieldsProps) {
                 )}
               />
             </View>
-            <View className="min-w-[110px] flex-1">
+            <View className={hasLargeText ? '' : 'min-w-[110px] flex-1'}>
               <FormNumberField
                 control={control}
                 name={`tariffPeriods.${index}.pricePerKwh`}

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { useVarietyOptions } from '@/components/koi/pickerOptions';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormFields';
-import { SelectField } from '@/components/ui/PickerSheet';
+import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import { setExternalParent } from '@/hooks/useFamilyTree';
 import { createNameSchema } from '@/lib/forms/schemas';

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { Bowl, Ripples } from '@/components/ui/Bowl';
+import { Bowl } from '@/components/ui/Bowl';
+import { Ripples } from '@/components/ui/Ripples';
 import { getKoiArtwork } from '@/lib/artwork/koiArtwork';
 
 const POSES = {

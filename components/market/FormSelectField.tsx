@@ -5,7 +5,8 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import type { FieldProps } from '@/components/ui/Field';
-import { SelectField, type PickerOption } from '@/components/ui/PickerSheet';
+import { type PickerOption } from '@/components/ui/PickerSheet';
+import { SelectField } from '@/components/ui/SelectField';
 import { CURRENCIES } from '@/lib/format/prices';
 
 export const CURRENCY_OPTIONS = CURRENCIES.map((code) => ({

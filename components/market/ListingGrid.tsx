@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { Icon } from '@/components/ui/Icon';
 import { PagedList } from '@/components/ui/PagedList';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
@@ -70,24 +71,26 @@ const ListingCard = memo(function ListingCard({
           hasRipples
           className="aspect-square w-full"
         />
-        <View className="px-3 py-2">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-1">
-            <Text variant="heading">{price}</Text>
-            {length ? <Text variant="strong">{length}</Text> : null}
+        <FontScaleLimit>
+          <View className="px-3 py-2">
+            <View className="flex-row flex-wrap items-center justify-between gap-x-1">
+              <Text variant="heading">{price}</Text>
+              {length ? <Text variant="strong">{length}</Text> : null}
+            </View>
+            <Text numberOfLines={2}>{variety}</Text>
+            <View className="flex-row items-center gap-0.5">
+              <Icon name="map-marker-outline" size={15} />
+              <Text
+                variant="small"
+                color="textSecondary"
+                numberOfLines={1}
+                className="flex-1"
+              >
+                {location}
+              </Text>
+            </View>
           </View>
-          <Text numberOfLines={1}>{variety}</Text>
-          <View className="flex-row items-center gap-0.5">
-            <Icon name="map-marker-outline" size={15} />
-            <Text
-              variant="small"
-              color="textSecondary"
-              numberOfLines={1}
-              className="flex-1"
-            >
-              {location}
-            </Text>
-          </View>
-        </View>
+        </FontScaleLimit>
       </Card>
     </Pressable>
   );

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Button } from '@/components/ui/Button';
 import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { IconButton } from '@/components/ui/IconButton';
-import { Screen, ScreenFooter } from '@/components/ui/Screen';
+import { KeyboardAvoidingScreen } from '@/components/ui/KeyboardAvoidingScreen';
+import { ScreenFooter } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
@@ -73,84 +73,82 @@ export function MeasureEditor({
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <Screen
-        leading="close"
-        overline={koi.name}
-        title={t('shortTitle')}
-        actions={
-          <IconButton
-            icon="camera-retake-outline"
-            label={t('changePhoto')}
-            onPress={onChangePhoto}
-          />
-        }
-        headerContent={
-          <SegmentedControl<LineName>
-            variant="header"
-            label={t('step')}
-            options={[
-              {
-                value: 'reference',
-                label: t('steps.reference'),
-                icon: 'numeric-1-circle',
-              },
-              {
-                value: 'fish',
-                label: t('steps.fish'),
-                icon: 'numeric-2-circle',
-              },
-            ]}
-            value={line}
-            onChange={selectLine}
-          />
-        }
-      >
-        <View className="flex-1">
-          <MeasureCanvas
-            source={photo.source}
-            marks={marks}
+    <KeyboardAvoidingScreen
+      leading="close"
+      overline={koi.name}
+      title={t('shortTitle')}
+      actions={
+        <IconButton
+          icon="camera-retake-outline"
+          label={t('changePhoto')}
+          onPress={onChangePhoto}
+        />
+      }
+      headerContent={
+        <SegmentedControl<LineName>
+          variant="header"
+          label={t('step')}
+          options={[
+            {
+              value: 'reference',
+              label: t('steps.reference'),
+              icon: 'numeric-1-circle',
+            },
+            {
+              value: 'fish',
+              label: t('steps.fish'),
+              icon: 'numeric-2-circle',
+            },
+          ]}
+          value={line}
+          onChange={selectLine}
+        />
+      }
+    >
+      <View className="flex-1">
+        <MeasureCanvas
+          source={photo.source}
+          marks={marks}
+          dispatch={dispatch}
+        />
+        <MeasureHint marks={marks} result={result} />
+      </View>
+      <FontScaleLimit max={1.2}>
+        <View className="gap-2 bg-surface px-4 py-2">
+          <NudgeControls
+            selectedHandle={marks.selectedHandle}
             dispatch={dispatch}
           />
-          <MeasureHint marks={marks} result={result} />
-        </View>
-        <FontScaleLimit max={1.2}>
-          <View className="gap-2 bg-surface px-4 py-2">
-            <NudgeControls
-              selectedHandle={marks.selectedHandle}
-              dispatch={dispatch}
-            />
-            {line === 'reference' ? (
-              <ReferenceFields reference={reference} />
-            ) : (
-              <MeasurementOptions
-                measure={measure}
-                isNewPhoto={photo.pickedUri !== undefined}
-              />
-            )}
-          </View>
-        </FontScaleLimit>
-        <ScreenFooter>
-          <LengthReadout lengthCm={result.problem ? null : result.lengthCm} />
           {line === 'reference' ? (
-            <Button
-              label={t('next')}
-              icon="arrow-right"
-              className="flex-1"
-              onPress={() => selectLine('fish')}
-            />
+            <ReferenceFields reference={reference} />
           ) : (
-            <Button
-              label={t('common:actions.save')}
-              icon="check"
-              className="flex-1"
-              isDisabled={result.problem !== undefined}
-              onPress={saveAndLeave}
+            <MeasurementOptions
+              measure={measure}
+              isNewPhoto={photo.pickedUri !== undefined}
             />
           )}
-        </ScreenFooter>
-      </Screen>
-    </KeyboardAvoidingView>
+        </View>
+      </FontScaleLimit>
+      <ScreenFooter>
+        <LengthReadout lengthCm={result.problem ? null : result.lengthCm} />
+        {line === 'reference' ? (
+          <Button
+            label={t('next')}
+            icon="arrow-right"
+            className="flex-1"
+            onPress={() => selectLine('fish')}
+          />
+        ) : (
+          <Button
+            label={t('common:actions.save')}
+            icon="check"
+            className="flex-1"
+            isDisabled={result.problem !== undefined}
+            onPress={saveAndLeave}
+          />
+        )}
+      </ScreenFooter>
+    </KeyboardAvoidingScreen>
   );
 }
 

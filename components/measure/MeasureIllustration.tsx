@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { Bowl, Ripples } from '@/components/ui/Bowl';
+import { Bowl } from '@/components/ui/Bowl';
+import { Ripples } from '@/components/ui/Ripples';
 import { SwimmingKoi } from '@/components/ui/SwimmingKoi';
 import type { ColorToken } from '@/lib/theme/tokens';
 import { LINE_COLORS } from './lineColors';

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SelectField, type PickerOption } from '@/components/ui/PickerSheet';
+import { type PickerOption } from '@/components/ui/PickerSheet';
+import { SelectField } from '@/components/ui/SelectField';
 import { NumberField } from '@/components/ui/TextField';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ReferenceLength } from '@/hooks/usePhotoMeasure';

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Bowl, Ripples } from '@/components/ui/Bowl';
+import { Bowl } from '@/components/ui/Bowl';
 import { ImageLabel } from '@/components/ui/ImageLabel';
+import { Ripples } from '@/components/ui/Ripples';
 import { SwimmingKoi } from '@/components/ui/SwimmingKoi';
 import { usePondStock } from '@/hooks/usePondStock';
 

@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '@/lib/theme/icons';
 import type { Hue } from '@/lib/theme/tokens';
-import { Bowl, Ripples } from './Bowl';
+import { Bowl } from './Bowl';
 import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
 import { IconCircle } from './Icon';
+import { Ripples } from './Ripples';
 import { SwimmingKoi } from './SwimmingKoi';
 import { Text } from './Text';
 

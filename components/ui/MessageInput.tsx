@@ -9,7 +9,7 @@ interface MessageInputProps {
   onChangeText(text: string): void;
 }
 
-/** The field in the footer of a `ChatScreen`. It grows with its text. */
+/** The field in the footer of a `KeyboardAvoidingScreen`. It grows with its text. */
 export function MessageInput(props: MessageInputProps) {
   const colors = useColors();
   const maxFontScale = useMaxFontScale();

@@ -7,7 +7,6 @@ import {
 } from '@/lib/format/searchText';
 import type { IconName } from '@/lib/theme/icons';
 import type { Hue } from '@/lib/theme/tokens';
-import { ButtonField, type FieldProps } from './Field';
 import { ListRow } from './ListRow';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
@@ -26,7 +25,7 @@ export interface PickerOption<Value> {
   leading?: ReactNode;
 }
 
-interface Choice<Value> {
+export interface Choice<Value> {
   options: readonly PickerOption<Value>[];
   value: Value | undefined;
   onChange(value: Value): void;
@@ -102,38 +101,6 @@ function OptionList<Value>({ options, value, onChange }: Choice<Value>) {
             {t('states.noMatches')}
           </Text>
         }
-      />
-    </>
-  );
-}
-
-/** A field that shows the chosen option and opens the picker. */
-export function SelectField<Value extends string | number | null>({
-  options,
-  value,
-  onChange,
-  ...field
-}: Choice<Value> & FieldProps) {
-  const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const selected = options.find((option) => option.value === value);
-  return (
-    <>
-      <ButtonField
-        {...field}
-        value={selected?.label}
-        placeholder={t('actions.choose')}
-        icon={selected?.icon}
-        leading={selected?.leading}
-        onPress={() => setIsOpen(true)}
-      />
-      <PickerSheet
-        isOpen={isOpen}
-        title={field.label}
-        onClose={() => setIsOpen(false)}
-        options={options}
-        value={value}
-        onChange={onChange}
       />
     </>
   );

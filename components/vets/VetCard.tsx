@@ -7,12 +7,14 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Skeleton, SkeletonCards, SkeletonRow } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useHasLargeText } from '@/hooks/useTextSpace';
 import type { Vet } from '@/lib/api/services/vets';
 import { buildCallUrl, buildDirectionsUrl } from '@/lib/maps/links';
 
 export function VetCard({ vet }: { vet: Vet }) {
   const { t } = useTranslation('vets');
   const { formatNumber } = useFormatter();
+  const hasLargeText = useHasLargeText();
   const { name, address, phone, website, distanceKm } = vet;
   const km = formatNumber(distanceKm, { maxDigits: distanceKm < 10 ? 1 : 0 });
 
@@ -21,8 +23,8 @@ export function VetCard({ vet }: { vet: Vet }) {
       <View className="flex-row items-start gap-3">
         <IconCircle name="stethoscope" hue="teal" />
         <View className="flex-1">
-          <View className="flex-row gap-2">
-            <Text variant="bold" className="flex-1">
+          <View className={hasLargeText ? 'flex-col' : 'flex-row gap-2'}>
+            <Text variant="bold" className="flex-auto">
               {name}
             </Text>
             <Text variant="strong" color="primary">

@@ -4,9 +4,10 @@ import { API_PORT, PREVIEW_URL } from './environment';
 
 export { expect };
 
-function buildStorageState({ account, denied = [] }) {
+function buildStorageState({ account, denied = [], fontScale = 1 }) {
   const values = {
     apiPort: String(API_PORT),
+    fontScale: String(fontScale),
     ...(account && {
       sessionToken: account.token,
       profile: JSON.stringify(account.profile),
@@ -25,21 +26,33 @@ function buildStorageState({ account, denied = [] }) {
 export const test = baseTest.extend({
   /**
    * Opens the app in a browser context of its own and returns the page. Options: `account`, `path`,
-   * `denied` (permission names) and any context option. A page error fails the test.
+   * `denied` (permission names), `fontScale`, safe-area `insets` and any context option. A page error
+   * fails the test.
    */
   openPhone: async ({ browser }, provide) => {
     const contexts = [];
     const pageErrors = [];
     await provide(
-      async ({ account, path = '/', denied, ...contextOptions } = {}) => {
+      async ({
+        account,
+        path = '/',
+        denied,
+        fontScale,
+        insets,
+        ...contextOptions
+      } = {}) => {
         const context = await browser.newContext({
-          storageState: buildStorageState({ account, denied }),
+          storageState: buildStorageState({ account, denied, fontScale }),
           reducedMotion: 'reduce',
           ...contextOptions,
         });
         contexts.push(context);
         const page = await context.newPage();
         page.on('pageerror', (error) => pageErrors.push(error.stack));
+        if (insets) {
+          const session = await context.newCDPSession(page);
+          await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+        }
         await page.goto(path);
         return page;
       }

@@ -1,17 +1,35 @@
-import fs from 'node:fs';
 import { createAccount, DEMO_EMAIL } from './accounts';
 import { findScreenProblems } from './audit';
 import { expect, test } from './fixtures';
+import { readMessages } from './messages';
 
 const OUTPUT_DIRECTORY = 'e2e/screenshots/output';
-const LANGUAGES = (process.env.SCREENSHOT_LANGUAGES ?? 'en,de,ja').split(',');
 const NARROW_VIEWPORT = { width: 320, height: 640 };
-
+/** The status bar and the home indicator of a phone that is 390 points wide. */
+const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 /** The preview's stand-in for a system notification would cover the screen. */
 const HIDDEN_NOTIFICATION_STYLE =
   '[data-testid="notification"] { display: none !important }';
+/** Each is a language, optionally followed by a font size in percent. */
+const VARIANT_NAMES = (
+  process.env.SCREENSHOT_LANGUAGES ?? 'en,de,ja,en-200'
+).split(',');
 
-async function saveScreenshot(page, fileName) {
+/** `colorSchemes` maps each file name suffix to the scheme that it is captured in. */
+function getVariant(name) {
+  const [language, fontPercent] = name.split('-');
+  if (name === 'en')
+    return { language, colorSchemes: { light: 'light', dark: 'dark' } };
+  return {
+    language,
+    colorSchemes: { [name]: 'light' },
+    phoneOptions: fontPercent
+      ? { fontScale: fontPercent / 100, insets: SAFE_AREA_INSETS }
+      : { viewport: NARROW_VIEWPORT },
+  };
+}
+
+async function waitUntilPainted(page) {
   await page.evaluate(async () => {
     await document.fonts.ready;
     // A lazy image that is hidden or far off screen never loads.
@@ -25,49 +43,43 @@ async function saveScreenshot(page, fileName) {
   });
   // Lets layout callbacks and image transitions finish.
   await page.waitForTimeout(250);
-  await page.screenshot({
-    path: `${OUTPUT_DIRECTORY}/${fileName}.png`,
-    style: HIDDEN_NOTIFICATION_STYLE,
-  });
-  expect.soft(await page.evaluate(findScreenProblems), fileName).toEqual([]);
-}
-
-/** Returns a function that looks up `namespace:dotted.key` in `language`. */
-function createTranslator(language) {
-  return (key) => {
-    const [namespace, path] = key.split(':');
-    const messages = JSON.parse(
-      fs.readFileSync(`lib/i18n/locales/${language}/${namespace}.json`, 'utf8')
-    );
-    return path.split('.').reduce((node, name) => node[name], messages);
-  };
 }
 
 /**
- * Declares a walk through screens, once per language. English is captured in light and dark at
- * 390 points, and the other languages at 320 points.
+ * Declares a walk through screens, once per variant: English in light and dark at 390 points, other
+ * languages at 320 points, and English at 200 % font size between a phone's safe-area insets.
  *
- * `walk` receives `{ t, capture, openPhone, createAccount, openDemoAccount }`, all bound to the language.
+ * `walk` receives `{ t, capture, openPhone, createAccount, openDemoAccount }`, all bound to the variant.
  */
 export function defineScreenshots(title, walk) {
-  for (const language of LANGUAGES) {
-    test(`${title} (${language})`, async ({ openPhone }) => {
-      const isEnglish = language === 'en';
-      const viewport = isEnglish ? {} : { viewport: NARROW_VIEWPORT };
+  for (const variantName of VARIANT_NAMES) {
+    test(`${title} (${variantName})`, async ({ openPhone }) => {
+      const { language, colorSchemes, phoneOptions } = getVariant(variantName);
+      const messages = readMessages(language);
 
       async function capture(page, name) {
-        if (!isEnglish) return saveScreenshot(page, `${name}.${language}`);
-        await saveScreenshot(page, `${name}.light`);
-        await page.emulateMedia({ colorScheme: 'dark' });
-        await saveScreenshot(page, `${name}.dark`);
+        for (const [suffix, colorScheme] of Object.entries(colorSchemes)) {
+          const fileName = `${name}.${suffix}.png`;
+          await page.emulateMedia({ colorScheme });
+          await waitUntilPainted(page);
+          await page.screenshot({
+            path: `${OUTPUT_DIRECTORY}/${fileName}`,
+            style: HIDDEN_NOTIFICATION_STYLE,
+          });
+          const problems = await findScreenProblems(
+            page,
+            Object.values(messages)
+          );
+          expect.soft(problems, fileName).toEqual([]);
+        }
         await page.emulateMedia({ colorScheme: 'light' });
       }
 
       await walk({
-        t: createTranslator(language),
+        t: (key) => messages[key],
         capture,
         openPhone: (options = {}) =>
-          openPhone({ locale: language, ...viewport, ...options }),
+          openPhone({ locale: language, ...phoneOptions, ...options }),
         createAccount: (columns = {}) =>
           createAccount({ language, ...columns }),
         openDemoAccount: () => createAccount({ email: DEMO_EMAIL, language }),

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen, type ScreenProps } from './Screen';
 
 /** A screen whose footer stays above the keyboard while its body shrinks. */
-export function ChatScreen(props: ScreenProps) {
+export function KeyboardAvoidingScreen(props: ScreenProps) {
   const insets = useSafeAreaInsets();
   return (
     // The footer's safe-area padding is not needed above the keyboard.
