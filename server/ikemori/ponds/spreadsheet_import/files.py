@@ -9,6 +9,7 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from io import BytesIO, StringIO
 from itertools import islice
+from typing import IO
 from zipfile import ZipFile
 
 from charset_normalizer import from_bytes
@@ -28,6 +29,7 @@ MAX_SHEET_COUNT = 50
 # The title, header and unit rows, which do not count toward the row limit.
 HEADER_ROW_ALLOWANCE = HEADER_SEARCH_ROW_COUNT + 1
 XLSX_LAST_ROW = 1_048_576
+XML_CHUNK_BYTES = 256 * 1024
 DELIMITERS = ",;\t|"
 DELIMITER_SAMPLE_LENGTH = 32_000
 # What Excel saves, in order of preference. A short file can be valid in several of them.
@@ -84,8 +86,10 @@ def _create_unreadable_error() -> ApiError:
 def _collect_rows(rows: Iterable[Row]) -> list[Row]:
     """Return `rows` as a list, and stop reading as soon as there are too many."""
     collected = []
+    # A log repeats the same few readings, so equal cells share one string.
+    texts: dict[str, str] = {}
     for row in rows:
-        collected.append(row)
+        collected.append(Row(row.line, [texts.setdefault(cell, cell) for cell in row.cells]))
         check_row_count(len(collected), allowance=HEADER_ROW_ALLOWANCE)
     return collected
 
@@ -157,8 +161,16 @@ def _check_archive_limits(content: bytes) -> None:
             raise create_size_error("unpackedBytes")
         # Counting rows in the XML takes a small fraction of the time that parsing them does.
         for name in fnmatch.filter(archive.namelist(), "xl/worksheets/*.xml"):
-            row_count = sum(1 for _match in FILLED_ROW_PATTERN.finditer(archive.read(name)))
-            check_row_count(row_count, allowance=HEADER_ROW_ALLOWANCE)
+            with archive.open(name) as sheet_xml:
+                check_row_count(_count_filled_rows(sheet_xml), allowance=HEADER_ROW_ALLOWANCE)
+
+
+def _count_filled_rows(sheet_xml: IO[bytes]) -> int:
+    row_count, unfinished_row = 0, b""
+    while chunk := sheet_xml.read(XML_CHUNK_BYTES):
+        finished_rows, _end_tag, unfinished_row = (unfinished_row + chunk).rpartition(b"</row>")
+        row_count += len(FILLED_ROW_PATTERN.findall(finished_rows))
+    return row_count
 
 
 def _score_sheet(sheet: Worksheet) -> int:

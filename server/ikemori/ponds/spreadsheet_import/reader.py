@@ -5,6 +5,7 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, time
 from functools import cache
+from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
 from ikemori.core.errors import ApiError
@@ -27,7 +28,6 @@ from ikemori.ponds.spreadsheet_import.headers import (
 )
 from ikemori.ponds.spreadsheet_import.schemas import (
     ImportColumn,
-    ImportedWaterTest,
     ImportOptions,
     ImportQuestion,
     ImportRowError,
@@ -38,9 +38,23 @@ DEFAULT_TIME = time(12)
 MAX_QUOTED_LENGTH = 60
 
 
+class ParsedTest(NamedTuple):
+    """A tenth of the size of an `ImportedWaterTest`. The values are in `VALUE_FIELDS` order."""
+
+    taken_at: datetime
+    note: str | None
+    temp_c: float | None
+    ph: float | None
+    ammonia_mg_l: float | None
+    nitrite_mg_l: float | None
+    nitrate_mg_l: float | None
+    kh_dh: float | None
+    gh_dh: float | None
+
+
 @dataclass(frozen=True, slots=True)
 class ParsedRow:
-    test: ImportedWaterTest
+    test: ParsedTest
     # The date in the pond's time zone if the row has no time, and otherwise None.
     day: date | None
 
@@ -108,15 +122,16 @@ class TableReader:
             questions.append(ImportQuestion(option="columnMapping", field="takenAt", example=""))
         if not self._units:
             questions.append(ImportQuestion(option="columnMapping", field=None, example=""))
-        readings = {
-            text.strip(): dates.list_distinct_readings(self._parse_date_cell(text), self._orders)
-            for text in self._list_cells("takenAt")
-        }
-        ambiguous = [text for text, parts in readings.items() if len(parts) > 1]
+        ambiguous, yearless = [], []
+        for text in self._list_cells("takenAt"):
+            readings = dates.list_distinct_readings(self._parse_date_cell(text), self._orders)
+            if len(readings) > 1:
+                ambiguous.append(text.strip())
+            if any(not parts.year for parts in readings):
+                yearless.append(text.strip())
         if ambiguous:
             example = ambiguous[0]
             questions.append(ImportQuestion(option="dateOrder", field="takenAt", example=example))
-        yearless = [text for text, parts in readings.items() if any(not p.year for p in parts)]
         if yearless and self._year is None:
             questions.append(ImportQuestion(option="year", field="takenAt", example=yearless[0]))
         for field, unit in self._units.items():
@@ -189,8 +204,7 @@ class TableReader:
         if all(value is None for value in readings.values()):
             raise CellError("noValues", None, "", "must have at least one water value")
         note = values.parse_note(row.get_cell(self._mapping.get("note")))
-        test = ImportedWaterTest.model_validate({"takenAt": taken_at, "note": note, **readings})
-        return ParsedRow(test, day)
+        return ParsedRow(ParsedTest(taken_at, note, *readings.values()), day)
 
     def _parse_instant(self, row: Row) -> tuple[datetime, date | None]:
         text = row.get_cell(self._mapping.get("takenAt"))

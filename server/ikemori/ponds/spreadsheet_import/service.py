@@ -1,21 +1,18 @@
-from collections import Counter
-from collections.abc import Hashable, Sequence
-from datetime import date, datetime, timedelta
 from functools import partial
-from typing import IO, Any
+from typing import IO
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import insert, select
+from sqlalchemy import select
 
 from ikemori.accounts.models import Profile
-from ikemori.accounts.revisions import lock_profiles, reserve_revisions
+from ikemori.accounts.revisions import lock_profiles
 from ikemori.core.blocking import run_blocking
 from ikemori.core.database import db_session, get_current_time
 from ikemori.core.errors import NotFoundError
 from ikemori.core.realtime import emit_event
 from ikemori.ponds.limits import check_pond_editable
-from ikemori.ponds.models import Pond, WaterTest
+from ikemori.ponds.models import Pond
 from ikemori.ponds.spreadsheet_import.files import (
     IMPORT_LIMITS,
     create_size_error,
@@ -31,9 +28,9 @@ from ikemori.ponds.spreadsheet_import.schemas import (
     ImportResponse,
     ImportRowError,
 )
+from ikemori.ponds.spreadsheet_import.storage import insert_tests, select_new_tests
 
 ROWS_PER_PROGRESS_EVENT = 2_500
-CONTENT_NAMES = [name for name in ImportedWaterTest.model_fields if name != "taken_at"]
 
 
 def import_water_tests(
@@ -43,6 +40,29 @@ def import_water_tests(
     zone = ZoneInfo(_get_editable_pond(profile, pond_id).time_zone)
     # Reading takes seconds for a large file, so the connection returns to the pool meanwhile.
     db_session.commit()
+    parsed_rows, response = _read_file(profile, pond_id, file, options, zone)
+
+    if query.dry_run:
+        new_tests = select_new_tests(pond_id, parsed_rows, zone)
+    else:
+        # The lock keeps a concurrent import of the same file from passing the duplicate check too.
+        lock_profiles(profile.id)
+        _get_editable_pond(profile, pond_id)
+        new_tests = select_new_tests(pond_id, parsed_rows, zone)
+        insert_tests(profile.id, pond_id, new_tests)
+    db_session.commit()
+
+    listed_rows = parsed_rows[: query.max_tests]
+    response.water_tests = [ImportedWaterTest.model_validate(row.test) for row in listed_rows]
+    response.new_count = len(new_tests)
+    response.duplicate_count = len(parsed_rows) - len(new_tests)
+    return response
+
+
+def _read_file(
+    profile: Profile, pond_id: UUID, file: IO[bytes], options: ImportOptions, zone: ZoneInfo
+) -> tuple[list[ParsedRow], ImportResponse]:
+    """Return the readable rows, and a response without tests. The cells are freed on return."""
     content = file.read(IMPORT_LIMITS["fileBytes"] + 1)
     if len(content) > IMPORT_LIMITS["fileBytes"]:
         raise create_size_error("fileBytes")
@@ -54,22 +74,11 @@ def import_water_tests(
     )
     results = _read_with_progress(reader, profile.id, pond_id)
     parsed_rows = [result for result in results if isinstance(result, ParsedRow)]
-
-    if query.dry_run:
-        new_tests = _select_new_tests(pond_id, parsed_rows, zone)
-    else:
-        # The lock keeps a concurrent import of the same file from passing the duplicate check too.
-        lock_profiles(profile.id)
-        _get_editable_pond(profile, pond_id)
-        new_tests = _select_new_tests(pond_id, parsed_rows, zone)
-        _insert_tests(profile.id, pond_id, new_tests)
-    db_session.commit()
-
-    return ImportResponse(
-        water_tests=[row.test for row in parsed_rows[: query.max_tests]],
+    return parsed_rows, ImportResponse(
+        water_tests=[],
         row_errors=[result for result in results if isinstance(result, ImportRowError)],
-        new_count=len(new_tests),
-        duplicate_count=len(parsed_rows) - len(new_tests),
+        new_count=0,
+        duplicate_count=0,
         columns=reader.describe_columns(),
         date_order=reader.date_order,
         questions=reader.list_questions(),
@@ -98,53 +107,3 @@ def _read_with_progress(
         )
         emit_event(profile_id, event)
     return results
-
-
-def _select_new_tests(
-    pond_id: UUID, rows: Sequence[ParsedRow], zone: ZoneInfo
-) -> list[ImportedWaterTest]:
-    """Return the tests of `rows` that no stored test equals. Each stored test matches one row.
-
-    A row without a time matches a stored test of the same day at any time.
-    """
-    if not rows:
-        return []
-    instants = [row.test.taken_at for row in rows]
-    margin = timedelta(days=1)
-    statement = select(WaterTest.taken_at, *(getattr(WaterTest, name) for name in CONTENT_NAMES))
-    stored_tests = db_session.execute(
-        statement.where(
-            WaterTest.pond_id == pond_id,
-            WaterTest.taken_at.between(min(instants) - margin, max(instants) + margin),
-        )
-    )
-    unmatched_counts: Counter[Hashable] = Counter()
-    for stored in stored_tests:
-        unmatched_counts[_build_match_key(stored.taken_at, stored)] += 1
-        unmatched_counts[_build_match_key(stored.taken_at.astimezone(zone).date(), stored)] += 1
-
-    new_tests = []
-    for row in rows:
-        key = _build_match_key(row.day or row.test.taken_at, row.test)
-        if unmatched_counts[key]:
-            unmatched_counts[key] -= 1
-        else:
-            new_tests.append(row.test)
-    return new_tests
-
-
-def _build_match_key(moment: date | datetime, test: Any) -> Hashable:
-    values = [getattr(test, name) for name in CONTENT_NAMES if name != "note"]
-    return moment, (test.note or "").strip(), *values
-
-
-def _insert_tests(owner_id: UUID, pond_id: UUID, tests: Sequence[ImportedWaterTest]) -> None:
-    if not tests:
-        return
-    shared_values = {"owner_id": owner_id, "pond_id": pond_id, "created_at": get_current_time()}
-    rows = [
-        {**test.model_dump(by_alias=False), **shared_values, "revision": revision}
-        for test, revision in zip(tests, reserve_revisions(owner_id, len(tests)), strict=True)
-    ]
-    # RETURNING makes SQLAlchemy send the rows in batches, not one statement each.
-    db_session.connection().execute(insert(WaterTest).returning(WaterTest.id), rows)

@@ -8,6 +8,7 @@ from sqlalchemy import select
 
 from ikemori.core.database import db_session
 from ikemori.ponds.models import Pond, WaterTest
+from ikemori.ponds.spreadsheet_import.storage import BATCH_SIZE
 from tests.support.live_server import connect_socket
 from tests.support.network import wait_until
 from tests.support.spreadsheets import build_xlsx, post_spreadsheet
@@ -82,6 +83,15 @@ def test_max_tests_truncates_only_the_response(app, keeper, pond):
     result = post_spreadsheet(keeper, pond.id, LOG, maxTests=1).json
 
     assert (len(result["waterTests"]), len(list_stored_tests(app))) == (1, 2)
+
+
+def test_rows_of_several_batches_get_consecutive_revisions(app, keeper, pond):
+    row_count = BATCH_SIZE + 1
+
+    post_spreadsheet(keeper, pond.id, "Date,pH\n" + "2025-06-16,7\n" * row_count)
+
+    revisions = [test.revision for test in list_stored_tests(app)]
+    assert revisions == list(range(revisions[0], revisions[0] + row_count))
 
 
 def test_statement_count_does_not_grow_with_rows(app, keeper, pond):
