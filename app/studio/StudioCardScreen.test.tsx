@@ -49,6 +49,20 @@ describe('making a card', () => {
     expect(await screen.findByText('No. K7F2-9QHM')).toBeOnTheScreen();
   });
 
+  test('offers the upgrade in place of a photo for a koi beyond the free limit', async () => {
+    const olderKoi = Array.from({ length: 10 }, () =>
+      buildKoi({ createdAt: '2019-01-01T00:00:00Z' })
+    );
+    await renderStudio({
+      profile: { plan: 'free' },
+      records: { koi: [...olderKoi, koi] },
+    });
+
+    await pressButton('Add photo');
+
+    expect(screen.getByText('Ikemori Premium')).toBeOnTheScreen();
+  });
+
   test('sends the chosen photo', async () => {
     const photos = ['2026-02-01', '2026-01-01'].map((day) =>
       buildRecord('photo', {

@@ -51,7 +51,7 @@ export function CardCreator({ koi }: { koi: Koi }) {
     >
       <ScreenScroll>
         <CardPhotoChooser
-          koiId={koi.id}
+          koi={koi}
           photos={photos}
           selectedPhotoId={photo?.id}
           onSelect={setChosenPhotoId}

@@ -7,12 +7,14 @@ import { PhotoOriginSheet } from '@/components/ui/PhotoOriginSheet';
 import { PhotoTile } from '@/components/ui/PhotoTile';
 import { Section } from '@/components/ui/Section';
 import { IconButton } from '@/components/ui/IconButton';
+import { useKoiAccess } from '@/hooks/useKoi';
 import type { PickedPhoto } from '@/lib/services/types';
-import type { Photo } from '@/lib/sync/recordTypes';
+import { openUpgradeSheet } from '@/lib/store/upgrade';
+import type { Koi, Photo } from '@/lib/sync/recordTypes';
 import { preparePhoto, saveWrites } from '@/lib/sync/writes';
 
 interface CardPhotoChooserProps {
-  koiId: string;
+  koi: Koi;
   photos: readonly Photo[];
   selectedPhotoId: string | undefined;
   onSelect(photoId: string): void;
@@ -20,17 +22,19 @@ interface CardPhotoChooserProps {
 
 /** The koi's photos, and a way to add one. */
 export function CardPhotoChooser({
-  koiId,
+  koi,
   photos,
   selectedPhotoId,
   onSelect,
 }: CardPhotoChooserProps) {
   const { t } = useTranslation(['studio', 'common']);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const openSheet = () => setIsSheetOpen(true);
+  const isPlanLocked = useKoiAccess(koi) === 'planLocked';
+  const openSheet = () =>
+    isPlanLocked ? openUpgradeSheet('readOnly') : setIsSheetOpen(true);
 
   async function addPhoto({ uri }: PickedPhoto) {
-    const { photoId, writes } = await preparePhoto(uri, { koiId });
+    const { photoId, writes } = await preparePhoto(uri, { koiId: koi.id });
     await saveWrites(writes);
     onSelect(photoId);
   }

@@ -1,6 +1,6 @@
 /** Maps between the pixels of a zoomed image and the points of the frame that shows it. */
 import { clampValue } from '@/lib/format/numbers';
-import { type Point, type Size } from './photoMeasure';
+import type { Point, Size } from './photoMeasure';
 
 export const MAX_ZOOM = 8;
 
