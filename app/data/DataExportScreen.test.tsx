@@ -80,3 +80,13 @@ test('a full disk is reported', async () => {
     await screen.findByText('The export did not finish')
   ).toBeOnTheScreen();
 });
+
+test('Japanese, which has no singular, does not call one file split', async () => {
+  await renderApp({ route: 'DataExport', profile: { language: 'ja' }, api });
+
+  await pressButton('書き出す');
+
+  expect(
+    await screen.findByText('共有して、Ikemoriの外に保存してください。')
+  ).toBeOnTheScreen();
+});

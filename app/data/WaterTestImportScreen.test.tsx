@@ -106,6 +106,14 @@ test('an open question blocks the import', async () => {
   ).toBeDisabled();
 });
 
+test('an open question hides the row counts', async () => {
+  await chooseFile({ ...PREVIEW, questions: [DATE_QUESTION] });
+
+  await screen.findByRole('checkbox', { name: 'Month first' });
+
+  expect(screen.queryByText('Not readable')).toBeNull();
+});
+
 test('the answer to a question is sent as an option', async () => {
   await chooseFile({ ...PREVIEW, questions: [DATE_QUESTION] });
 
