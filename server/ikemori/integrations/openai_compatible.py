@@ -62,7 +62,7 @@ class ModelEndpoint:
         self._timeout_seconds = timeout_seconds
         self._ssl_context = httpx.create_ssl_context()
 
-    def post(self, path: str, body_class: type[Body], **request_options: Any) -> Body:
+    def post_request(self, path: str, body_class: type[Body], **request_options: Any) -> Body:
         if self._url is None:
             raise ModelError("modelUnavailable", f"No model server is configured for {path}")
         try:
@@ -121,19 +121,25 @@ class OpenAiCompatibleClient:
                 "json_schema": {"name": prompt.name, "schema": schema},
             },
         }
-        choice = self._chat.post("chat/completions", ChatCompletion, json=body).choices[0]
+        choice = self._chat.post_request("chat/completions", ChatCompletion, json=body).choices[0]
         if choice.finish_reason in ("length", "content_filter"):
             raise ModelError("modelFailed", f"finish_reason is {choice.finish_reason}")
         return REASONING_PATTERN.sub("", choice.message.content)
 
     def generate_image(self, instructions: str) -> bytes:
         body = {**self._image_options, "prompt": instructions}
-        return self._images.post("images/generations", ImageList, json=body).data[0].b64_json
+        return (
+            self._images.post_request("images/generations", ImageList, json=body).data[0].b64_json
+        )
 
     def edit_image(self, instructions: str, jpeg_image: bytes) -> bytes:
         form = {**self._image_options, "prompt": instructions}
         files = {"image": ("photo.jpg", jpeg_image, "image/jpeg")}
-        return self._images.post("images/edits", ImageList, data=form, files=files).data[0].b64_json
+        return (
+            self._images.post_request("images/edits", ImageList, data=form, files=files)
+            .data[0]
+            .b64_json
+        )
 
 
 def _build_model_option(model_name: str | None) -> dict[str, str]:

@@ -8,10 +8,12 @@ from ikemori.accounts.models import Profile
 from ikemori.core.database import Base, db_session
 from ikemori.media.conversion import DecodedImage
 from ikemori.media.storage import store_image
-from tests.support.demo import create_demo_keeper, open_session
+from tests.support.accounts import open_session
+from tests.support.demo import create_demo_keeper
 from tests.support.live_server import connect_socket
-from tests.support.market import add_koi, add_listing, open_thread, send_message, transfer_koi
+from tests.support.market import add_listing, open_thread, send_message, transfer_koi
 from tests.support.network import wait_until
+from tests.support.records import add_koi
 from tests.support.sync import build_delete, create_record, pull_records, push_operations
 
 

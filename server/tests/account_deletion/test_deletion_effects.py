@@ -4,9 +4,7 @@ import pytest
 
 from tests.support.market import (
     accept_transfer,
-    add_koi,
     add_listing,
-    add_photo,
     get_koi_status,
     list_records,
     open_thread,
@@ -14,6 +12,7 @@ from tests.support.market import (
     start_transfer,
     transfer_koi,
 )
+from tests.support.records import add_koi, add_koi_photo
 from tests.support.sync import pull_records
 
 
@@ -42,6 +41,7 @@ def test_thread_leaves_the_other_inbox_at_once(keeper, other_keeper):
 
     keeper.client.delete("/account")
 
+    assert other_keeper.client.get("/inbox/threads").json["threads"] == []
     assert send_message(other_keeper, thread_id).status_code == 404
 
 
@@ -67,7 +67,7 @@ def test_transferred_koi_keeps_its_records_when_the_sender_is_purged(
 ):
     mother = add_koi(keeper, sex="f")
     koi = add_koi(keeper, length_cm=42, mother_id=mother.id)
-    add_photo(keeper, koi)
+    add_koi_photo(keeper, koi)
     transfer_koi(keeper, koi.id, other_keeper)
     expected_records = pull_records(other_keeper)
 
@@ -79,7 +79,7 @@ def test_transferred_koi_keeps_its_records_when_the_sender_is_purged(
 
 def test_transferred_koi_keeps_its_photo_when_the_sender_is_purged(keeper, other_keeper, run_purge):
     koi = add_koi(keeper)
-    add_photo(keeper, koi)
+    add_koi_photo(keeper, koi)
     transfer_koi(keeper, koi.id, other_keeper)
 
     keeper.client.delete("/account")

@@ -6,16 +6,9 @@ from dataclasses import replace
 
 import pytest
 
-from tests.support.advisor import (
-    REPLY,
-    add_koi,
-    add_measurement,
-    add_photo,
-    add_pond,
-    add_water_test,
-    ask_advisor,
-)
+from tests.support.advisor import REPLY, ask_advisor
 from tests.support.model import build_completion, create_http_model_client
+from tests.support.records import add_koi, add_measurement, add_photo, add_pond, add_water_test
 
 
 @pytest.fixture

@@ -7,8 +7,9 @@ from sqlalchemy import delete
 
 from ikemori.media.models import Photo
 from ikemori.ponds.models import WaterTest
-from tests.support.advisor import REPLY, add_koi, add_photo, add_water_test, ask_advisor
+from tests.support.advisor import REPLY, ask_advisor
 from tests.support.model import configure_fake_model
+from tests.support.records import add_koi, add_photo, add_water_test
 
 
 def run_during_model_call(services, monkeypatch, callback):

@@ -2,7 +2,8 @@ import pytest
 from sqlalchemy import delete
 
 from ikemori.ponds.models import WaterTest
-from tests.support.advisor import add_koi, add_photo, add_water_test, ask_advisor
+from tests.support.advisor import ask_advisor
+from tests.support.records import add_koi, add_photo, add_water_test
 from tests.support.statements import record_statements
 
 

@@ -9,7 +9,7 @@ from ikemori.alerts.delivery import deliver_due_alerts
 from ikemori.alerts.models import AlertCause
 from ikemori.alerts.service import AlertCondition, update_alerts
 from ikemori.core.database import db_session, get_current_time
-from tests.support.equipment import add_pond
+from tests.support.records import add_pond
 
 
 def raise_alert(keeper, cause="tempHigh"):

@@ -48,10 +48,10 @@ def test_recovery_past_hysteresis_allows_new_episode(rig, controller):
 
 def test_pump_without_power_alerts_after_2_minutes(rig, controller):
     controller.firmware.faults.add("pumpStalled")
-    rig.advance(minutes=2)
+    rig.advance_time(minutes=2)
     assert rig.list_alerts() == []
 
-    rig.advance(seconds=30)
+    rig.advance_time(seconds=30)
 
     assert rig.list_alert_causes() == ["pumpFault"]
 
@@ -61,7 +61,7 @@ def test_pump_whose_relay_stays_off_alerts(rig):
     plug.firmware.faults.add("relayTripped")
     plug.firmware.relay.is_on = False
 
-    rig.advance(minutes=3)
+    rig.advance_time(minutes=3)
 
     assert rig.list_alert_causes() == ["pumpFault"]
 
@@ -69,7 +69,7 @@ def test_pump_whose_relay_stays_off_alerts(rig):
 def test_paused_pump_raises_no_alert(rig, controller):
     rig.set_mode("pump", "off", pauseMinutes=3)
 
-    rig.advance(minutes=6)
+    rig.advance_time(minutes=6)
 
     assert rig.list_alerts() == []
 
@@ -79,17 +79,17 @@ def test_silent_controller_raises_one_alert_after_5_minutes(rig, controller):
     rig.update_device("topup", litresPerMinute=10)
     rig.set_mode("topup", "auto")
     controller.firmware.faults.add("silent")
-    rig.advance(minutes=5, step_seconds=300)
+    rig.advance_time(minutes=5, step_seconds=300)
     assert rig.list_alerts() == []
 
-    rig.advance(minutes=20, step_seconds=300)
+    rig.advance_time(minutes=20, step_seconds=300)
 
     assert rig.list_alert_causes() == ["deviceOffline"]
 
 
 def test_reconnect_resolves_offline_alert(rig, controller):
     rig.disconnect(controller)
-    rig.advance(minutes=6, step_seconds=360)
+    rig.advance_time(minutes=6, step_seconds=360)
 
     rig.connect(controller)
 
@@ -101,7 +101,7 @@ def test_85_degrees_is_a_fault_not_a_temperature(rig, kind):
     link = rig.add_controller() if kind == "controller" else rig.add_plug("uv", has_probe=True)
     link.firmware.faults.add("probeFault")
 
-    rig.advance(seconds=10)
+    rig.advance_time(seconds=10)
 
     reading = rig.get_equipment()["gateways"][0]["reading"]
     assert (reading["tempC"], reading["hasTempFault"]) == (None, True)
@@ -109,7 +109,7 @@ def test_85_degrees_is_a_fault_not_a_temperature(rig, kind):
 
 
 def test_stopped_checks_are_reported(rig, controller):
-    rig.advance(seconds=30)
+    rig.advance_time(seconds=30)
     assert rig.get_equipment()["areChecksRunning"]
 
     rig.clock.shift(timedelta(minutes=3))

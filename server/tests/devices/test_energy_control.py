@@ -31,7 +31,7 @@ def controller(rig):
 
 
 def set_energy(rig, **changes):
-    return rig.send("PUT", f"/ponds/{rig.pond.id}/energy", **(SETTINGS | changes))
+    return rig.send_request("PUT", f"/ponds/{rig.pond.id}/energy", **(SETTINGS | changes))
 
 
 def use_spot_price(rig, eur_per_mwh, **changes):

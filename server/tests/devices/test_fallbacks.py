@@ -22,7 +22,7 @@ def test_plug_runs_life_support_without_server(rig, channel):
     assert not plug.is_on(channel)
 
     rig.kill_server(plug)
-    rig.advance(minutes=10, step_seconds=600)
+    rig.advance_time(minutes=10, step_seconds=600)
 
     assert plug.is_on(channel)
 
@@ -32,7 +32,7 @@ def test_pump_stays_off_while_server_renews_the_command(rig):
     rig.set_mode("pump", "off", pauseMinutes=None)
     plug.frames.clear()
 
-    rig.advance(minutes=20, step_seconds=120)
+    rig.advance_time(minutes=20, step_seconds=120)
 
     switched = [frame["params"] for frame in plug.frames if frame["method"] == "Switch.Set"]
     assert switched == [{"id": 0, "on": False, "toggle_after": 600}] * 3
@@ -74,13 +74,13 @@ def test_heater_on_plug_stays_on_without_server_only_with_thermostat(rig, has_th
     assert plug.is_on("heater")
 
     rig.kill_server(plug)
-    rig.advance(minutes=10, step_seconds=600)
+    rig.advance_time(minutes=10, step_seconds=600)
 
     assert plug.is_on("heater") == has_thermostat
 
 
 def test_heater_plug_setup_requires_thermostat_answer(rig):
-    response = rig.send("POST", f"/ponds/{rig.pond.id}/plugs", channel="heater")
+    response = rig.send_request("POST", f"/ponds/{rig.pond.id}/plugs", channel="heater")
 
     assert response.status_code == 422
 
@@ -133,16 +133,16 @@ def test_plug_whose_timer_does_not_run_is_switched_off_again(rig):
 
 
 def remove_device(rig):
-    rig.send("DELETE", f"/devices/{rig.get_device('pump')['id']}")
+    rig.send_request("DELETE", f"/devices/{rig.get_device('pump')['id']}")
 
 
 def delete_account(rig):
-    rig.send("DELETE", "/account")
+    rig.send_request("DELETE", "/account")
 
 
 def delete_pond(rig):
     operation = {"id": str(uuid4()), "action": "delete", "recordType": "pond"}
-    rig.send("POST", "/sync", operations=[operation | {"recordId": str(rig.pond.id)}])
+    rig.send_request("POST", "/sync", operations=[operation | {"recordId": str(rig.pond.id)}])
 
 
 @pytest.mark.parametrize("remove", [remove_device, delete_pond, delete_account])

@@ -33,11 +33,11 @@ def test_second_feed_is_refused_while_first_runs(rig, controller):
 
 def test_feed_is_not_sent_again_after_restart(rig, controller):
     rig.add_schedule("feeder", "12:01", grams=200)
-    rig.advance(minutes=1)
+    rig.advance_time(minutes=1)
     rig.kill_server(controller)
 
     rig.connect(controller)
-    rig.advance(minutes=3)
+    rig.advance_time(minutes=3)
 
     assert list_feed_durations(controller) == [100]
 
@@ -52,7 +52,7 @@ def test_scheduled_feed_is_skipped_while_feeding_is_suspended(rig, controller):
     rig.add_schedule("feeder", "12:01", grams=50)
     rig.add_water_test(nitrite_mg_l=0.8)
 
-    rig.advance(minutes=2)
+    rig.advance_time(minutes=2)
 
     assert list_feed_durations(controller) == []
     assert rig.get_device("feeder")["reason"] == "feedingSuspended"
@@ -81,7 +81,7 @@ def test_feeder_without_temperature_pauses_and_alerts(rig):
 def test_feed_missed_in_outage_is_not_made_up(rig, controller):
     rig.add_schedule("feeder", "12:01", grams=50)
     rig.disconnect(controller)
-    rig.advance(minutes=3)
+    rig.advance_time(minutes=3)
 
     rig.connect(controller)
 
@@ -89,7 +89,7 @@ def test_feed_missed_in_outage_is_not_made_up(rig, controller):
 
 
 def test_new_schedule_does_not_serve_time_that_just_passed(rig, controller):
-    rig.advance(seconds=30)
+    rig.advance_time(seconds=30)
 
     rig.add_schedule("feeder", "12:00", grams=50)
 
@@ -112,6 +112,6 @@ def test_skipped_hour_feeds_at_next_valid_minute(rig, controller):
     assert list_feed_durations(controller) == []
 
     # Berlin's clocks go from 02:00 to 03:00.
-    rig.advance(seconds=30)
+    rig.advance_time(seconds=30)
 
     assert list_feed_durations(controller) == [25]

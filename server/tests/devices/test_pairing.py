@@ -7,7 +7,8 @@ from sqlalchemy import select
 from ikemori.core.database import db_session
 from ikemori.devices.models import Gateway
 from ikemori.ponds.models import Pond
-from tests.support.equipment import add_pond, provision_controller
+from tests.support.equipment import provision_controller
+from tests.support.records import add_pond
 
 
 def pair_controller(keeper, code):
@@ -76,7 +77,7 @@ def test_plug_secret_is_stored_hashed(rig):
 def test_new_plug_address_disconnects_old_one(rig):
     plug = rig.add_plug("pump")
 
-    response = rig.send("POST", f"/gateways/{plug.id}/address")
+    response = rig.send_request("POST", f"/gateways/{plug.id}/address")
 
     assert plug.secret not in response.json["url"]
     assert plug.session is None

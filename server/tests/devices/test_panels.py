@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.equipment import add_pond
+from tests.support.records import add_pond
 
 
 def add_device(keeper):

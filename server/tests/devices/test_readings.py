@@ -27,19 +27,19 @@ def downsample_after(rig, **duration):
 def test_history_sums_power_over_gateways(rig):
     rig.add_controller("pump")
     rig.add_plug("aeration")
-    rig.advance(minutes=15, step_seconds=900)
+    rig.advance_time(minutes=15, step_seconds=900)
 
     assert get_points(rig, "day")[-1]["powerW"] == 85 + 18
 
 
 def test_recent_readings_are_kept(rig, controller):
-    rig.advance(minutes=1)
+    rig.advance_time(minutes=1)
 
     assert downsample_after(rig, hours=23) == [3, 0]
 
 
 def test_old_readings_become_one_row_per_hour(rig, controller):
-    rig.advance(minutes=1)
+    rig.advance_time(minutes=1)
 
     assert downsample_after(rig, hours=26) == [0, 1]
 

@@ -21,9 +21,10 @@ from dev.simulator.shelly import ShellyFirmware
 from ikemori.core.database import db_session
 from ikemori.devices.pairing import release_pond_devices
 from ikemori.ponds.models import Pond
-from tests.support.equipment import add_pond, provision_controller
+from tests.support.equipment import provision_controller
 from tests.support.live_server import connect_socket, run_gunicorn
 from tests.support.network import wait_until
+from tests.support.records import add_pond
 
 REPORT = '{"type": "report", "channels": {}}'
 

@@ -36,10 +36,10 @@ def test_command_to_device_that_lost_power_is_refused(rig, controller, monkeypat
 
 def test_pump_off_is_timed_pause_by_default(rig, controller):
     rig.set_mode("pump", "off")
-    rig.advance(minutes=29, step_seconds=40)
+    rig.advance_time(minutes=29, step_seconds=40)
     assert not controller.is_on("pump")
 
-    rig.advance(minutes=1)
+    rig.advance_time(minutes=1)
 
     assert controller.is_on("pump")
 
@@ -67,7 +67,7 @@ def test_uv_resumes_with_pump(rig, controller):
 def test_stalled_pump_switches_uv_off(rig, controller):
     controller.firmware.faults.add("pumpStalled")
 
-    rig.advance(minutes=3)
+    rig.advance_time(minutes=3)
 
     assert not controller.is_on("uv")
 
@@ -90,7 +90,7 @@ def test_heater_takes_fallback_state_when_probe_reading_is_stale(rig, has_thermo
     rig.set_mode("heater", "auto")
 
     rig.disconnect(probe_controller)
-    rig.advance(minutes=15, step_seconds=100)
+    rig.advance_time(minutes=15, step_seconds=100)
 
     assert plug.is_on("heater") == has_thermostat
     assert "heaterTempUnknown" in rig.list_alert_causes()
@@ -102,7 +102,7 @@ def test_schedule_runs_in_pond_time_zone(rig, controller):
     rig.set_mode("light", "auto")
     assert not controller.is_on("light")
 
-    rig.advance(minutes=1)
+    rig.advance_time(minutes=1)
 
     assert controller.is_on("light")
 
@@ -128,7 +128,9 @@ def test_schedule_can_be_replaced(rig, controller):
     rig.add_schedule("light", "07:30")
     [schedule] = rig.get_device("light")["schedules"]
 
-    rig.send("PUT", f"/schedules/{schedule['id']}", time="08:15", weekdays=[2], action="off")
+    rig.send_request(
+        "PUT", f"/schedules/{schedule['id']}", time="08:15", weekdays=[2], action="off"
+    )
 
     assert [item["time"] for item in rig.get_device("light")["schedules"]] == ["08:15"]
 
@@ -137,6 +139,6 @@ def test_schedule_can_be_deleted(rig, controller):
     rig.add_schedule("light", "07:30")
     [schedule] = rig.get_device("light")["schedules"]
 
-    rig.send("DELETE", f"/schedules/{schedule['id']}")
+    rig.send_request("DELETE", f"/schedules/{schedule['id']}")
 
     assert rig.get_device("light")["schedules"] == []

@@ -54,10 +54,10 @@ def test_valve_on_plug_closes_at_expiry_after_server_is_killed(rig):
     rig.set_mode("topup", "auto")
     rig.set_water(level_pct=85)
     rig.kill_server(plug)
-    rig.advance(minutes=5, step_seconds=300)
+    rig.advance_time(minutes=5, step_seconds=300)
     assert plug.is_on("topup")
 
-    rig.advance(minutes=1)
+    rig.advance_time(minutes=1)
 
     assert not plug.is_on("topup")
 
@@ -92,7 +92,7 @@ def test_only_remaining_time_is_sent_after_restart(rig, controller):
 def test_run_stops_and_alerts_after_15_minutes(rig, controller):
     rig.set_water(level_pct=85)
 
-    rig.advance(minutes=15)
+    rig.advance_time(minutes=15)
 
     assert not controller.is_on("topup")
     assert [(item["type"], item["cause"]) for item in rig.list_alerts()] == [
@@ -103,11 +103,11 @@ def test_run_stops_and_alerts_after_15_minutes(rig, controller):
 def test_at_most_5_percent_of_volume_is_added_in_24_hours(rig, controller):
     rig.update_device("topup", litresPerMinute=100)
     rig.set_water(level_pct=85)
-    rig.advance(minutes=4)
+    rig.advance_time(minutes=4)
     rig.set_water(level_pct=92)
 
     rig.set_water(level_pct=85)
-    rig.advance(minutes=4)
+    rig.advance_time(minutes=4)
 
     assert rig.get_equipment()["topupAddedL"] == pytest.approx(600)
     assert not controller.is_on("topup")
@@ -117,7 +117,7 @@ def test_daily_limit_raises_alert(rig, controller):
     rig.update_device("topup", litresPerMinute=300)
 
     rig.set_water(level_pct=85)
-    rig.advance(minutes=2)
+    rig.advance_time(minutes=2)
 
     assert rig.list_alert_causes() == ["topupDailyLimit"]
 
@@ -125,7 +125,7 @@ def test_daily_limit_raises_alert(rig, controller):
 def test_daily_limit_cannot_be_lifted_by_re_enabling(rig, controller):
     rig.update_device("topup", litresPerMinute=300)
     rig.set_water(level_pct=85)
-    rig.advance(minutes=2)
+    rig.advance_time(minutes=2)
 
     response = rig.set_mode("topup", "auto")
 
@@ -135,10 +135,10 @@ def test_daily_limit_cannot_be_lifted_by_re_enabling(rig, controller):
 def test_daily_limit_survives_removing_and_adding_the_valve(rig, controller):
     rig.update_device("topup", litresPerMinute=300)
     rig.set_water(level_pct=85)
-    rig.advance(minutes=2)
-    rig.send("DELETE", f"/devices/{rig.get_device('topup')['id']}")
+    rig.advance_time(minutes=2)
+    rig.send_request("DELETE", f"/devices/{rig.get_device('topup')['id']}")
 
-    response = rig.send("POST", f"/gateways/{controller.id}/devices", channel="topup")
+    response = rig.send_request("POST", f"/gateways/{controller.id}/devices", channel="topup")
 
     assert response.json["topupAddedL"] == pytest.approx(600)
 
@@ -147,7 +147,7 @@ def test_faulty_level_sensor_closes_valve_and_alerts(rig, controller):
     rig.set_water(level_pct=85)
 
     controller.firmware.faults.add("levelFault")
-    rig.advance(seconds=10)
+    rig.advance_time(seconds=10)
 
     assert not controller.is_on("topup")
     assert rig.list_alert_causes() == ["topupLevelUnknown"]
@@ -167,14 +167,14 @@ def test_stale_level_locks_valve(rig):
     rig.set_mode("topup", "auto")
 
     rig.disconnect(level_controller)
-    rig.advance(minutes=15, step_seconds=100)
+    rig.advance_time(minutes=15, step_seconds=100)
 
     assert rig.get_device("topup")["reason"] == "topupLevelUnknown"
 
 
 def test_only_keeper_re_enables_locked_valve(rig, controller):
     controller.firmware.faults.add("levelFault")
-    rig.advance(seconds=10)
+    rig.advance_time(seconds=10)
     controller.firmware.faults.clear()
     rig.set_water(level_pct=85)
     assert not controller.is_on("topup")
@@ -189,7 +189,7 @@ def test_valve_that_does_not_close_raises_alert(rig, controller):
     controller.firmware.faults.add("valveStuck")
 
     rig.set_water(level_pct=92)
-    rig.advance(seconds=30)
+    rig.advance_time(seconds=30)
 
     assert rig.list_alert_causes() == ["topupValveOpen"]
 
@@ -217,7 +217,7 @@ def test_top_up_now_fills_while_automation_is_off(rig, controller):
     rig.set_water(level_pct=85)
 
     rig.start_run("topup")
-    rig.advance(minutes=1)
+    rig.advance_time(minutes=1)
 
     assert controller.is_on("topup")
 

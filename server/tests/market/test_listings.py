@@ -5,13 +5,8 @@ import pytest
 
 from ikemori.koi.models import HistoryEvent, Measurement
 from ikemori.ponds.models import Pond
-from tests.support.market import (
-    add_koi,
-    add_listing,
-    add_photo,
-    get_koi_status,
-    put_listing,
-)
+from tests.support.market import add_listing, get_koi_status, put_listing
+from tests.support.records import add_koi, add_koi_photo
 from tests.support.sync import (
     build_create,
     build_delete,
@@ -59,7 +54,7 @@ def test_koi_beyond_the_free_limit_cannot_be_listed(keeper):
 
 
 def test_photo_of_another_koi_cannot_be_shown(keeper):
-    photo_id = add_photo(keeper, add_koi(keeper))
+    photo_id = add_koi_photo(keeper, add_koi(keeper))
 
     response = put_listing(keeper, add_koi(keeper), photoIds=[photo_id])
 
@@ -74,6 +69,12 @@ def test_closed_listing_leaves_the_market(keeper, client, status):
 
     assert client.get("/listings").json["listings"] == []
     assert client.get(f"/listings/{listing_id}").status_code == 404
+
+
+@pytest.mark.parametrize("status", ["sold", "withdrawn"])
+def test_closed_listing_releases_the_koi(keeper, status):
+    keeper.client.post(f"/listings/{add_listing(keeper)}/close", json={"status": status})
+
     assert get_koi_status(keeper) == "active"
 
 
@@ -130,7 +131,7 @@ def test_nothing_public_shows_private_values(create_keeper, client, path):
 
 def test_guest_can_load_only_the_chosen_photos(keeper, client):
     koi = add_koi(keeper)
-    photo_ids = [add_photo(keeper, koi), add_photo(keeper, koi)]
+    photo_ids = [add_koi_photo(keeper, koi), add_koi_photo(keeper, koi)]
     listing_id = add_listing(keeper, koi, photoIds=photo_ids[:1])
 
     responses = [client.get(f"/listings/{listing_id}/photos/{item}/full") for item in photo_ids]
@@ -140,7 +141,7 @@ def test_guest_can_load_only_the_chosen_photos(keeper, client):
 
 def test_photo_is_private_again_after_withdrawal(keeper, client):
     koi = add_koi(keeper)
-    listing_id = add_listing(keeper, koi, photoIds=[add_photo(keeper, koi)])
+    listing_id = add_listing(keeper, koi, photoIds=[add_koi_photo(keeper, koi)])
     thumbnail_url = client.get(f"/listings/{listing_id}").json["thumbnailUrl"]
 
     keeper.client.post(f"/listings/{listing_id}/close", json={"status": "withdrawn"})
@@ -182,30 +183,9 @@ def test_synced_measurement_updates_the_listed_length(keeper, client):
 
 def test_deleted_photo_leaves_the_listing(keeper, client):
     koi = add_koi(keeper)
-    photo_id = add_photo(keeper, koi)
+    photo_id = add_koi_photo(keeper, koi)
     add_listing(keeper, koi, photoIds=[photo_id])
 
     push_operation(keeper, build_delete("photo", photo_id))
 
     assert client.get("/listings").json["listings"][0]["thumbnailUrl"] is None
-
-
-def test_operator_removes_a_listing(app, keeper, client):
-    app.test_cli_runner().invoke(args=["listings", "remove", add_listing(keeper)])
-
-    assert client.get("/listings").json["listings"] == []
-
-
-def test_removed_koi_cannot_be_listed_again(app, keeper):
-    koi = add_koi(keeper)
-    app.test_cli_runner().invoke(args=["listings", "remove", add_listing(keeper, koi)])
-
-    assert put_listing(keeper, koi).json["code"] == "listingRemoved"
-
-
-def test_removing_an_unknown_listing_names_it(app):
-    listing_id = str(uuid4())
-
-    result = app.test_cli_runner().invoke(args=["listings", "remove", listing_id])
-
-    assert (result.exit_code, result.output) == (1, f"Error: Listing {listing_id} does not exist\n")

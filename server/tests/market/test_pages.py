@@ -5,12 +5,13 @@ import pytest
 from ikemori.koi.models import Measurement
 from ikemori.koi.varieties import VARIETY_NAMES
 from ikemori.market import search
-from tests.support.market import add_koi, add_listing, add_photo
+from tests.support.market import add_listing
+from tests.support.records import add_koi, add_koi_photo
 
 
 def test_listing_page_has_a_link_preview(keeper, client):
     koi = add_koi(keeper, length_cm=52)
-    photo_id = add_photo(keeper, koi)
+    photo_id = add_koi_photo(keeper, koi)
     listing_id = add_listing(keeper, koi, photoIds=[photo_id])
 
     html = client.get(f"/l/{listing_id}").text

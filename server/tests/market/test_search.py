@@ -1,7 +1,8 @@
 import pytest
 
 from ikemori.market import search
-from tests.support.market import add_koi, add_listing
+from tests.support.market import add_listing
+from tests.support.records import add_koi
 from tests.support.statements import record_statements
 
 

@@ -7,9 +7,9 @@ import pytest
 
 from ikemori.koi.models import Koi, Measurement
 from ikemori.media.models import Photo
-from tests.support.market import add_photo
 from tests.support.model import configure_fake_model
 from tests.support.plans import get_credits
+from tests.support.records import add_koi_photo
 
 
 def list_cards(keeper, **query):
@@ -46,7 +46,7 @@ def test_card_without_credit_is_refused_before_model_call(services, card, reques
 
 
 def test_card_from_photo_asks_for_backdrop_only(services, keeper, koi, request_card):
-    card = request_card(photoId=add_photo(keeper, koi)).json
+    card = request_card(photoId=add_koi_photo(keeper, koi)).json
 
     assert card["isIllustration"] is False
     assert "Replace only the background" in services.model_client.image_instructions[-1]
@@ -113,11 +113,11 @@ def test_koi_of_other_keeper_is_refused(other_keeper, request_card):
 def test_photo_of_other_keeper_is_refused(other_keeper, request_card):
     other_koi = other_keeper.add_record(Koi(name="Hana", variety="kohaku"))
 
-    assert request_card(photoId=add_photo(other_keeper, other_koi)).status_code == 404
+    assert request_card(photoId=add_koi_photo(other_keeper, other_koi)).status_code == 404
 
 
 def test_photo_of_other_koi_is_refused(keeper, request_card):
-    photo_id = add_photo(keeper, keeper.add_record(Koi(name="Hana", variety="kohaku")))
+    photo_id = add_koi_photo(keeper, keeper.add_record(Koi(name="Hana", variety="kohaku")))
 
     assert request_card(photoId=photo_id).json["code"] == "photoOfOtherKoi"
 

@@ -15,7 +15,8 @@ from ikemori.core.errors import NotFoundError
 from ikemori.devices import credentials, service
 from ikemori.devices.gateway_session import GatewaySession
 from ikemori.devices.relay import Disconnect, Envelope
-from ikemori.ponds.models import Pond, WaterTest
+from ikemori.ponds.models import WaterTest
+from tests.support.records import add_pond
 
 BARRIER = b"barrier"
 EVERY_DAY = [1, 2, 3, 4, 5, 6, 7]
@@ -27,10 +28,6 @@ def provision_controller(app, channels=credentials.CONTROLLER_CHANNELS):
         credentials.provision_controller(controller, channels)
         db_session.commit()
     return controller
-
-
-def add_pond(keeper):
-    return keeper.add_record(Pond(name="Garden", volume_l=12_000, time_zone="Europe/Berlin"))
 
 
 @dataclass
@@ -64,7 +61,7 @@ class PondRig:
 
     def __init__(self, keeper, clock):
         self.keeper, self.clock, self.app = keeper, clock, keeper.app
-        self.pond = add_pond(keeper)
+        self.pond = add_pond(keeper, time_zone="Europe/Berlin")
         self.water = SimulatedPond()
         self.links = []
         self._redis = self.app.extensions["redis"]
@@ -76,12 +73,16 @@ class PondRig:
     def add_controller(self, *channels, faults=()):
         channels = channels or credentials.CONTROLLER_CHANNELS
         controller = provision_controller(self.app, channels)
-        self.send("POST", f"/ponds/{self.pond.id}/controllers", code=controller.pairing_code)
+        self.send_request(
+            "POST", f"/ponds/{self.pond.id}/controllers", code=controller.pairing_code
+        )
         firmware = ControllerFirmware(self.water, channels)
         return self._add_link(controller.id, "controller", controller.secret, firmware, faults)
 
     def add_plug(self, channel, has_probe=False, faults=(), **body):
-        address = self.send("POST", f"/ponds/{self.pond.id}/plugs", channel=channel, **body).json
+        address = self.send_request(
+            "POST", f"/ponds/{self.pond.id}/plugs", channel=channel, **body
+        ).json
         firmware = ShellyFirmware(self.water, channel, has_probe)
         secret = address["url"].rsplit("/", 1)[-1]
         return self._add_link(UUID(address["gatewayId"]), "plug", secret, firmware, faults)
@@ -105,7 +106,7 @@ class PondRig:
         link.session = None
         link.firmware.handle_disconnect()
 
-    def send(self, method, path, **body):
+    def send_request(self, method, path, **body):
         with ThreadPoolExecutor(1) as executor:
             future = executor.submit(self.keeper.client.open, path, method=method, json=body)
             while not future.done():
@@ -121,19 +122,19 @@ class PondRig:
         return next(item for item in self.get_equipment()["devices"] if item["channel"] == channel)
 
     def set_mode(self, channel, mode, **body):
-        return self.send(
+        return self.send_request(
             "PUT", f"/devices/{self.get_device(channel)['id']}/mode", mode=mode, **body
         )
 
     def update_device(self, channel, **body):
-        return self.send("PATCH", f"/devices/{self.get_device(channel)['id']}", **body)
+        return self.send_request("PATCH", f"/devices/{self.get_device(channel)['id']}", **body)
 
     def start_run(self, channel, **body):
-        return self.send("POST", f"/devices/{self.get_device(channel)['id']}/runs", **body)
+        return self.send_request("POST", f"/devices/{self.get_device(channel)['id']}/runs", **body)
 
     def add_schedule(self, channel, time, action="on", weekdays=EVERY_DAY, **body):
         path = f"/devices/{self.get_device(channel)['id']}/schedules"
-        return self.send("POST", path, time=time, action=action, weekdays=weekdays, **body)
+        return self.send_request("POST", path, time=time, action=action, weekdays=weekdays, **body)
 
     def add_water_test(self, age=timedelta(), **values):
         taken_at = get_current_time() - age
@@ -148,9 +149,9 @@ class PondRig:
     def set_water(self, **values):
         """Change the water, and let the next report and the next check see it."""
         vars(self.water).update(values)
-        self.advance(seconds=10)
+        self.advance_time(seconds=10)
 
-    def advance(self, step_seconds=30, **duration):
+    def advance_time(self, step_seconds=30, **duration):
         """Let time pass in steps, each with the hardware's timers and the periodic check."""
         remaining = timedelta(**duration)
         while remaining:
@@ -173,7 +174,7 @@ class PondRig:
         for link in self.links:
             if link.session:
                 link.firmware.handle_connect()
-        self.advance(seconds=1)
+        self.advance_time(seconds=1)
 
     def exchange_frames(self):
         while self._relay_messages() + self._deliver_frames():

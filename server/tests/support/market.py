@@ -1,32 +1,11 @@
-"""Koi, listings, threads and transfers for the tests of the market."""
+"""Listings, threads and transfers for the tests of the market."""
 
-import io
-from datetime import UTC, date, datetime
 from uuid import uuid4
 
-from PIL import Image
-
-from ikemori.koi.models import Koi, Measurement
-from ikemori.media.models import Photo
+from tests.support.records import add_koi
 from tests.support.sync import pull_changes
 
 LISTING_VALUES = {"price": 89000, "currency": "EUR", "town": "Utrecht", "country": "NL"}
-
-
-def add_koi(keeper, length_cm=None, **values):
-    koi = keeper.add_record(Koi(**{"name": "Hana", "variety": "kohaku", **values}))
-    if length_cm:
-        keeper.add_record(Measurement(koi_id=koi.id, date=date(2026, 6, 1), length_cm=length_cm))
-    return koi
-
-
-def add_photo(keeper, koi):
-    """Return the id of a new, uploaded photo of `koi`."""
-    photo = keeper.add_record(Photo(koi_id=koi.id, taken_at=datetime(2026, 6, 1, tzinfo=UTC)))
-    image = io.BytesIO()
-    Image.new("RGB", (60, 40), "red").save(image, "JPEG")
-    form = {"photoId": str(photo.id), "file": (io.BytesIO(image.getvalue()), "koi.jpg")}
-    return keeper.client.post("/media", data=form).json["id"]
 
 
 def put_listing(keeper, koi, **values):

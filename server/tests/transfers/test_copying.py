@@ -8,24 +8,14 @@ from ikemori.accounts.revisions import save_records
 from ikemori.core.database import db_session
 from ikemori.koi.models import HistoryEvent, Measurement
 from ikemori.media.storage import delete_owner_images
-from ikemori.ponds.models import Pond, WaterTest
-from tests.support.market import (
-    accept_transfer,
-    add_koi,
-    add_photo,
-    list_records,
-    start_transfer,
-    transfer_koi,
-)
+from ikemori.ponds.models import WaterTest
+from tests.support.market import accept_transfer, list_records, start_transfer, transfer_koi
+from tests.support.records import add_koi, add_koi_photo, add_pond
 from tests.support.statements import record_statements
 from tests.support.sync import (
     build_update,
     push_operation,
 )
-
-
-def add_pond(keeper, name="Garden", **values):
-    return keeper.add_record(Pond(name=name, volume_l=9000, **values))
 
 
 def add_test(keeper, pond, taken_at, ph):
@@ -42,7 +32,7 @@ def koi(keeper):
     pond = add_pond(keeper)
     mother = add_koi(keeper, name="Beni")
     koi = add_koi(keeper, 52, pond_id=pond.id, mother_id=mother.id, acquired_on=date(2025, 1, 1))
-    add_photo(keeper, koi)
+    add_koi_photo(keeper, koi)
     add_test(keeper, pond, "2025-05-01T10:00Z", 7.5)
     keeper.add_record(HistoryEvent(koi_id=koi.id, date=date(2025, 2, 1), type="note", text="Tame"))
     return koi
@@ -73,25 +63,39 @@ def test_copied_tests_do_not_enter_the_pond_of_the_recipient(keeper, other_keepe
     assert list_records(other_keeper, "waterTest") == []
 
 
-def test_koi_passed_on_twice_keeps_its_whole_history(keeper, create_keeper, koi):
+@pytest.fixture
+def third_owner(keeper, create_keeper, koi):
+    """Received `koi` from a second owner, who added a water test and a measurement."""
     second, third = create_keeper(display_name="Canal Koi"), create_keeper(display_name="Hill Koi")
     pond = add_pond(second, "Canal")
     add_test(second, pond, "2025-05-01T10:00Z", 6.0)
     copy_id = transfer_koi(keeper, koi.id, second, pond.id)
     add_test(second, pond, datetime.now(UTC).isoformat(), 8.0)
     second.add_record(Measurement(koi_id=copy_id, date=date(2026, 9, 1), length_cm=55))
-
     transfer_koi(second, copy_id, third)
+    return third
 
-    assert list_values(third, "measurement", "lengthCm") == [52, 55]
-    assert list_values(third, "transferredWaterTest", "pH") == [7.5, 8.0]
-    assert list_values(third, "historyEvent", "text") == [
-        "Canal Koi → Hill Koi",
-        "Koi keeper → Canal Koi",
-        "Tame",
-    ]
-    assert third.client.get(*list_values(third, "photo", "url")).status_code == 200
-    assert [item["name"] for item in list_records(third, "koi")[0]["ancestors"]] == ["Beni"]
+
+@pytest.mark.parametrize(
+    ("record_type", "field_name", "expected"),
+    [
+        ("measurement", "lengthCm", [52, 55]),
+        ("transferredWaterTest", "pH", [7.5, 8.0]),
+        ("historyEvent", "text", ["Canal Koi → Hill Koi", "Koi keeper → Canal Koi", "Tame"]),
+    ],
+)
+def test_koi_passed_on_twice_keeps_its_records(third_owner, record_type, field_name, expected):
+    assert list_values(third_owner, record_type, field_name) == expected
+
+
+def test_koi_passed_on_twice_keeps_its_photo(third_owner):
+    assert third_owner.client.get(*list_values(third_owner, "photo", "url")).status_code == 200
+
+
+def test_koi_passed_on_twice_keeps_its_ancestors(third_owner):
+    (copy,) = list_records(third_owner, "koi")
+
+    assert [ancestor["name"] for ancestor in copy["ancestors"]] == ["Beni"]
 
 
 def test_tests_follow_the_moves_of_the_koi(keeper, other_keeper):
@@ -139,7 +143,7 @@ def test_family_tree_is_linked_by_lineage_ids(keeper, other_keeper):
 
 def test_cover_photo_points_to_its_copy(keeper, other_keeper):
     koi = add_koi(keeper)
-    push_operation(keeper, build_update("koi", koi.id, coverPhotoId=add_photo(keeper, koi)))
+    push_operation(keeper, build_update("koi", koi.id, coverPhotoId=add_koi_photo(keeper, koi)))
 
     transfer_koi(keeper, koi.id, other_keeper)
 

@@ -2,13 +2,14 @@ from datetime import date, datetime
 
 import pytest
 
-from ikemori.ponds.models import Pond, PondEvent
-from tests.support.market import add_koi, list_records, transfer_koi
+from ikemori.ponds.models import PondEvent
+from tests.support.market import list_records, transfer_koi
+from tests.support.records import add_koi, add_pond
 
 
 @pytest.fixture
 def koi(keeper):
-    pond = keeper.add_record(Pond(name="Garden", volume_l=9000, time_zone="Asia/Tokyo"))
+    pond = add_pond(keeper, time_zone="Asia/Tokyo")
     return add_koi(keeper, pond_id=pond.id, acquired_on=date(2025, 3, 1))
 
 
