@@ -4,9 +4,10 @@ import re
 import unicodedata
 from typing import Literal, get_args
 
-ValueField = Literal["tempC", "pH", "ammoniaMgL", "nitriteMgL", "nitrateMgL", "khDh", "ghDh"]
-ImportField = Literal["takenAt", "time", ValueField, "note"]
-VALUE_FIELDS: tuple[ValueField, ...] = get_args(ValueField)
+from ikemori.ponds.water_rules import WaterParameter
+
+ImportField = Literal["takenAt", "time", WaterParameter, "note"]
+VALUE_FIELDS: tuple[WaterParameter, ...] = get_args(WaterParameter)
 
 Unit = Literal[
     "celsius", "fahrenheit", "mgL", "mgLAsNitrogen", "ppb", "dh", "ppm", "fh", "mmolL", "meqL"

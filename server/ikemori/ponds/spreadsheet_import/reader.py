@@ -17,7 +17,6 @@ from ikemori.ponds.spreadsheet_import.fields import (
     DateOrder,
     ImportField,
     Unit,
-    ValueField,
 )
 from ikemori.ponds.spreadsheet_import.files import Table, check_row_count
 from ikemori.ponds.spreadsheet_import.headers import (
@@ -32,6 +31,7 @@ from ikemori.ponds.spreadsheet_import.schemas import (
     ImportQuestion,
     ImportRowError,
 )
+from ikemori.ponds.water_rules import WaterParameter
 
 # A test without a time is placed at noon, where it keeps its date in the most time zones.
 DEFAULT_TIME = time(12)
@@ -162,12 +162,12 @@ class TableReader:
         }
         return detected | chosen
 
-    def _detect_unit(self, field: ValueField) -> Unit | None:
+    def _detect_unit(self, field: WaterParameter) -> Unit | None:
         header = normalize_header(self._get_header(self._mapping[field]))
         if unit := values.find_unit(field, header):
             return unit
-        is_doubtful = values.is_unit_doubtful(field, self._list_cells(field))
-        return None if is_doubtful else values.get_metric_unit(field)
+        is_ambiguous = values.is_unit_ambiguous(field, self._list_cells(field))
+        return None if is_ambiguous else values.get_metric_unit(field)
 
     def _get_header(self, index: int) -> str:
         return self.headers[index] if index < len(self.headers) else ""

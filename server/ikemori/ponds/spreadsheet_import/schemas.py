@@ -12,9 +12,9 @@ from ikemori.ponds.spreadsheet_import.fields import (
     ImportField,
     RowErrorCode,
     Unit,
-    ValueField,
 )
 from ikemori.ponds.spreadsheet_import.values import UNIT_FACTORS
+from ikemori.ponds.water_rules import WaterParameter
 
 
 class ImportOptions(RequestSchema):
@@ -23,7 +23,7 @@ class ImportOptions(RequestSchema):
     column_mapping: dict[ImportField, Annotated[int, Field(ge=0)] | None] = Field(
         default={}, description="The zero-based column of a field, or null to leave it out."
     )
-    units: dict[ValueField, Unit] = Field(default={})
+    units: dict[WaterParameter, Unit] = Field(default={})
     date_order: DateOrder | None = None
     year: Annotated[int, Field(ge=MIN_YEAR, le=MAX_YEAR)] | None = Field(
         default=None, description="The year of every date that has none."
@@ -32,7 +32,7 @@ class ImportOptions(RequestSchema):
 
     @field_validator("units")
     @classmethod
-    def check_units(cls, units: dict[ValueField, Unit]) -> dict[ValueField, Unit]:
+    def check_units(cls, units: dict[WaterParameter, Unit]) -> dict[WaterParameter, Unit]:
         for field, unit in units.items():
             if unit not in UNIT_FACTORS[field]:
                 raise ValueError(f"{unit} is not a unit of {field}")

@@ -9,10 +9,10 @@ from ikemori.core.schemas import TEXT_LIMITS
 from ikemori.ponds.spreadsheet_import.fields import (
     CellError,
     Unit,
-    ValueField,
     compile_word_pattern,
     normalize_text,
 )
+from ikemori.ponds.water_rules import WaterParameter
 from ikemori.reference_data import load_table
 
 PPM_PER_DH = 17.848
@@ -20,7 +20,7 @@ FREEZING_POINT_F = 32
 CONVERTED_DIGITS = 4
 
 # The factor from each accepted unit to the field's own, which is listed first.
-UNIT_FACTORS: dict[ValueField, dict[Unit, float]] = {
+UNIT_FACTORS: dict[WaterParameter, dict[Unit, float]] = {
     "tempC": {"celsius": 1, "fahrenheit": 5 / 9},
     "pH": {},
     "ammoniaMgL": {"mgL": 1, "ppb": 0.001},
@@ -48,7 +48,7 @@ UNIT_PATTERNS: dict[Unit, str] = {
 UNIT_EXPRESSIONS = {unit: compile_word_pattern(pattern) for unit, pattern in UNIT_PATTERNS.items()}
 
 # A column without a unit whose median is above this is probably in °F or ppm.
-MAX_USUAL_MEDIANS: dict[ValueField, float] = {"tempC": 35, "khDh": 25, "ghDh": 35}
+MAX_USUAL_MEDIANS: dict[WaterParameter, float] = {"tempC": 35, "khDh": 25, "ghDh": 35}
 
 NUMBER_PATTERN = re.compile(
     r"([-+]?(?:[0-9]+[.,]?[0-9]*|[.,][0-9]+)(?:e[-+]?[0-9]+)?)\s*(.*)", re.S
@@ -58,7 +58,7 @@ NOT_MEASURED_TEXTS = {"", "-", "--", "–", "—", "ー", "n/a", "na", "n.v.t.",
 FORMULA_GUARD_PATTERN = re.compile(r"^'(?='*[=+\-@\t\r])")
 
 
-def find_unit(field: ValueField, normalized_text: str) -> Unit | None:
+def find_unit(field: WaterParameter, normalized_text: str) -> Unit | None:
     """Return the unit of `field` that a header mentions."""
     for unit, expression in UNIT_EXPRESSIONS.items():
         if unit in UNIT_FACTORS[field] and expression.search(normalized_text):
@@ -66,7 +66,7 @@ def find_unit(field: ValueField, normalized_text: str) -> Unit | None:
     return None
 
 
-def get_metric_unit(field: ValueField) -> Unit | None:
+def get_metric_unit(field: WaterParameter) -> Unit | None:
     return next(iter(UNIT_FACTORS[field]), None)
 
 
@@ -76,7 +76,7 @@ def parse_plain_number(cell: str) -> float | None:
     return float(match[1].replace(",", ".")) if match and not match[2] else None
 
 
-def is_unit_doubtful(field: ValueField, cells: Iterable[str]) -> bool:
+def is_unit_ambiguous(field: WaterParameter, cells: Iterable[str]) -> bool:
     """Return whether the numbers without a unit in `cells` are too high for the metric unit."""
     if field not in MAX_USUAL_MEDIANS:
         return False
@@ -84,7 +84,7 @@ def is_unit_doubtful(field: ValueField, cells: Iterable[str]) -> bool:
     return bool(numbers) and median(numbers) > MAX_USUAL_MEDIANS[field]
 
 
-def parse_value(field: ValueField, cell: str, column_unit: Unit | None) -> float | None:
+def parse_value(field: WaterParameter, cell: str, column_unit: Unit | None) -> float | None:
     """Return the metric value of `cell`, or None if it is blank. The cell's own unit wins."""
     text = normalize_text(cell)
     if text in NOT_MEASURED_TEXTS:
@@ -103,14 +103,14 @@ def parse_value(field: ValueField, cell: str, column_unit: Unit | None) -> float
     return value
 
 
-def _parse_unit_suffix(field: ValueField, cell: str, suffix: str) -> Unit:
+def _parse_unit_suffix(field: WaterParameter, cell: str, suffix: str) -> Unit:
     for unit in UNIT_FACTORS[field]:
         if UNIT_EXPRESSIONS[unit].fullmatch(suffix):
             return unit
     raise CellError("invalidNumber", field, cell, "must be a number")
 
 
-def _convert_to_metric(field: ValueField, number: float, unit: Unit | None) -> float:
+def _convert_to_metric(field: WaterParameter, number: float, unit: Unit | None) -> float:
     if unit is None or unit == get_metric_unit(field):
         return number
     offset = FREEZING_POINT_F if unit == "fahrenheit" else 0

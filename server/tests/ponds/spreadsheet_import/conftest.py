@@ -10,10 +10,10 @@ def pond(keeper):
 
 
 @pytest.fixture
-def preview(keeper, pond):
+def preview_import(keeper, pond):
     """Return the body of a dry run."""
 
-    def preview(content, **options):
+    def preview_import(content, **options):
         return post_spreadsheet(keeper, pond.id, content, options or None, dryRun="true").json
 
-    return preview
+    return preview_import

@@ -33,8 +33,8 @@ LOG = f"{ENGLISH_HEADER}\n{DATA_ROW}\n"
         "Taken At,Temp C,P H,Ammonia Mg L,Nitrite Mg L,Nitrate Mg L,D Kh,D Gh,Note",
     ],
 )
-def test_headers_are_recognized(preview, header):
-    assert preview(f"{header}\n{DATA_ROW}")["waterTests"] == [EXPECTED_TEST]
+def test_headers_are_recognized(preview_import, header):
+    assert preview_import(f"{header}\n{DATA_ROW}")["waterTests"] == [EXPECTED_TEST]
 
 
 @pytest.mark.parametrize(
@@ -53,8 +53,8 @@ def test_headers_are_recognized(preview, header):
         pytest.param(f"{LOG}{ENGLISH_HEADER}\n", id="repeated header"),
     ],
 )
-def test_layout_does_not_change_the_result(preview, content):
-    result = preview(content)
+def test_layout_does_not_change_the_result(preview_import, content):
+    result = preview_import(content)
 
     assert (result["waterTests"], result["rowErrors"]) == ([EXPECTED_TEST], [])
 
@@ -70,8 +70,8 @@ def test_layout_does_not_change_the_result(preview, content):
         ("cp932", "日付;水温(°F);備考", "水換えをした"),
     ],
 )
-def test_excel_encodings_are_decoded(preview, encoding, header, note):
-    [test] = preview(f"{header}\r\n2025-06-16;68;{note}\r\n".encode(encoding))["waterTests"]
+def test_excel_encodings_are_decoded(preview_import, encoding, header, note):
+    [test] = preview_import(f"{header}\r\n2025-06-16;68;{note}\r\n".encode(encoding))["waterTests"]
 
     assert (test["tempC"], test["note"]) == (20, note)
 
@@ -87,10 +87,14 @@ def test_excel_encodings_are_decoded(preview, encoding, header, note):
         ("ja", "cp932", "塩0.5%"),
     ],
 )
-def test_short_file_is_decoded_by_language_of_account(keeper, preview, language, encoding, note):
+def test_short_file_is_decoded_by_language_of_account(
+    keeper, preview_import, language, encoding, note
+):
     keeper.client.patch("/profile", json={"language": language})
 
-    [test] = preview(f"Date,pH,Note\r\n2025-06-16,7.5,{note}\r\n".encode(encoding))["waterTests"]
+    [test] = preview_import(f"Date,pH,Note\r\n2025-06-16,7.5,{note}\r\n".encode(encoding))[
+        "waterTests"
+    ]
 
     assert test["note"] == note
 
@@ -109,22 +113,24 @@ def test_short_file_is_decoded_by_language_of_account(keeper, preview, language,
         ("NO3-N (mg/l)", "10", "nitrateMgL", 44.2664),
     ],
 )
-def test_units_are_converted(preview, header, cell, field, expected):
-    assert preview(f"Date,{header}\n2025-06-16,{cell}")["waterTests"][0][field] == expected
+def test_units_are_converted(preview_import, header, cell, field, expected):
+    assert preview_import(f"Date,{header}\n2025-06-16,{cell}")["waterTests"][0][field] == expected
 
 
-def test_unit_row_below_the_header_sets_the_units(preview):
-    result = preview("Date,Temp\n,°F\n2025-06-16,41")
+def test_unit_row_below_the_header_sets_the_units(preview_import):
+    result = preview_import("Date,Temp\n,°F\n2025-06-16,41")
 
     assert (result["waterTests"][0]["tempC"], result["rowErrors"]) == (5, [])
 
 
-def test_air_temperature_is_not_taken_for_water_temperature(preview):
-    assert preview("Date,Air temp,Water temp\n2025-06-16,28,18")["waterTests"][0]["tempC"] == 18
+def test_air_temperature_is_not_taken_for_water_temperature(preview_import):
+    assert (
+        preview_import("Date,Air temp,Water temp\n2025-06-16,28,18")["waterTests"][0]["tempC"] == 18
+    )
 
 
-def test_columns_are_described(preview):
-    assert preview("Date,Temp °F,Weather\n2025-06-16,68,sun")["columns"][1:] == [
+def test_columns_are_described(preview_import):
+    assert preview_import("Date,Temp °F,Weather\n2025-06-16,68,sun")["columns"][1:] == [
         {
             "index": 1,
             "header": "Temp °F",
@@ -144,23 +150,23 @@ def test_columns_are_described(preview):
     ]
 
 
-def test_column_mapping_overrides_detection(preview):
+def test_column_mapping_overrides_detection(preview_import):
     content = "Date,pH,Probe\n2025-06-16,7,7.42"
 
-    assert preview(content, columnMapping={"pH": 2})["waterTests"][0]["pH"] == 7.42
+    assert preview_import(content, columnMapping={"pH": 2})["waterTests"][0]["pH"] == 7.42
 
 
-def test_column_mapping_leaves_a_field_out(preview):
-    assert preview(LOG, columnMapping={"khDh": None})["waterTests"][0]["khDh"] is None
+def test_column_mapping_leaves_a_field_out(preview_import):
+    assert preview_import(LOG, columnMapping={"khDh": None})["waterTests"][0]["khDh"] is None
 
 
-def test_file_without_a_header_keeps_its_first_row(preview):
-    result = preview("2025-06-16;7,4\n2025-06-17;7,6", columnMapping={"takenAt": 0, "pH": 1})
+def test_file_without_a_header_keeps_its_first_row(preview_import):
+    result = preview_import("2025-06-16;7,4\n2025-06-17;7,6", columnMapping={"takenAt": 0, "pH": 1})
 
     assert [test["pH"] for test in result["waterTests"]] == [7.4, 7.6]
 
 
-def test_xlsx_dates_times_and_numbers_are_read(preview):
+def test_xlsx_dates_times_and_numbers_are_read(preview_import):
     rows = [
         ["Garden pond"],
         [],
@@ -170,7 +176,7 @@ def test_xlsx_dates_times_and_numbers_are_read(preview):
         [datetime.fromisoformat("2025-06-18T19:05"), None, "7,6"],
     ]
 
-    tests = preview(build_xlsx(Log=rows))["waterTests"]
+    tests = preview_import(build_xlsx(Log=rows))["waterTests"]
 
     assert [(test["takenAt"], test["pH"]) for test in tests] == [
         ("2025-06-16T12:00:00Z", 7.4),
@@ -179,15 +185,17 @@ def test_xlsx_dates_times_and_numbers_are_read(preview):
     ]
 
 
-def test_xlsx_sheet_with_water_headers_is_chosen(preview):
-    result = preview(build_xlsx(Cover=[["My koi"]], Log=[["Date", "pH"], ["2025-06-16", 7.4]]))
+def test_xlsx_sheet_with_water_headers_is_chosen(preview_import):
+    result = preview_import(
+        build_xlsx(Cover=[["My koi"]], Log=[["Date", "pH"], ["2025-06-16", 7.4]])
+    )
 
     assert (result["sheetNames"], result["sheetIndex"]) == (["Cover", "Log"], 1)
 
 
-def test_sheet_index_selects_another_sheet(preview):
+def test_sheet_index_selects_another_sheet(preview_import):
     content = build_xlsx(
         Old=[["Date", "pH"], ["2024-06-16", 7]], New=[["Date", "pH"], ["2025-06-16", 8]]
     )
 
-    assert preview(content, sheetIndex=1)["waterTests"][0]["pH"] == 8
+    assert preview_import(content, sheetIndex=1)["waterTests"][0]["pH"] == 8

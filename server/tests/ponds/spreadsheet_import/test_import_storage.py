@@ -38,8 +38,8 @@ def test_import_stores_tests_with_new_revisions(app, keeper, pond):
     assert stored == [(pond.id, 7.4, 2), (pond.id, 7.6, 3)]
 
 
-def test_dry_run_stores_nothing(app, preview):
-    preview(LOG)
+def test_dry_run_stores_nothing(app, preview_import):
+    preview_import(LOG)
 
     assert list_stored_tests(app) == []
 
