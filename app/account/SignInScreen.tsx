@@ -1,7 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CodeStep } from '@/components/account/CodeStep';
 import { EmailStep } from '@/components/account/EmailStep';
@@ -22,6 +25,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation(['account', 'common']);
   const insets = useSafeAreaInsets();
   const topPadding = useTopBarPadding();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const profile = useProfile();
   const [email, setEmail] = useState(profile?.email ?? '');
   const [isCodeSent, setIsCodeSent] = useState(false);
@@ -97,6 +101,13 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           )}
         </View>
       </KeyboardAwareScrollView>
+      {/* The keyboard can push the white form under the status bar's white icons. */}
+      {isKeyboardVisible && (
+        <View
+          className="absolute inset-x-0 top-0 bg-header"
+          style={{ height: insets.top }}
+        />
+      )}
       <View className="absolute left-4" style={{ top: topPadding }}>
         <IconButton
           variant="overImage"

@@ -1,6 +1,7 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
-import { useEffect } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDialogStore } from '@/lib/store/dialog';
 import { Button } from './Button';
 import { IconCircle } from './Icon';
@@ -10,6 +11,7 @@ import { Text } from './Text';
 /** Shows the question of `askConfirmation`. Mounted once, at the root. */
 export function Dialog() {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const dialog = useDialogStore((state) => state.dialog);
 
   useEffect(() => {
@@ -19,7 +21,13 @@ export function Dialog() {
   if (!dialog) return null;
   return (
     <Overlay onClose={() => dialog.answer(false)}>
-      <View className="flex-1 items-center justify-center bg-scrim px-6 py-14">
+      <View
+        className="flex-1 items-center justify-center bg-scrim px-6"
+        style={{
+          paddingTop: insets.top + 16,
+          paddingBottom: insets.bottom + 16,
+        }}
+      >
         <View
           role="alertdialog"
           className="w-full max-w-[360px] shrink gap-2 rounded-sheet bg-surface p-5"
