@@ -1,12 +1,13 @@
-"""Converts an untrusted image file into upright JPEG files that carry no metadata.
+"""Converts an untrusted image file into upright sRGB JPEG files that carry no metadata.
 
 It runs in a subprocess, so it imports only Pillow.
 """
 
+from contextlib import suppress
 from io import BytesIO
 from typing import Literal, NamedTuple
 
-from PIL import Image, ImageOps
+from PIL import Image, ImageCms, ImageOps
 
 MAX_IMAGE_PIXELS = 50_000_000
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
@@ -30,7 +31,7 @@ def convert_image(path: str) -> DecodedImage | ConversionError:
         if image.width * image.height > MAX_IMAGE_PIXELS:
             return "tooManyPixels"
         image.thumbnail((FULL_SIZE_EDGE_PIXELS, FULL_SIZE_EDGE_PIXELS), reducing_gap=1.0)
-        pixels = _copy_pixels(ImageOps.exif_transpose(image))
+        pixels = _copy_pixels(_convert_to_srgb(ImageOps.exif_transpose(image)))
     except Image.DecompressionBombError:
         return "tooManyPixels"
     except Exception:
@@ -39,6 +40,17 @@ def convert_image(path: str) -> DecodedImage | ConversionError:
     full = _encode_jpeg(pixels)
     pixels.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS))
     return DecodedImage(full=full, thumbnail=_encode_jpeg(pixels))
+
+
+def _convert_to_srgb(image: Image.Image) -> Image.Image:
+    """Apply the embedded colour profile, such as an iPhone's Display P3, before it is dropped."""
+    profile = image.info.get("icc_profile")
+    if profile and image.mode in ("RGB", "RGBA"):
+        # Viewers show an image with a damaged profile as sRGB.
+        with suppress(ImageCms.PyCMSError):
+            srgb_profile = ImageCms.createProfile("sRGB")
+            ImageCms.profileToProfile(image, BytesIO(profile), srgb_profile, inPlace=True)
+    return image
 
 
 def _copy_pixels(image: Image.Image) -> Image.Image:

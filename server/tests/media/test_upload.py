@@ -2,7 +2,7 @@ from io import BytesIO
 from uuid import uuid4
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, ImageCms
 
 from ikemori.media.images import MAX_IMAGE_BYTES
 from tests.support.images import (
@@ -62,6 +62,27 @@ def test_metadata_is_dropped(keeper, settings, image_format):
     create_uploaded_photo(keeper, data)
 
     assert [b"secret" in path.read_bytes() for path in list_media_files(settings)] == [False] * 2
+
+
+def build_profile_with_red_and_green_swapped():
+    srgb_profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+    return (
+        srgb_profile.replace(b"rXYZ", b"temp").replace(b"gXYZ", b"rXYZ").replace(b"temp", b"gXYZ")
+    )
+
+
+@pytest.mark.parametrize(
+    ("profile", "expected_pixel"),
+    [(build_profile_with_red_and_green_swapped(), (0, 255, 0)), (b"damaged", (255, 0, 0))],
+    ids=["valid", "damaged"],
+)
+def test_colour_profile_is_applied_if_valid(keeper, profile, expected_pixel):
+    data = encode_image(Image.new("RGB", (8, 8), "red"), icc_profile=profile)
+
+    photo = create_uploaded_photo(keeper, data)
+
+    pixel = download_image(keeper, photo["url"]).getpixel((0, 0))
+    assert pixel == pytest.approx(expected_pixel, abs=10)
 
 
 @pytest.mark.parametrize(
