@@ -1,6 +1,5 @@
 """The filtered, sorted and keyset-paginated market."""
 
-import unicodedata
 from collections.abc import Callable, Iterator
 from dataclasses import dataclass
 from datetime import datetime
@@ -14,6 +13,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 from ikemori.accounts.models import Profile
 from ikemori.core.cursors import decode_cursor, encode_cursor
 from ikemori.core.database import db_session
+from ikemori.core.search_text import fold_text
 from ikemori.koi.models import Koi
 from ikemori.market.models import Listing
 from ikemori.market.schemas import ListingPage, ListingQuery, ListingSort, ListingSummary
@@ -42,12 +42,6 @@ SORT_ORDERS: dict[ListingSort, SortOrder] = {
     "highestPrice": SortOrder(Listing.price, True, int),
     "longest": SortOrder(Listing.sort_length_cm, True, float),
 }
-
-
-def fold_text(text: str) -> str:
-    """Remove case, width and accents from `text`."""
-    decomposed = unicodedata.normalize("NFKD", text.casefold())
-    return "".join(character for character in decomposed if not unicodedata.combining(character))
 
 
 def build_search_text(listing: Listing, koi: Koi) -> str:

@@ -1,9 +1,12 @@
 from alembic import command
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
+from sqlalchemy import text
 
 from dev.database import create_alembic_config
 from ikemori.core.database import Base
+from tests.support.market import add_listing
+from tests.support.records import add_koi
 from tests.support.sync import create_record
 
 
@@ -21,3 +24,15 @@ def test_account_in_schema_0006_syncs_unchanged_after_upgrade(keeper, settings):
     command.upgrade(config, "head")
 
     assert keeper.client.get("/sync").json == expected_page
+
+
+def test_listing_in_schema_0007_is_found_after_upgrade(app, keeper, settings):
+    add_listing(keeper, add_koi(keeper), town="Bærum")
+    config = create_alembic_config(settings.database_url)
+    command.downgrade(config, "0007")
+    with app.extensions["engine"].begin() as connection:
+        connection.execute(text("UPDATE listings SET search_text = 'bærum'"))
+
+    command.upgrade(config, "head")
+
+    assert len(keeper.client.get("/listings?search=Bærum").json["listings"]) == 1

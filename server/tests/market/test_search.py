@@ -13,7 +13,7 @@ def market(keeper, create_keeper):
     sumi = add_koi(keeper, 38, name="Sumi", variety="showa", sex="m")
     add_listing(keeper, sumi, price=46000, town="Münster", country="DE")
     kin = add_koi(keeper, 64, name="Kin", variety="chagoi")
-    add_listing(keeper, kin, price=50000, currency="JPY", description="100% tame")
+    add_listing(keeper, kin, price=50000, currency="JPY", description="100% tame, Tromsø")
     seller = create_keeper(storefront_slug="snow-koi")
     add_listing(seller, add_koi(seller, name="Yuki"), price=46000)
 
@@ -36,6 +36,7 @@ def list_names(client, query):
         ("currency=EUR&maxPrice=50000", ["Yuki", "Sumi"]),
         ("storefront=snow-koi", ["Yuki"]),
         ("search=MUNSTER", ["Sumi"]),
+        ("search=tromso", ["Kin"]),
         ("search=紅白", ["Yuki", "Hana"]),
         ("search=utrecht hana", ["Hana"]),
         ("search=%25", ["Kin"]),
