@@ -1,6 +1,7 @@
 import { Suspense, useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { Text } from '@/components/ui/Text';
 import type { Vet } from '@/lib/api/services/vets';
 import type { Coordinates, MapViewProps } from '@/lib/services/types';
@@ -36,7 +37,11 @@ export function VetMap({ MapView, center, vets }: VetMapProps) {
         </Suspense>
       </View>
       <View className="gap-2 px-4 pb-2 pt-3">
-        {selectedVet && <VetCard vet={selectedVet} />}
+        {selectedVet && (
+          <FontScaleLimit>
+            <VetCard vet={selectedVet} />
+          </FontScaleLimit>
+        )}
         <Text variant="caption" color="textSecondary" className="text-center">
           {t('attribution.vets')}
         </Text>
