@@ -61,26 +61,29 @@ function KoiHistory({
           />
         )}
         ListHeaderComponent={
-          <View className="px-3 pb-4 pt-3">
-            <ChipRow>
-              <Chip
-                label={t('filter.all')}
-                isSelected={!kind}
-                onPress={() => setChosenKind(undefined)}
-              />
-              {kinds.map((name) => (
+          timeline.length === 0 ? null : (
+            <View className="px-3 pb-4 pt-3">
+              <ChipRow>
                 <Chip
-                  key={name}
-                  label={t(`history.filters.${name}`)}
-                  isSelected={name === kind}
-                  onPress={() => setChosenKind(name)}
+                  label={t('filter.all')}
+                  isSelected={!kind}
+                  onPress={() => setChosenKind(undefined)}
                 />
-              ))}
-            </ChipRow>
-          </View>
+                {kinds.map((name) => (
+                  <Chip
+                    key={name}
+                    label={t(`history.filters.${name}`)}
+                    isSelected={name === kind}
+                    onPress={() => setChosenKind(name)}
+                  />
+                ))}
+              </ChipRow>
+            </View>
+          )
         }
         ListEmptyComponent={
-          <View className="px-3">
+          <View className="px-3 pt-3">
+            {' '}
             <EmptyState
               icon="history"
               hue="purple"

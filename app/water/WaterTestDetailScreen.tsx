@@ -14,6 +14,7 @@ import { TestReadings } from '@/components/water/TestReadings';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useOpenWaterTestForm } from '@/hooks/usePonds';
 import { useRecord } from '@/hooks/useRecords';
+import { joinParts } from '@/lib/format/text';
 import type { ScreenProps } from '@/lib/navigation/routes';
 import { askDeleteConfirmation } from '@/lib/store/dialog';
 import { deleteRecord } from '@/lib/sync/writes';
@@ -43,8 +44,11 @@ export function WaterTestDetailScreen({
 
   return (
     <Screen
-      overline={pond?.name}
-      title={formatter.formatDateTime(test.takenAt)}
+      overline={joinParts([
+        formatter.formatDate(test.takenAt, 'time'),
+        pond?.name,
+      ])}
+      title={formatter.formatDay(test.takenAt)}
       actions={
         <IconButton
           icon="pencil-outline"

@@ -72,7 +72,7 @@ export function ComparisonChart({ plotted, axis }: ComparisonChartProps) {
     convertToMetric(maxLength - minLength, unit)
   );
 
-  /** One dot of each line carries the koi's number. */
+  /** A line has one dot, with the koi's number. Further dots could cover another line's number. */
   function renderDot({
     seriesKey,
     dataIndex,
@@ -83,7 +83,7 @@ export function ComparisonChart({ plotted, axis }: ComparisonChartProps) {
     const hasBadge = rows[dataIndex]?.x === badgePositions.get(seriesKey);
     const colorIndex =
       plotted.find(({ koiId }) => koiId === seriesKey)?.colorIndex ?? 0;
-    if (!hasBadge) return <Circle cx={x} cy={y} r={2.5} fill={color} />;
+    if (!hasBadge) return null;
     return (
       <G>
         <Circle

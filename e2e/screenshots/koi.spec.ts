@@ -155,8 +155,10 @@ defineScreenshots(
     await capture(page, 'koi-measurement-locked');
     await openScreen(page, `/koi/${koiId}/history`, false);
     await capture(page, 'koi-history-empty');
-    await page.context().setOffline(true);
-    await openScreen(page, `/koi/${koiId}`, false);
+    // `setOffline` would also block the artwork, which a phone has in its bundle.
+    await page.route(`${API_URL}/**`, (route) => route.abort());
+    await page.goto(`/koi/${koiId}`);
+    await expect(page.getByRole('status').last()).toBeVisible();
     await capture(page, 'koi-detail-offline');
     await openScreen(page, '/koi', false);
     await capture(page, 'koi-list-offline');

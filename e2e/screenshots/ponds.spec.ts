@@ -129,6 +129,7 @@ defineScreenshots(
     await openScreen(page, `/ponds/${pondId}/tests`, false);
     await capture(page, 'water-history-empty');
     await openScreen(page, '/', false);
+    await getText(page, t('ponds:readOnly.title')).scrollIntoViewIfNeeded();
     await capture(page, 'ponds-list-locked');
   }
 );
