@@ -35,7 +35,7 @@ def search_cities(name: str, language: Language) -> list[CityResponse]:
 
 def _find_cities(query: str) -> list[CityLine]:
     prefix, exact_name = f"|{query}".encode(), f"|{query}|".encode()
-    candidates = _get_index().get(query[:INDEX_KEY_LENGTH], [])
+    candidates = get_city_index().get(query[:INDEX_KEY_LENGTH], [])
     matches = [line for line in candidates if prefix in line]
     # The sort is stable, so the population order holds within each rank.
     matches.sort(key=lambda line: (exact_name in line, line.startswith(prefix)), reverse=True)
@@ -51,7 +51,7 @@ def _describe_city(line: CityLine, country_names: Mapping[str, str]) -> CityResp
     return CityResponse(id=city_id, name=name, region=region, lat=lat, lng=lng)
 
 
-def _get_index() -> CityIndex:
+def get_city_index() -> CityIndex:
     # The lock keeps concurrent first searches from each building the index.
     with _index_lock:
         return _load_index()
