@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useKoiOptions } from '@/components/koi/pickerOptions';
+import { KoiPickerSheet } from '@/components/koi/KoiPickerSheet';
 import { CardRow } from '@/components/studio/CardRow';
 import { CreditBalance } from '@/components/subscription/CreditBalance';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
-import { PickerSheet } from '@/components/ui/PickerSheet';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen, ScreenList } from '@/components/ui/Screen';
 import { useCurrentKoi, useOpenKoiForm } from '@/hooks/useKoi';
@@ -19,10 +18,10 @@ export function StudioCardListScreen({
 }: ScreenProps<'StudioCards'>) {
   const { t } = useTranslation('studio');
   const cards = useStudioCards();
-  const koiOptions = useKoiOptions(useCurrentKoi());
+  const currentKoi = useCurrentKoi();
   const openKoiForm = useOpenKoiForm();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const hasKoi = koiOptions.length > 0;
+  const hasKoi = currentKoi.length > 0;
   const hasCards = Boolean(cards.data?.length);
   const startCard = () => (hasKoi ? setIsPickerOpen(true) : openKoiForm());
 
@@ -81,14 +80,14 @@ export function StudioCardListScreen({
         }
         ListFooterComponent={CreditBalance}
       />
-      <PickerSheet
-        isOpen={isPickerOpen}
-        title={t('list.chooseKoi')}
-        options={koiOptions}
-        value={undefined}
-        onChange={(koiId) => navigation.navigate('NewStudioCard', { koiId })}
-        onClose={() => setIsPickerOpen(false)}
-      />
+      {isPickerOpen && (
+        <KoiPickerSheet
+          title={t('list.chooseKoi')}
+          koiList={currentKoi}
+          onChange={(koiId) => navigation.navigate('NewStudioCard', { koiId })}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

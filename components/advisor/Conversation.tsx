@@ -1,10 +1,11 @@
-import { Fragment, useRef } from 'react';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { SkeletonChat } from '@/components/ui/Skeleton';
 import type { AdvisorChat } from '@/hooks/useAdvisorChat';
+import { useAnswerScroll } from '@/hooks/useAnswerScroll';
 import { useSuggestedQuestions } from '@/hooks/useSuggestedQuestions';
 import { findVetCardIndex, mentionsHerpesvirus } from '@/lib/advisor/urgency';
 import { AnswerCard } from './AnswerCard';
@@ -15,9 +16,6 @@ import { QuestionBubble } from './QuestionBubble';
 export function Conversation({ chat }: { chat: AdvisorChat }) {
   const { t } = useTranslation('advisor');
   const { query, messages, attempts, editQuestion } = chat;
-  const scrollView = useRef<ScrollView>(null);
-  const scrollToEnd = () =>
-    scrollView.current?.scrollToEnd({ animated: false });
   const firstQuestions = useSuggestedQuestions().map(({ text }) => text);
   const suggestions =
     messages.at(-1)?.followUpQuestions ??
@@ -28,6 +26,10 @@ export function Conversation({ chat }: { chat: AdvisorChat }) {
     ...attempts.map(({ question }) => question),
   ];
   const vetCardIndex = findVetCardIndex(allMessages);
+  // A vet card follows its answer, and must not be left below the screen.
+  const { scrollProps, recordQuestionLayout } = useAnswerScroll(
+    attempts.length === 0 && vetCardIndex < allMessages.length - 1
+  );
   const vetCard = (
     <View className="mr-4">
       <CallVetCard isHerpesvirusSuspected={mentionsHerpesvirus(allMessages)} />
@@ -41,9 +43,7 @@ export function Conversation({ chat }: { chat: AdvisorChat }) {
 
   return (
     <ScrollView
-      ref={scrollView}
-      onContentSizeChange={scrollToEnd}
-      onLayout={scrollToEnd}
+      {...scrollProps}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerClassName="grow gap-3 px-4 py-3"
@@ -56,7 +56,9 @@ export function Conversation({ chat }: { chat: AdvisorChat }) {
       {messages.map((message, index) => (
         <Fragment key={message.id}>
           {message.role === 'user' ? (
-            <QuestionBubble question={message} />
+            <View onLayout={recordQuestionLayout}>
+              <QuestionBubble question={message} />
+            </View>
           ) : (
             <View className="mr-4">
               <AnswerCard answer={message} />

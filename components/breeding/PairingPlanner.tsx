@@ -45,8 +45,18 @@ export function PairingPlanner({ initialKoiId }: { initialKoiId?: string }) {
   return (
     <>
       <ParentPair>
-        <ParentPicker sex="f" koi={female} onChange={setFemaleId} />
-        <ParentPicker sex="m" koi={male} onChange={setMaleId} />
+        <ParentPicker
+          sex="f"
+          candidates={females}
+          koi={female}
+          onChange={setFemaleId}
+        />
+        <ParentPicker
+          sex="m"
+          candidates={males}
+          koi={male}
+          onChange={setMaleId}
+        />
       </ParentPair>
       <Button
         icon="dna"

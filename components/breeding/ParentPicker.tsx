@@ -1,29 +1,27 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { useKoiOptions } from '@/components/koi/pickerOptions';
+import { KoiPickerSheet } from '@/components/koi/KoiPickerSheet';
 import { IconCircle } from '@/components/ui/Icon';
-import { PickerSheet } from '@/components/ui/PickerSheet';
 import { Text } from '@/components/ui/Text';
-import { useCurrentKoi, useLatestSize } from '@/hooks/useKoi';
+import { useLatestSize } from '@/hooks/useKoi';
 import type { Koi } from '@/lib/sync/recordTypes';
 import { ParentCard } from './ParentCard';
 
 interface ParentPickerProps {
   sex: 'f' | 'm';
+  candidates: readonly Koi[];
   koi: Koi | undefined;
   onChange(koiId: string): void;
 }
 
-export function ParentPicker({ sex, koi, onChange }: ParentPickerProps) {
+export function ParentPicker({
+  sex,
+  candidates,
+  koi,
+  onChange,
+}: ParentPickerProps) {
   const { t } = useTranslation('breeding');
-  const currentKoi = useCurrentKoi();
-  const options = useKoiOptions(
-    useMemo(
-      () => currentKoi.filter((candidate) => candidate.sex === sex),
-      [currentKoi, sex]
-    )
-  );
   const lengthCm = useLatestSize(koi?.id)?.lengthCm ?? null;
   const [isOpen, setIsOpen] = useState(false);
   const label = t(`choose.${sex}`);
@@ -59,14 +57,15 @@ export function ParentPicker({ sex, koi, onChange }: ParentPickerProps) {
           </View>
         )}
       </Pressable>
-      <PickerSheet
-        isOpen={isOpen}
-        title={label}
-        options={options}
-        value={koi?.id}
-        onChange={onChange}
-        onClose={() => setIsOpen(false)}
-      />
+      {isOpen && (
+        <KoiPickerSheet
+          title={label}
+          koiList={candidates}
+          value={koi?.id}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }

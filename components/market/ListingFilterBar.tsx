@@ -66,13 +66,6 @@ export function ListingFilterBar({
           label={t('filter.all') + (activeCount ? ` (${activeCount})` : '')}
           onPress={() => setSheet('all')}
         />
-        <Chip
-          hasMenu
-          icon="sort"
-          label={t(`sort.${sort}`, { currency })}
-          isSelected={sort !== 'newest'}
-          onPress={() => setSheet('sort')}
-        />
         {(['variety', 'price', 'length'] as const).map((criterion) => (
           <Chip
             key={criterion}
@@ -82,6 +75,13 @@ export function ListingFilterBar({
             onPress={() => setSheet(criterion)}
           />
         ))}
+        <Chip
+          hasMenu
+          icon="sort"
+          label={t(`sort.${sort}`, { currency })}
+          isSelected={sort !== 'newest'}
+          onPress={() => setSheet('sort')}
+        />
       </ChipRow>
       <PickerSheet
         isOpen={sheet === 'variety'}

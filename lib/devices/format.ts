@@ -49,9 +49,11 @@ export function formatUpcomingTime(
   formatter: Formatter,
   instant: string
 ): string {
-  return getRelativeDay(instant, new Date()) === 'today'
-    ? formatter.formatDate(instant, 'time')
-    : formatter.formatDateTime(instant);
+  const relativeDay = getRelativeDay(instant, new Date());
+  if (relativeDay === 'today') return formatter.formatDate(instant, 'time');
+  const text = formatter.formatDateTime(instant);
+  // The result stands inside a sentence, where "Tomorrow" takes no capital.
+  return relativeDay ? text.charAt(0).toLowerCase() + text.slice(1) : text;
 }
 
 export function formatWeekday(isoWeekday: number, language: Language): string {
