@@ -3,42 +3,19 @@ import {
   DefaultTheme,
   NavigationContainer,
   type InitialState,
-  type LinkingOptions,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { createURL } from 'expo-linking';
 import { useState, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useColors } from '@/hooks/useColors';
 import { navigationRef } from '@/lib/navigation/navigationRef';
-import type { Route, RouteName, StackParams } from '@/lib/navigation/routes';
-import { ROUTES } from './allRoutes';
+import type { StackParams } from '@/lib/navigation/routes';
+import { ROUTE_ENTRIES } from './allRoutes';
+import { LINKING } from './linking';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParams>();
-const ROUTE_ENTRIES = Object.entries(ROUTES) as [RouteName, Route<RouteName>][];
-
-const LINKING: LinkingOptions<StackParams> = {
-  prefixes: [createURL('/')],
-  config: {
-    initialRouteName: 'Tabs',
-    screens: {
-      Tabs: {
-        screens: {
-          Ponds: '',
-          Koi: 'koi',
-          Advisor: 'advisor',
-          Market: 'market',
-          More: 'more',
-        },
-      },
-      ...Object.fromEntries(
-        ROUTE_ENTRIES.map(([name, { path }]) => [name, path])
-      ),
-    },
-  },
-};
 
 interface RootNavigatorProps {
   initialState?: InitialState;

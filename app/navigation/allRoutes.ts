@@ -1,4 +1,4 @@
-import type { Routes } from '@/lib/navigation/routes';
+import type { Route, RouteName, Routes } from '@/lib/navigation/routes';
 import { ACCOUNT_ROUTES } from '@/app/account/routes';
 import { ADVISOR_ROUTES } from '@/app/advisor/routes';
 import { ALERT_ROUTES } from '@/app/alerts/routes';
@@ -45,3 +45,8 @@ export const ROUTES: Routes = {
   ...VET_ROUTES,
   ...WATER_ROUTES,
 };
+
+export const ROUTE_ENTRIES = Object.entries(ROUTES) as [
+  RouteName,
+  Route<RouteName>,
+][];

@@ -151,16 +151,16 @@ defineScreenshots(
       getText(page, t('koi:readOnly.planLocked.title'))
     ).toBeVisible();
     await capture(page, 'koi-locked');
-    await openScreen(page, `/koi/${koiId}/measurement`, false);
+    await openScreen(page, `/koi/${koiId}/measurement`);
     await capture(page, 'koi-measurement-locked');
-    await openScreen(page, `/koi/${koiId}/history`, false);
+    await openScreen(page, `/koi/${koiId}/history`);
     await capture(page, 'koi-history-empty');
     // `setOffline` would also block the artwork, which a phone has in its bundle.
     await page.route(`${API_URL}/**`, (route) => route.abort());
     await page.goto(`/koi/${koiId}`);
     await expect(page.getByRole('status').last()).toBeVisible();
     await capture(page, 'koi-detail-offline');
-    await openScreen(page, '/koi', false);
+    await openScreen(page, '/koi');
     await capture(page, 'koi-list-offline');
 
     await capture(

@@ -80,13 +80,13 @@ defineScreenshots(
     const account = await createAccount();
     const page = await openBeforeFirstPull(openPhone, account);
     await capture(page, 'ponds-loading');
-    await openScreen(page, `/ponds/${randomUUID()}`, false);
+    await openScreen(page, `/ponds/${randomUUID()}`);
     await capture(page, 'ponds-overview-loading');
     await page.unrouteAll();
     await page.reload();
     await expect(getText(page, t('common:states.missing'))).toBeVisible();
     await capture(page, 'ponds-overview-missing');
-    await openScreen(page, '/', false);
+    await openScreen(page, '/');
     await expect(getText(page, t('ponds:list.empty'))).toBeVisible();
     await capture(page, 'ponds-empty');
     await page.context().setOffline(true);
@@ -126,9 +126,9 @@ defineScreenshots(
     await capture(page, 'ponds-read-only');
     await getButton(page, t('ponds:overview.charts')).click();
     await capture(page, 'water-charts-empty');
-    await openScreen(page, `/ponds/${pondId}/tests`, false);
+    await openScreen(page, `/ponds/${pondId}/tests`);
     await capture(page, 'water-history-empty');
-    await openScreen(page, '/', false);
+    await openScreen(page, '/');
     await getText(page, t('ponds:readOnly.title')).scrollIntoViewIfNeeded();
     await capture(page, 'ponds-list-locked');
   }
@@ -163,9 +163,9 @@ defineScreenshots(
       getText(page, t('feeding:today.measureTemperature'))
     ).toBeVisible();
     await capture(page, 'ponds-overview-stale');
-    await openScreen(page, `/tests/${testId}`, false);
+    await openScreen(page, `/tests/${testId}`);
     await capture(page, 'water-detail-old');
-    await openScreen(page, `/ponds/${pondId}/log-test`, false);
+    await openScreen(page, `/ponds/${pondId}/log-test`);
     await getField(page, 'KH').fill('6');
     await page.reload();
     await expect(getText(page, t('water:form.draftRestored'))).toBeVisible();
@@ -176,7 +176,7 @@ defineScreenshots(
     ).toBeVisible();
     await capture(page, 'water-detail-good');
 
-    await openScreen(page, `/ponds/${pondId}`, false);
+    await openScreen(page, `/ponds/${pondId}`);
     await getButton(page, t('ponds:archive.action')).click();
     await page
       .getByRole('alertdialog')

@@ -58,7 +58,7 @@ async function openWithFault(openPhone, account, state) {
 
 async function captureScreens(capture, page, state, paths) {
   for (const [name, path] of Object.entries(paths)) {
-    await openScreen(page, path, false);
+    await openScreen(page, path);
     await capture(page, `state-${state}-${name}`);
   }
 }
@@ -83,7 +83,7 @@ for (const state of Object.keys(FAULTS)) {
         state
       );
       await captureScreens(capture, page, state, DETAIL_SCREENS);
-      await openScreen(page, '/market', false);
+      await openScreen(page, '/market');
       await page
         .getByRole('radio', { name: t('market:sections.shop') })
         .click();

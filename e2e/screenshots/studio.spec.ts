@@ -217,7 +217,7 @@ defineScreenshots(
       getText(page, t('common:states.needsConnection'))
     ).toBeVisible();
     await capture(page, 'studio-card-offline');
-    await openScreen(page, '/scan', false);
+    await openScreen(page, '/scan');
     await capture(page, 'scan-offline');
   }
 );

@@ -71,41 +71,13 @@ export async function findRecordIds(account) {
   };
 }
 
-/**
- * Opens `path` as a deep link does, without reloading the app. Returns the milliseconds until the
- * frame after its content is shown, or after its first render if `shouldAwaitContent` is false.
- */
-export function openScreen(page, path, shouldAwaitContent = true) {
-  return page.evaluate(
-    async ({ path, shouldAwaitContent }) => {
-      const waitForFrame = () =>
-        new Promise((resolve) =>
-          requestAnimationFrame(() => setTimeout(resolve))
-        );
-      const isLoading = () =>
-        [
-          ...document.querySelectorAll(
-            '[role="progressbar"][aria-label="Loading"]'
-          ),
-        ].some((element) => element.checkVisibility());
-      const rendered = new Promise((resolve) => {
-        const observer = new MutationObserver(() =>
-          resolve(observer.disconnect())
-        );
-        observer.observe(document.getElementById('root'), {
-          subtree: true,
-          childList: true,
-          attributes: true,
-        });
-      });
-      const start = performance.now();
-      history.pushState(null, '', path);
-      dispatchEvent(new PopStateEvent('popstate'));
-      await rendered;
-      do await waitForFrame();
-      while (shouldAwaitContent && isLoading());
-      return performance.now() - start;
-    },
-    { path, shouldAwaitContent }
-  );
+/** Opens `path` as a deep link does, without reloading the app, and waits for the next frame. */
+export function openScreen(page, path) {
+  return page.evaluate((path) => {
+    history.pushState(null, '', path);
+    dispatchEvent(new PopStateEvent('popstate'));
+    return new Promise((resolve) =>
+      requestAnimationFrame(() => setTimeout(resolve))
+    );
+  }, path);
 }
