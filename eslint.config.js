@@ -3,7 +3,12 @@ const expoConfig = require('eslint-config-expo/flat');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 // Metro does not tree-shake, so these are imported by their subpaths.
-const BARREL_MODULES = ['@expo/vector-icons', 'date-fns', 'date-fns/locale'];
+const BARREL_MODULES = [
+  '@expo/vector-icons',
+  'date-fns',
+  'date-fns/locale',
+  'zod',
+];
 const DEVELOPMENT_IMPORTS = ['@/dev/*', '@/testing/*', '@/e2e/*'];
 
 /** Forbids importing `patterns`, and all development code, from production `files`. */

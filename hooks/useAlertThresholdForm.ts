@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { pickChangedFields } from '@/lib/forms/changedFields';
+import { createResolver } from '@/lib/forms/resolver';
 import { createNumberSchema } from '@/lib/forms/schemas';
 import { INPUT_RANGES } from '@/lib/generated/inputRanges';
 import type { Pond } from '@/lib/sync/recordTypes';
@@ -28,10 +28,10 @@ export function useAlertThresholdForm(pond: Pond) {
     })
     .refine((values) => values.alertTempLowC < values.alertTempHighC, {
       path: ['alertTempLowC'],
-      error: t('thresholds.order'),
+      message: t('thresholds.order'),
     });
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: {
       alertTempHighC: formatter.formatInput('temperature', pond.alertTempHighC),
       alertTempLowC: formatter.formatInput('temperature', pond.alertTempLowC),

@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 import { pickChangedFields } from '@/lib/forms/changedFields';
 import { createEventSchema } from '@/lib/forms/journalSchemas';
+import { createResolver } from '@/lib/forms/resolver';
 import { logPondEvent } from '@/lib/journal/writes';
 import {
   EVENT_TYPES,
@@ -32,7 +32,10 @@ export function useJournalEntryForm(pondId: string, event?: PondEvent) {
     z.output<Schema>
   >({
     resolver: (values, ...rest) =>
-      zodResolver(createEventSchema(formatter, values.type))(values, ...rest),
+      createResolver(createEventSchema(formatter, values.type))(
+        values,
+        ...rest
+      ),
     defaultValues: {
       type: event?.type ?? 'waterChange',
       at: event ? new Date(event.at) : new Date(),

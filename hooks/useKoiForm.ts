@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, StackActions } from '@react-navigation/native';
 import { useForm, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import {
   type KoiFormOutput,
   type KoiFormValues,
 } from '@/lib/forms/koiSchemas';
+import { createResolver } from '@/lib/forms/resolver';
 import type { RouteParams } from '@/lib/navigation/routes';
 import { findParentProblem } from '@/lib/rules/parentCheck';
 import { showToast } from '@/lib/store/toast';
@@ -64,7 +64,7 @@ export function useKoiForm(koi: Koi | undefined, presets: KoiFormPresets) {
   const { t } = useTranslation('koi');
   const navigation = useNavigation();
   const form = useForm({
-    resolver: zodResolver(createKoiSchema(useFormatter())),
+    resolver: createResolver(createKoiSchema(useFormatter())),
     defaultValues: getInitialValues(koi, presets),
   });
   const { isDirty, dirtyFields } = form.formState;

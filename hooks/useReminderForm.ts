@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 import { pickChangedFields } from '@/lib/forms/changedFields';
 import { createReminderSchema } from '@/lib/forms/journalSchemas';
+import { createResolver } from '@/lib/forms/resolver';
 import {
   getFirstDueAt,
   REMINDER_PRESETS,
@@ -59,7 +59,7 @@ export function useReminderForm({
     z.output<Schema>
   >({
     resolver: (values, ...rest) =>
-      zodResolver(
+      createResolver(
         createReminderSchema(formatter, values.isRepeating, reminder?.dueAt)
       )(values, ...rest),
     defaultValues: reminder

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { pickChangedFields } from '@/lib/forms/changedFields';
+import { createResolver } from '@/lib/forms/resolver';
 import { getServices } from '@/lib/services/registry';
 import { getRecordView } from '@/lib/sync/recordStore';
 import type { WaterTest } from '@/lib/sync/recordTypes';
@@ -68,7 +68,7 @@ export function useWaterTestForm({
     () => test?.id ?? draft?.testId ?? createRecordId()
   );
   const form = useForm({
-    resolver: zodResolver(createWaterTestSchema(formatter)),
+    resolver: createResolver(createWaterTestSchema(formatter)),
     defaultValues: draft?.input ?? buildWaterTestInput(formatter, test),
   });
   const {

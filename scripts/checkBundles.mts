@@ -21,22 +21,22 @@ function findBundlePath(platform: string): string {
   return path.join(directory, fileName);
 }
 
-runExpo(
-  [
-    'export',
-    '--source-maps',
-    '--output-dir',
-    OUTPUT_DIRECTORY,
-    ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
-    ...(hasHermesCompiler ? [] : ['--no-bytecode']),
-  ],
-  { EXPO_PUBLIC_API_URL: 'https://api.ikemori.test' }
-);
+function exportBundles(platforms: string[], flags: string[] = []): void {
+  runExpo(
+    [
+      'export',
+      '--output-dir',
+      OUTPUT_DIRECTORY,
+      ...platforms.flatMap((platform) => ['--platform', platform]),
+      ...flags,
+    ],
+    { EXPO_PUBLIC_API_URL: 'https://api.ikemori.test' }
+  );
+}
 
-for (const platform of PLATFORMS) {
-  const bundlePath = findBundlePath(platform);
+function checkSources(platform: string): void {
   const { sources } = JSON.parse(
-    fs.readFileSync(`${bundlePath}.map`, 'utf8')
+    fs.readFileSync(`${findBundlePath(platform)}.map`, 'utf8')
   ) as { sources: string[] };
   if (!sources.includes('/index.ts'))
     throw new Error(`The ${platform} source map does not list /index.ts`);
@@ -47,13 +47,23 @@ for (const platform of PLATFORMS) {
     throw new Error(
       `The ${platform} bundle holds ${developmentSources.join(', ')}`
     );
-  const { size } = fs.statSync(bundlePath);
-  console.log(
-    `${platform}: ${(size / 1e6).toFixed(2)} MB, no development code`
-  );
-  if (platform === 'android' && size > MAX_ANDROID_BUNDLE_BYTES) {
+  console.log(`${platform}: no development code`);
+}
+
+/** Exports again without source maps, since Hermes then keeps its debug information in the bundle. */
+function checkAndroidSize(): void {
+  exportBundles(['android']);
+  const { size } = fs.statSync(findBundlePath('android'));
+  if (size > MAX_ANDROID_BUNDLE_BYTES)
     throw new Error(
       `The Android bundle must be at most ${MAX_ANDROID_BUNDLE_BYTES} bytes, got ${size}`
     );
-  }
+  console.log(`android: ${(size / 1e6).toFixed(2)} MB`);
 }
+
+exportBundles(PLATFORMS, [
+  '--source-maps',
+  ...(hasHermesCompiler ? [] : ['--no-bytecode']),
+]);
+PLATFORMS.forEach(checkSources);
+if (hasHermesCompiler) checkAndroidSize();

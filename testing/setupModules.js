@@ -29,4 +29,4 @@ jest.mock('expo-linking', () => ({
 }));
 jest.mock('socket.io-client', () => require('./fakeSocket'));
 // The real icon loads its font after mounting, outside any act().
-jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => () => null);
+jest.mock('@expo/vector-icons/createIconSet', () => () => () => null);

@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormFields';
 import { FormScreen } from '@/components/ui/FormScreen';
@@ -10,6 +9,7 @@ import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
 import { useSaveAndClose } from '@/hooks/useSaveAndClose';
 import { useProfile } from '@/hooks/useSession';
 import { useUpdateProfile } from '@/hooks/useUpdateProfile';
+import { createResolver } from '@/lib/forms/resolver';
 import { createOptionalTextSchema } from '@/lib/forms/schemas';
 
 export function ProfileScreen() {
@@ -17,7 +17,7 @@ export function ProfileScreen() {
   const profile = useProfile();
   const updateProfile = useUpdateProfile();
   const form = useForm({
-    resolver: zodResolver(
+    resolver: createResolver(
       z.object({ displayName: createOptionalTextSchema('name') })
     ),
     defaultValues: { displayName: profile?.displayName ?? '' },

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +25,7 @@ import {
 import { createControllerSchema } from '@/lib/devices/forms';
 import { CHANNEL_STYLES } from '@/lib/devices/styles';
 import type { DeviceContext, GatewayContext } from '@/lib/devices/types';
+import { createResolver } from '@/lib/forms/resolver';
 import type { ScreenProps } from '@/lib/navigation/routes';
 
 export function ControllerScreen({ route }: ScreenProps<'Controller'>) {
@@ -52,7 +52,7 @@ function ControllerForm({ gateway, equipment }: GatewayContext) {
     gateway.id
   );
   const form = useForm({
-    resolver: zodResolver(createControllerSchema()),
+    resolver: createResolver(createControllerSchema()),
     defaultValues: { name: gateway.name ?? '' },
   });
   const { submitForm } = useSaveAndClose(form, (values) =>

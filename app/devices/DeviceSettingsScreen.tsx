@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DeviceQueryScreen } from '@/components/devices/DeviceQueryScreen';
@@ -17,6 +16,7 @@ import {
 } from '@/lib/devices/forms';
 import type { DeviceContext } from '@/lib/devices/types';
 import { pickChangedFields } from '@/lib/forms/changedFields';
+import { createResolver } from '@/lib/forms/resolver';
 import type { ScreenProps } from '@/lib/navigation/routes';
 
 export function DeviceSettingsScreen({ route }: ScreenProps<'DeviceSettings'>) {
@@ -40,7 +40,7 @@ function DeviceSettingsForm({ context }: { context: DeviceContext }) {
   const { getDeviceName } = useDeviceNames();
   const { updateDevice } = useDeviceActions(context);
   const form = useForm({
-    resolver: zodResolver(createDeviceSettingsSchema(formatter, channel)),
+    resolver: createResolver(createDeviceSettingsSchema(formatter, channel)),
     defaultValues: getDeviceSettingsValues(formatter, device),
   });
   const { control } = form;

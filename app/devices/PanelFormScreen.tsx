@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PanelTileEditor } from '@/components/devices/PanelTileEditor';
@@ -15,6 +14,7 @@ import {
 } from '@/lib/devices/equipment';
 import { createPanelSchema } from '@/lib/devices/forms';
 import type { DeviceContext, Panel } from '@/lib/devices/types';
+import { createResolver } from '@/lib/forms/resolver';
 import type { ScreenProps } from '@/lib/navigation/routes';
 
 export function PanelFormScreen({ route }: ScreenProps<'PanelForm'>) {
@@ -51,7 +51,7 @@ function PanelForm({
 }) {
   const { t } = useTranslation('devices');
   const form = useForm({
-    resolver: zodResolver(createPanelSchema()),
+    resolver: createResolver(createPanelSchema()),
     defaultValues: {
       name: panel?.name ?? '',
       deviceIds: selectDeviceContexts(contexts, panel?.deviceIds ?? []).map(

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +16,7 @@ import { useRecord } from '@/hooks/useRecords';
 import { createPlugSchema } from '@/lib/devices/forms';
 import { CHANNEL_STYLES, CHANNELS } from '@/lib/devices/styles';
 import type { PlugAddress } from '@/lib/devices/types';
+import { createResolver } from '@/lib/forms/resolver';
 import type { ScreenProps } from '@/lib/navigation/routes';
 
 export function PlugSetupScreen({
@@ -58,7 +58,7 @@ function PlugForm({
   const pond = useRecord('pond', pondId);
   const { addPlug } = useGatewaySetup(pondId);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(createPlugSchema()),
+    resolver: createResolver(createPlugSchema()),
     defaultValues: { name: '' },
   });
   const channel = useWatch({ control, name: 'channel' });

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ClockTimeField } from '@/components/devices/ClockTimeField';
@@ -19,6 +18,7 @@ import { useSaveAndClose } from '@/hooks/useSaveAndClose';
 import { canFollowPrice, isLifeSupport } from '@/lib/devices/equipment';
 import { createScheduleSchema, getScheduleValues } from '@/lib/devices/forms';
 import type { DeviceContext } from '@/lib/devices/types';
+import { createResolver } from '@/lib/forms/resolver';
 import type { ScreenProps } from '@/lib/navigation/routes';
 import { askDeleteConfirmation } from '@/lib/store/dialog';
 
@@ -53,7 +53,7 @@ function ScheduleForm({
   const { getDeviceName } = useDeviceNames();
   const { saveSchedule, deleteSchedule } = useDeviceActions(context);
   const form = useForm({
-    resolver: zodResolver(createScheduleSchema(formatter, device.channel)),
+    resolver: createResolver(createScheduleSchema(formatter, device.channel)),
     defaultValues: getScheduleValues(
       formatter,
       device.schedules.find(({ id }) => id === scheduleId)

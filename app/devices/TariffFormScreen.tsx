@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -23,6 +22,7 @@ import {
   type TariffValues,
 } from '@/lib/devices/tariffForm';
 import type { Energy, EnergySettings } from '@/lib/devices/types';
+import { createResolver } from '@/lib/forms/resolver';
 import type { ScreenProps } from '@/lib/navigation/routes';
 
 const PRICE_SOURCES = ['tariff', 'area'] as const;
@@ -58,7 +58,7 @@ function TariffForm({
     Omit<EnergySettings, 'isEnabled'>
   >({
     resolver: (values, ...rest) =>
-      zodResolver(createTariffSchema(formatter, values, settings))(
+      createResolver(createTariffSchema(formatter, values, settings))(
         values,
         ...rest
       ),

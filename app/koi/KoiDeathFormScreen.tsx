@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormDayField } from '@/components/koi/form/FormDayField';
@@ -12,6 +11,7 @@ import { checkKoiLimit } from '@/hooks/useKoi';
 import { useEntryForm } from '@/hooks/useKoiHistory';
 import { formatIsoDay } from '@/lib/format/dates';
 import { createDeathSchema } from '@/lib/forms/koiSchemas';
+import { createResolver } from '@/lib/forms/resolver';
 import type { ScreenProps } from '@/lib/navigation/routes';
 import type { Koi } from '@/lib/sync/recordTypes';
 import { buildCreate, buildUpdate, createRecordId } from '@/lib/sync/writes';
@@ -33,7 +33,7 @@ export function KoiDeathFormScreen({ route }: ScreenProps<'KoiDeathForm'>) {
 function DeathForm({ koi }: { koi: Koi }) {
   const { t } = useTranslation('koi');
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(createDeathSchema(useFormatter(), koi.acquiredOn)),
+    resolver: createResolver(createDeathSchema(useFormatter(), koi.acquiredOn)),
     defaultValues: { date: koi.diedOn ?? formatIsoDay(new Date()), text: '' },
   });
   const { saveEntry } = useEntryForm(formState.isDirty);

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DeleteEntryButton } from '@/components/koi/form/DeleteEntryButton';
@@ -14,6 +13,7 @@ import { useEntryForm } from '@/hooks/useKoiHistory';
 import { useRecord } from '@/hooks/useRecords';
 import { formatIsoDay } from '@/lib/format/dates';
 import { createMoveSchema } from '@/lib/forms/koiSchemas';
+import { createResolver } from '@/lib/forms/resolver';
 import type { ScreenProps } from '@/lib/navigation/routes';
 import { buildMoveWrites, getMoveOrigin } from '@/lib/sync/koiWrites';
 import type { Koi } from '@/lib/sync/recordTypes';
@@ -37,7 +37,7 @@ function MoveForm({ koi, eventId }: { koi: Koi; eventId?: string }) {
   const { t } = useTranslation('koi');
   const event = useRecord('historyEvent', eventId);
   const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(createMoveSchema(useFormatter(), koi.acquiredOn)),
+    resolver: createResolver(createMoveSchema(useFormatter(), koi.acquiredOn)),
     defaultValues: {
       date: event?.date ?? formatIsoDay(new Date()),
       pondId: (event ?? koi).pondId,

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DeleteEntryButton } from '@/components/koi/form/DeleteEntryButton';
@@ -12,6 +11,7 @@ import { useRecord } from '@/hooks/useRecords';
 import { formatIsoDay } from '@/lib/format/dates';
 import { pickChangedFields } from '@/lib/forms/changedFields';
 import { createNoteSchema } from '@/lib/forms/koiSchemas';
+import { createResolver } from '@/lib/forms/resolver';
 import type { ScreenProps } from '@/lib/navigation/routes';
 import type { Koi } from '@/lib/sync/recordTypes';
 import {
@@ -54,7 +54,7 @@ function NoteForm({
     handleSubmit,
     formState: { isDirty, dirtyFields },
   } = useForm({
-    resolver: zodResolver(createNoteSchema(useFormatter())),
+    resolver: createResolver(createNoteSchema(useFormatter())),
     defaultValues: {
       date: event?.date ?? formatIsoDay(new Date()),
       text: event?.text ?? '',

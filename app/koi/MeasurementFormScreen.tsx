@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +15,7 @@ import { useRecord } from '@/hooks/useRecords';
 import { formatIsoDay } from '@/lib/format/dates';
 import { pickChangedFields } from '@/lib/forms/changedFields';
 import { createMeasurementSchema } from '@/lib/forms/koiSchemas';
+import { createResolver } from '@/lib/forms/resolver';
 import type { ScreenProps } from '@/lib/navigation/routes';
 import type { Koi } from '@/lib/sync/recordTypes';
 import {
@@ -58,7 +58,7 @@ function MeasurementForm({
     handleSubmit,
     formState: { isDirty, dirtyFields },
   } = useForm({
-    resolver: zodResolver(createMeasurementSchema(formatter)),
+    resolver: createResolver(createMeasurementSchema(formatter)),
     defaultValues: {
       date: measurement?.date ?? koi.diedOn ?? formatIsoDay(new Date()),
       lengthCm: formatter.formatInput('length', measurement?.lengthCm),

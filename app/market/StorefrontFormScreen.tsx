@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { useProfile } from '@/hooks/useSession';
 import { hasErrorCode } from '@/lib/api/errors';
 import type { Profile } from '@/lib/api/types';
 import { createStorefrontSchema } from '@/lib/forms/listingSchemas';
+import { createResolver } from '@/lib/forms/resolver';
 
 export function StorefrontFormScreen() {
   const { t } = useTranslation('market');
@@ -24,7 +24,7 @@ function StorefrontForm({ profile }: { profile: Profile }) {
   const navigation = useNavigation();
   const updateStorefront = useUpdateStorefront();
   const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(createStorefrontSchema()),
+    resolver: createResolver(createStorefrontSchema()),
     defaultValues: {
       displayName: profile.displayName ?? '',
       slug: profile.storefrontSlug,

@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { TransferContents } from '@/components/transfers/TransferContents';
 import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormFields';
@@ -17,6 +16,7 @@ import { useKoi } from '@/hooks/useKoi';
 import { useMarketText } from '@/hooks/useMarketText';
 import { useProfile } from '@/hooks/useSession';
 import { useStartTransfer, useTransferPreview } from '@/hooks/useTransfers';
+import { createResolver } from '@/lib/forms/resolver';
 import { createEmailSchema } from '@/lib/forms/schemas';
 import type { ScreenProps } from '@/lib/navigation/routes';
 import { askConfirmation } from '@/lib/store/dialog';
@@ -38,7 +38,7 @@ export function TransferFormScreen({
     t('errors.transferToSelf')
   );
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(z.object({ email: emailSchema })),
+    resolver: createResolver(z.object({ email: emailSchema })),
     defaultValues: { email: '' },
   });
   const allowLeaving = useDiscardGuard(formState.isDirty);

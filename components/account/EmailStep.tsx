@@ -1,12 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormFields';
 import { Text } from '@/components/ui/Text';
 import { useRequestSignInCode } from '@/hooks/useSignIn';
 import { hasErrorCode } from '@/lib/api/errors';
+import { createResolver } from '@/lib/forms/resolver';
 import { createEmailSchema } from '@/lib/forms/schemas';
 import { translateError } from '@/lib/i18n/errorMessages';
 
@@ -24,7 +24,7 @@ export function EmailStep({
   const { t } = useTranslation(['account', 'common']);
   const requestCode = useRequestSignInCode();
   const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(z.object({ email: createEmailSchema() })),
+    resolver: createResolver(z.object({ email: createEmailSchema() })),
     defaultValues: { email: initialEmail },
   });
   const mode = isSessionExpired ? 'expired' : 'join';

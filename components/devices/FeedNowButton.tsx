@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { useDeviceActions } from '@/hooks/useDeviceActions';
 import { useFormatter } from '@/hooks/useFormatter';
 import { createPortionSchema } from '@/lib/devices/forms';
 import type { DeviceContext } from '@/lib/devices/types';
+import { createResolver } from '@/lib/forms/resolver';
 import { translateError } from '@/lib/i18n/errorMessages';
 
 export function FeedNowButton({
@@ -55,7 +55,7 @@ function PortionForm({
   const formatter = useFormatter();
   const { startRun } = useDeviceActions(context);
   const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(createPortionSchema(formatter)),
+    resolver: createResolver(createPortionSchema(formatter)),
     defaultValues: {
       grams: formatter.formatInput(
         'decimal',

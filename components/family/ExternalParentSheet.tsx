@@ -1,13 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { useVarietyOptions } from '@/components/koi/pickerOptions';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormFields';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import { setExternalParent } from '@/hooks/useFamilyTree';
+import { createResolver } from '@/lib/forms/resolver';
 import { createNameSchema } from '@/lib/forms/schemas';
 import { PARENT_FIELDS, type ParentRole } from '@/lib/rules/familyTree';
 import type { Koi } from '@/lib/sync/recordTypes';
@@ -34,7 +34,7 @@ export function ExternalParentSheet({
       name: current?.name ?? '',
       variety: current?.variety ?? null,
     },
-    resolver: zodResolver(
+    resolver: createResolver(
       z.object({ name: createNameSchema(), variety: z.string().nullable() })
     ),
   });

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +11,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useCountryOptions } from '@/hooks/useListings';
 import { formatPriceInput } from '@/lib/format/prices';
 import { createListingFilterSchema } from '@/lib/forms/listingSchemas';
+import { createResolver } from '@/lib/forms/resolver';
 import { SEXES } from '@/lib/rules/koiFilter';
 import type { ListingFilter } from '@/lib/rules/listingFilter';
 import { CURRENCY_OPTIONS, FormSelectField } from './FormSelectField';
@@ -46,7 +46,7 @@ export function ListingFilterSheet({
   const formatBound = (price: number | null) =>
     formatPriceInput(price, filter.currency, formatter.preferences.language);
   const { control, handleSubmit, setValue, clearErrors } = useForm({
-    resolver: zodResolver(createListingFilterSchema(formatter)),
+    resolver: createResolver(createListingFilterSchema(formatter)),
     defaultValues: {
       ...filter,
       minLengthCm: formatter.formatInput('length', filter.minLengthCm),

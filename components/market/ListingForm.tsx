@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { Controller, useForm } from 'react-hook-form';
@@ -15,6 +14,7 @@ import { useLocalRegion } from '@/hooks/useMarketText';
 import type { Schemas } from '@/lib/api/types';
 import { formatPriceInput } from '@/lib/format/prices';
 import { createListingSchema } from '@/lib/forms/listingSchemas';
+import { createResolver } from '@/lib/forms/resolver';
 import type { StackParams } from '@/lib/navigation/routes';
 import { showToast } from '@/lib/store/toast';
 import type { Koi } from '@/lib/sync/recordTypes';
@@ -40,7 +40,7 @@ export function ListingForm({ koi, listing, defaults }: ListingFormProps) {
   const { currency, country, town } = listing ??
     defaults ?? { ...region, town: '' };
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(createListingSchema()),
+    resolver: createResolver(createListingSchema()),
     defaultValues: {
       price: formatPriceInput(listing?.price, currency, language),
       currency,

@@ -1,9 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { getCalendars } from 'expo-localization';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { Button } from '@/components/ui/Button';
 import { FormNumberField, FormTextField } from '@/components/ui/FormFields';
 import { FormScreen } from '@/components/ui/FormScreen';
@@ -12,6 +11,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { checkPondLimit } from '@/hooks/usePonds';
 import type { Formatter } from '@/lib/format/formatter';
 import { pickChangedFields } from '@/lib/forms/changedFields';
+import { createResolver } from '@/lib/forms/resolver';
 import { createNameSchema, createNumberSchema } from '@/lib/forms/schemas';
 import { INPUT_RANGES } from '@/lib/generated/inputRanges';
 import type { Coordinates } from '@/lib/services/types';
@@ -43,7 +43,7 @@ export function PondForm({ pond, onSaved }: { pond?: Pond; onSaved(): void }) {
     handleSubmit,
     formState: { isDirty, dirtyFields },
   } = useForm({
-    resolver: zodResolver(createPondSchema(formatter)),
+    resolver: createResolver(createPondSchema(formatter)),
     defaultValues: {
       name: pond?.name ?? '',
       volumeL: formatter.formatInput('volume', pond?.volumeL),

@@ -1,8 +1,15 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import { View } from 'react-native';
+import glyphs from '@/assets/icons/glyphs.json';
 import { useColors } from '@/hooks/useColors';
 import type { IconName } from '@/lib/theme/icons';
 import type { ColorToken, Hue } from '@/lib/theme/tokens';
+
+const Glyph = createIconSet(
+  glyphs,
+  'IkemoriIcons',
+  require('@/assets/icons/icons.ttf')
+);
 
 interface IconProps {
   name: IconName;
@@ -13,12 +20,7 @@ interface IconProps {
 /** Decorative: the text or control beside it carries the label. */
 export function Icon({ name, size = 20, color = 'textSecondary' }: IconProps) {
   return (
-    <MaterialCommunityIcons
-      aria-hidden
-      name={name}
-      size={size}
-      color={useColors()[color]}
-    />
+    <Glyph aria-hidden name={name} size={size} color={useColors()[color]} />
   );
 }
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { Formatter } from '@/lib/format/formatter';
 import { createNumberSchema } from '@/lib/forms/schemas';
 import { DEVICE_RANGES } from '@/lib/generated/deviceRanges';

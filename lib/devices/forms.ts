@@ -1,5 +1,5 @@
 /** The schemas and initial values of the device forms. */
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { Formatter } from '@/lib/format/formatter';
 import {
   createNameSchema,
@@ -91,10 +91,13 @@ export function getScheduleValues(
 }
 
 export function createPlugSchema() {
-  const error = i18n.t('validation.required');
+  const message = i18n.t('validation.required');
   return z
     .object({
-      channel: z.enum(CHANNELS, error),
+      channel: z.custom<(typeof CHANNELS)[number]>(
+        (channel) => CHANNELS.includes(channel),
+        message
+      ),
       hasThermostat: z.boolean().optional(),
       name: createOptionalTextSchema('name'),
     })
@@ -103,7 +106,7 @@ export function createPlugSchema() {
         channel !== 'heater' || hasThermostat !== undefined,
       {
         path: ['hasThermostat'],
-        error,
+        message,
       }
     );
 }

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { Formatter } from '@/lib/format/formatter';
 import { INPUT_RANGES } from '@/lib/generated/inputRanges';
 import { i18n } from '@/lib/i18n';

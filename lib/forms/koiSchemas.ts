@@ -1,5 +1,5 @@
 /** The rules of the koi form and of the forms for its history. */
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { formatIsoDay } from '@/lib/format/dates';
 import type { Formatter } from '@/lib/format/formatter';
 import { parseInteger } from '@/lib/format/numbers';
@@ -52,6 +52,7 @@ function createBirthYearSchema() {
     context.addIssue({
       code: 'custom',
       message: i18n.t('koi:validation.birthYear', { min, max }),
+      fatal: true,
     });
     return z.NEVER;
   });
@@ -77,14 +78,14 @@ export function createKoiSchema(formatter: Formatter) {
     })
     .refine(({ lengthCm, weightG }) => weightG === null || lengthCm !== null, {
       path: ['lengthCm'],
-      error: i18n.t('koi:validation.weightNeedsLength'),
+      message: i18n.t('koi:validation.weightNeedsLength'),
     })
     .refine(
       ({ birthYear, acquiredOn }) =>
         !birthYear || !acquiredOn || acquiredOn >= String(birthYear),
       {
         path: ['acquiredOn'],
-        error: i18n.t('koi:validation.beforeBirth'),
+        message: i18n.t('koi:validation.beforeBirth'),
       }
     );
 }
@@ -104,7 +105,7 @@ export function createNoteSchema(formatter: Formatter) {
   return z.object({
     date: createDaySchema(formatter),
     text: createOptionalTextSchema('note').pipe(
-      z.string(i18n.t('validation.required'))
+      z.string({ message: i18n.t('validation.required') })
     ),
   });
 }

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { Formatter } from '@/lib/format/formatter';
 import { parsePrice } from '@/lib/format/prices';
 import { INPUT_RANGES } from '@/lib/generated/inputRanges';

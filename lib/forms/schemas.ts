@@ -1,10 +1,13 @@
 /** zod schemas for typed text. Their messages are translated and their output is metric. */
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { Formatter } from '@/lib/format/formatter';
 import { roundTo } from '@/lib/format/numbers';
 import { getUnit, type Quantity } from '@/lib/format/units';
 import { TEXT_LIMITS } from '@/lib/generated/textLimits';
 import { i18n } from '@/lib/i18n';
+
+/** Accepts non-ASCII addresses, which zod's `email()` rejects. The server has the full check. */
+const EMAIL_PATTERN = /^[^\s@"]{1,64}@[^\s@]{1,255}$/u;
 
 export interface NumberRule {
   quantity: Quantity;
@@ -33,14 +36,14 @@ export function createOptionalNumberSchema(
             min: formatter.formatQuantity(quantity, range.min),
             max: formatter.formatQuantity(quantity, range.max),
           });
-    context.addIssue({ code: 'custom', message });
+    context.addIssue({ code: 'custom', message, fatal: true });
     return z.NEVER;
   });
 }
 
 export function createNumberSchema(formatter: Formatter, rule: NumberRule) {
   return createOptionalNumberSchema(formatter, rule).pipe(
-    z.number(i18n.t('validation.required'))
+    z.number({ message: i18n.t('validation.required') })
   );
 }
 
@@ -67,10 +70,5 @@ export function createEmailSchema() {
   return z
     .string()
     .transform((text) => text.normalize('NFKC').trim())
-    .pipe(
-      z.email({
-        pattern: z.regexes.unicodeEmail,
-        error: i18n.t('validation.email'),
-      })
-    );
+    .pipe(z.string().regex(EMAIL_PATTERN, i18n.t('validation.email')));
 }

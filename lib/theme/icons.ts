@@ -1,7 +1,8 @@
-import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type glyphs from '@/assets/icons/glyphs.json';
 import type { Status } from './tokens';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+/** To use another icon, add it to assets/icons/names.json and run `npm run generate:icons`. */
+export type IconName = keyof typeof glyphs;
 
 export const STATUS_ICONS: Record<Status, IconName> = {
   green: 'check-circle',

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { Formatter } from '@/lib/format/formatter';
 import { convertToMetric, UNITS } from '@/lib/format/units';
 import {
@@ -36,7 +36,8 @@ export function createWaterTestSchema(formatter: Formatter) {
         createParameterSchema(formatter, parameter)
       ),
       // Null stands for the moment of saving.
-      takenAt: z.iso
+      takenAt: z
+        .string()
         .datetime()
         .nullable()
         .refine(
