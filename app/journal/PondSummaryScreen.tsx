@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { SummarySectionCard } from '@/components/journal/SummarySectionCard';
 import { Button } from '@/components/ui/Button';
-import { ListCard } from '@/components/ui/Card';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
 import { Notice } from '@/components/ui/Notice';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
 import { usePondSummary } from '@/hooks/usePondSummary';
 import { useRecord } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/lib/navigation/routes';
@@ -42,31 +39,8 @@ function PondSummary({ pond }: { pond: Pond }) {
     >
       <ScreenScroll>
         <Notice message={t('intro')} />
-        {summary.sections.map(({ title, lines }) => (
-          <Section key={title} title={title}>
-            <ListCard>
-              {lines.map(({ label, text }, index) => (
-                <View
-                  key={index}
-                  accessible
-                  className="flex-row flex-wrap items-baseline justify-between gap-x-4 px-3 py-2.5"
-                >
-                  {label !== null && (
-                    <Text variant="strong" className="shrink">
-                      {label}
-                    </Text>
-                  )}
-                  <Text
-                    variant="small"
-                    color="textSecondary"
-                    className="shrink"
-                  >
-                    {text}
-                  </Text>
-                </View>
-              ))}
-            </ListCard>
-          </Section>
+        {summary.sections.map((section) => (
+          <SummarySectionCard key={section.title} {...section} />
         ))}
       </ScreenScroll>
     </Screen>

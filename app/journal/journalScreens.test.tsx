@@ -205,3 +205,13 @@ test('a koi shows the treatments from its time in the pond', async () => {
   expect(screen.getByText('While it was here')).toBeOnTheScreen();
   expect(screen.queryByText('Before it came')).toBeNull();
 });
+
+test('the summary shows the koi beyond the tenth on request', async () => {
+  const koi = Array.from({ length: 12 }, () => buildKoi({ pondId: pond.id }));
+  await openScreen('PondSummary', { koi });
+  expect(screen.getAllByText('Hana')).toHaveLength(10);
+
+  await pressButton('Show all 12');
+
+  expect(screen.getAllByText('Hana')).toHaveLength(12);
+});

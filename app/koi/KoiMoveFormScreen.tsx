@@ -1,13 +1,10 @@
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DeleteEntryButton } from '@/components/koi/form/DeleteEntryButton';
+import { DestinationField } from '@/components/koi/form/DestinationField';
 import { FormDayField } from '@/components/koi/form/FormDayField';
 import { KoiGate, READ_ONLY_ACCESS } from '@/components/koi/KoiGate';
-import { useKoiPondOptions } from '@/components/koi/pickerOptions';
-import { ListCard } from '@/components/ui/Card';
-import { Field } from '@/components/ui/Field';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { ListRow } from '@/components/ui/ListRow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useEntryForm } from '@/hooks/useKoiHistory';
 import { useRecord } from '@/hooks/useRecords';
@@ -44,7 +41,6 @@ function MoveForm({ koi, eventId }: { koi: Koi; eventId?: string }) {
     },
   });
   const { field, fieldState } = useController({ control, name: 'pondId' });
-  const pondOptions = useKoiPondOptions(field.value);
   const { saveEntry, deleteEntry } = useEntryForm(formState.isDirty);
 
   const submitForm = handleSubmit(async (move) => {
@@ -60,25 +56,12 @@ function MoveForm({ koi, eventId }: { koi: Koi; eventId?: string }) {
       title={t('move.title')}
       submit={{ onPress: submitForm }}
     >
-      <Field
-        label={t('move.destination')}
+      <DestinationField
+        currentPondId={koi.pondId}
+        value={field.value}
+        onChange={field.onChange}
         error={fieldState.error?.message}
-        hint={t('move.hint')}
-      >
-        <ListCard>
-          {pondOptions.map(({ value, label, icon, hue }) => (
-            <ListRow
-              key={value}
-              title={label}
-              subtitle={value === koi.pondId ? t('move.current') : undefined}
-              icon={icon}
-              hue={hue}
-              isSelected={value === field.value}
-              onPress={() => field.onChange(value)}
-            />
-          ))}
-        </ListCard>
-      </Field>
+      />
       <FormDayField control={control} name="date" label={t('fields.date')} />
       {event && (
         <DeleteEntryButton

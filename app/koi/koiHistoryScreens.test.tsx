@@ -6,7 +6,7 @@ import {
   quarantine,
   renderDetail,
 } from '@/testing/koi';
-import { buildRecord, getInstantDaysAgo } from '@/testing/records';
+import { buildPond, buildRecord, getInstantDaysAgo } from '@/testing/records';
 import {
   listRecords,
   pickDate,
@@ -61,6 +61,20 @@ test('a move changes the pond of the koi', async () => {
   await pressButton('Save');
 
   expect(listRecords('koi')[0].pondId).toBe(quarantine.id);
+});
+
+test('a keeper with many ponds picks the destination in a sheet', async () => {
+  const tanks = [1, 2, 3, 4].map((number) =>
+    buildPond({ name: `Tank ${number}` })
+  );
+  await renderDetail({ pond: [garden, ...tanks] });
+  await chooseFromMenu(/Move to another pond/);
+  await pressButton(/: Garden$/);
+  await pressButton(/Tank 4/, 'radio');
+
+  await pressButton('Save');
+
+  expect(listRecords('koi')[0].pondId).toBe(tanks[3].id);
 });
 
 test('a move to the same pond is refused', async () => {

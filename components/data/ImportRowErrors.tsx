@@ -14,7 +14,7 @@ const INLINE_ERROR_COUNT = 3;
 type RowError = Schemas['ImportRowError'];
 
 export function ImportRowErrors({ errors }: { errors: readonly RowError[] }) {
-  const { t } = useTranslation('data');
+  const { t } = useTranslation(['data', 'common']);
   const [isListOpen, setIsListOpen] = useState(false);
   if (errors.length === 0) return null;
   return (
@@ -27,7 +27,7 @@ export function ImportRowErrors({ errors }: { errors: readonly RowError[] }) {
           <Button
             variant="link"
             isCompact
-            label={t('import.showAll', { number: errors.length })}
+            label={t('common:actions.showAll', { number: errors.length })}
             onPress={() => setIsListOpen(true)}
           />
         )}
