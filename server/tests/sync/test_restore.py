@@ -1,5 +1,6 @@
 """The records that phones return after a restore. Each test's data at the start is the backup."""
 
+from io import BytesIO
 from uuid import uuid4
 
 import pytest
@@ -165,7 +166,7 @@ def test_returned_photo_has_url_if_its_files_survived(app, keeper, koi_id, has_f
     photo_id = uuid4()
     if has_files:
         with app.app_context():
-            store_image(keeper.id, photo_id, decode_image(encode_image()))
+            store_image(keeper.id, photo_id, decode_image(BytesIO(encode_image())))
 
     photo = push_operation(keeper, build_create("photo", photo_id, koiId=koi_id) | NEWER)["record"]
 
