@@ -3,7 +3,7 @@ import { useKoiPondOptions } from '@/components/koi/pickerOptions';
 import { ListCard } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { ListRow } from '@/components/ui/ListRow';
-import { SelectField } from '@/components/ui/PickerSheet';
+import { SelectField } from '@/components/ui/SelectField';
 
 const MAX_LISTED_OPTIONS = 5;
 
