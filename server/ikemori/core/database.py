@@ -80,19 +80,37 @@ def run_after_commit(callback: Callable[[], object]) -> None:
     db_session.info.setdefault("commit_callbacks", []).append(callback)
 
 
-@event.listens_for(Session, "after_commit")
-def _run_commit_callbacks(session: Session) -> None:
-    if session.in_nested_transaction():
-        return
-    for callback in session.info.pop("commit_callbacks", []):
+def run_after_rollback(callback: Callable[[], object]) -> None:
+    """Call `callback` if the current transaction ends before a commit is attempted.
+
+    A commit that raises may still have reached the database, so it does not call `callback`.
+    """
+    db_session.info.setdefault("rollback_callbacks", []).append(callback)
+
+
+def _run_callbacks(callbacks: list[Callable[[], object]]) -> None:
+    for callback in callbacks:
         try:
             callback()
         except Exception:
-            # The data is committed, so the request must still succeed.
-            logger.exception("Commit callback %r failed", callback)
+            # The transaction has ended, so a callback must not change the response.
+            logger.exception("Transaction callback %r failed", callback)
+
+
+@event.listens_for(Session, "before_commit")
+def _discard_rollback_callbacks(session: Session) -> None:
+    if not session.in_nested_transaction():
+        session.info.pop("rollback_callbacks", None)
+
+
+@event.listens_for(Session, "after_commit")
+def _run_commit_callbacks(session: Session) -> None:
+    if not session.in_nested_transaction():
+        _run_callbacks(session.info.pop("commit_callbacks", []))
 
 
 @event.listens_for(Session, "after_transaction_end")
-def _discard_commit_callbacks(session: Session, transaction: SessionTransaction) -> None:
+def _finish_transaction(session: Session, transaction: SessionTransaction) -> None:
     if transaction.parent is None:
         session.info.pop("commit_callbacks", None)
+        _run_callbacks(session.info.pop("rollback_callbacks", []))

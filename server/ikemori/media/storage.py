@@ -13,6 +13,7 @@ from flask import Response, send_file
 from flask_openapi3.types import ResponseDict
 
 from ikemori.core.blocking import run_blocking
+from ikemori.core.database import run_after_rollback
 from ikemori.core.errors import ApiError, NotFoundError
 from ikemori.core.settings import get_settings
 from ikemori.media.conversion import DecodedImage
@@ -61,12 +62,13 @@ def send_image(owner_id: UUID, image_id: UUID, size: ImageSize = "full") -> Resp
 
 
 def copy_image(owner_id: UUID, image_id: UUID, new_owner_id: UUID, new_image_id: UUID) -> None:
-    """Give `new_owner_id` files of its own, which outlive the originals."""
+    """Give `new_owner_id` files that outlive the originals, unless the transaction rolls back."""
     image = DecodedImage(
         full=read_image(owner_id, image_id, "full"),
         thumbnail=read_image(owner_id, image_id, "thumbnail"),
     )
     store_image(new_owner_id, new_image_id, image)
+    run_after_rollback(lambda: delete_images(new_owner_id, [new_image_id]))
 
 
 def delete_images(owner_id: UUID, image_ids: Iterable[UUID]) -> None:

@@ -130,6 +130,8 @@ def _build_external_parent(parent: Ancestor | None) -> dict[str, Any] | None:
 def _add_transfer_events(original: Koi, copy: Koi, day: date) -> None:
     """Record the handover as "sender → recipient" in the history of both koi."""
     owners = [db_session.get_one(Profile, koi.owner_id) for koi in (original, copy)]
+    has_named_owner = any(owner.display_name for owner in owners)
     for koi, owner in zip((original, copy), owners, strict=True):
-        text = " → ".join(get_public_name(profile, owner.language) for profile in owners)
+        names = [get_public_name(profile, owner.language) for profile in owners]
+        text = " → ".join(names) if has_named_owner else ""
         save_records(owner.id, [HistoryEvent(koi_id=koi.id, date=day, type="transfer", text=text)])

@@ -1,6 +1,7 @@
 import errno
 import os
 from contextlib import contextmanager
+from itertools import count
 from pathlib import Path
 from unittest.mock import patch
 from uuid import uuid4
@@ -12,10 +13,13 @@ from tests.support.sync import create_record, pull_records
 
 
 @contextmanager
-def fill_disk():
+def fill_disk(free_file_count=0):
     """Fail writes as a full volume does: after a part of the data is in the file."""
+    write_bytes, write_indexes = Path.write_bytes, count()
 
     def write_partially(path, data):
+        if next(write_indexes) < free_file_count:
+            return write_bytes(path, data)
         with path.open("wb") as file:
             file.write(data[:10])
         raise OSError(errno.ENOSPC, os.strerror(errno.ENOSPC))
@@ -64,3 +68,16 @@ def test_transfer_whose_photos_cannot_be_copied_can_be_accepted_later(keeper, ot
 
     assert (response.status_code, pull_records(other_keeper)) == (507, {})
     assert accept_transfer(other_keeper, transfer_id).status_code == 200
+
+
+def test_transfer_that_fills_the_disk_midway_leaves_no_copies(keeper, other_keeper, settings):
+    koi_id = create_record(keeper, "koi")
+    create_uploaded_photo(keeper, koiId=koi_id)
+    create_uploaded_photo(keeper, koiId=koi_id)
+    transfer_id = start_transfer(keeper, koi_id, other_keeper.email).json["id"]
+    original_files = list_media_files(settings)
+
+    with fill_disk(free_file_count=2):
+        response = accept_transfer(other_keeper, transfer_id)
+
+    assert (response.status_code, list_media_files(settings)) == (507, original_files)

@@ -63,6 +63,12 @@ def test_copied_tests_do_not_enter_the_pond_of_the_recipient(keeper, other_keepe
     assert list_records(other_keeper, "waterTest") == []
 
 
+def test_handover_between_unnamed_keepers_names_nobody(keeper, other_keeper):
+    transfer_koi(keeper, add_koi(keeper).id, other_keeper)
+
+    assert list_values(other_keeper, "historyEvent", "text") == [""]
+
+
 @pytest.fixture
 def third_owner(keeper, create_keeper, koi):
     """Received `koi` from a second owner, who added a water test and a measurement."""
