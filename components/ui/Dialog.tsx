@@ -20,7 +20,7 @@ export function Dialog() {
 
   if (!dialog) return null;
   return (
-    <Overlay onClose={() => dialog.answer(false)}>
+    <Overlay onClose={() => dialog.resolveDialog(false)}>
       <View
         className="flex-1 items-center justify-center bg-scrim px-6"
         style={{
@@ -48,12 +48,12 @@ export function Dialog() {
           <Button
             variant={dialog.isDestructive ? 'emergency' : 'primary'}
             label={dialog.confirmLabel}
-            onPress={() => dialog.answer(true)}
+            onPress={() => dialog.resolveDialog(true)}
           />
           <Button
             variant="tinted"
             label={dialog.cancelLabel ?? t('actions.cancel')}
-            onPress={() => dialog.answer(false)}
+            onPress={() => dialog.resolveDialog(false)}
           />
         </View>
       </View>

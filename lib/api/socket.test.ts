@@ -12,7 +12,7 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  connection.close();
+  connection.closeSocket();
   jest.useRealTimers();
 });
 
@@ -31,7 +31,7 @@ test('a connected socket is left open', () => {
 });
 
 test('a closed socket stays closed', () => {
-  connection.close();
+  connection.closeSocket();
 
   jest.runOnlyPendingTimers();
 

@@ -57,10 +57,10 @@ export function openSocket(token: string, onConnect: () => void) {
   // answers, as it does while its database is down.
   const retryTimer = setInterval(connectNow, HANDSHAKE_RETRY_INTERVAL_MS);
 
-  function close(): void {
+  function closeSocket(): void {
     clearInterval(retryTimer);
     socket.disconnect();
   }
 
-  return { connectNow, close };
+  return { connectNow, closeSocket };
 }

@@ -46,7 +46,7 @@ export function connectAccount(token: string): () => void {
 
   const socket = openSocket(token, reloadState);
   const cleanups = [
-    socket.close,
+    socket.closeSocket,
     () => profileScheduler.stop(),
     subscribeToSocketEvent('recordsChanged', requestSync),
     subscribeToSocketEvent(

@@ -12,7 +12,7 @@ export interface DialogOptions {
 }
 
 interface OpenDialog extends DialogOptions {
-  answer(isConfirmed: boolean): void;
+  resolveDialog(isConfirmed: boolean): void;
 }
 
 export const useDialogStore = create<{ dialog: OpenDialog | null }>(() => ({
@@ -21,13 +21,13 @@ export const useDialogStore = create<{ dialog: OpenDialog | null }>(() => ({
 
 /** Shows the dialog and resolves to whether the keeper confirmed. */
 export function askConfirmation(options: DialogOptions): Promise<boolean> {
-  useDialogStore.getState().dialog?.answer(false);
+  useDialogStore.getState().dialog?.resolveDialog(false);
   return new Promise((resolve) => {
-    function answer(isConfirmed: boolean) {
+    function resolveDialog(isConfirmed: boolean) {
       useDialogStore.setState({ dialog: null });
       resolve(isConfirmed);
     }
-    useDialogStore.setState({ dialog: { ...options, answer } });
+    useDialogStore.setState({ dialog: { ...options, resolveDialog } });
   });
 }
 

@@ -4,7 +4,6 @@ import type { Language, Schemas } from '@/lib/api/types';
 
 export type AdvisorQuestion = Schemas['AdvisorQuestion'];
 export type AdvisorMessage = Schemas['AdvisorMessageResponse'];
-export type AdvisorThread = Schemas['AdvisorThreadSummary'];
 export type AdvisorConversation = Schemas['AdvisorConversation'];
 export type AdvisorExchange = Schemas['AdvisorExchange'];
 export type ScannedFish = Schemas['ScannedFish'];

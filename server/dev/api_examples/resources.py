@@ -36,10 +36,12 @@ class ExampleAccount:
             db_session.commit()
         self.client: FlaskClient = app.test_client()
         self.client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {self.token}"
-        self.call("upload_photo")
-        self.call("upload_photo", photo=self.resources["soldKoiPhoto"])
+        self.call_operation("upload_photo")
+        self.call_operation("upload_photo", photo=self.resources["soldKoiPhoto"])
 
-    def call(self, operation_id: str, body: dict[str, Any] | None = None, **resources: str) -> Any:
+    def call_operation(
+        self, operation_id: str, body: dict[str, Any] | None = None, **resources: str
+    ) -> Any:
         """Send an example request, with another `body` or other `resources`, that must succeed."""
         request = self.requests[operation_id]
         request = replace(request, body=body or request.body)
@@ -56,34 +58,36 @@ class ExampleAccount:
 
     def _add_model_results(self) -> None:
         message_id, thread_id = str(uuid4()), str(uuid4())
-        self.call("ask_advisor", {"id": message_id, "threadId": thread_id, "text": "Hello"})
-        card = self.call("create_studio_card")
+        self.call_operation(
+            "ask_advisor", {"id": message_id, "threadId": thread_id, "text": "Hello"}
+        )
+        card = self.call_operation("create_studio_card")
         self.resources.update(
             advisorMessage=message_id,
             advisorThread=thread_id,
             card=card["id"],
             cardCode=card["code"],
-            pairing=self.call("create_pairing")["id"],
+            pairing=self.call_operation("create_pairing")["id"],
         )
 
     def _add_equipment(self) -> None:
-        equipment = self.call("pair_controller", pairingCode=self._provision_controller())
+        equipment = self.call_operation("pair_controller", pairingCode=self._provision_controller())
         light = next(device for device in equipment["devices"] if device["channel"] == "light")
         self.resources.update(device=light["id"], pairingCode=self._provision_controller())
-        devices = self.call("add_schedule")["devices"]
+        devices = self.call_operation("add_schedule")["devices"]
         self.resources.update(
             schedule=next(item["id"] for device in devices for item in device["schedules"]),
-            gateway=self.call("add_plug")["gatewayId"],
-            panel=self.call("create_panel")["id"],
+            gateway=self.call_operation("add_plug")["gatewayId"],
+            panel=self.call_operation("create_panel")["id"],
         )
 
     def _add_market_activity(self, buyer: "ExampleAccount") -> None:
-        listing_id = self.call("save_koi_listing")["id"]
-        thread_id = buyer.call("open_inbox_thread", sellerListing=listing_id)["id"]
-        buyer.call("send_inbox_message", inboxThread=thread_id)
+        listing_id = self.call_operation("save_koi_listing")["id"]
+        thread_id = buyer.call_operation("open_inbox_thread", sellerListing=listing_id)["id"]
+        buyer.call_operation("send_inbox_message", inboxThread=thread_id)
         self.resources.update(
             listing=listing_id,
-            sellerListing=buyer.call("save_koi_listing")["id"],
+            sellerListing=buyer.call_operation("save_koi_listing")["id"],
             inboxThread=thread_id,
             transfer=self._start_transfer(buyer),
             incomingTransfer=buyer._start_transfer(self),
@@ -91,7 +95,7 @@ class ExampleAccount:
 
     def _start_transfer(self, recipient: "ExampleAccount") -> str:
         body = {"koiId": "{soldKoi}", "toEmail": recipient.resources["email"]}
-        return str(self.call("start_transfer", body)["id"])
+        return str(self.call_operation("start_transfer", body)["id"])
 
     def _provision_controller(self) -> str:
         credentials = generate_credentials()

@@ -2,20 +2,20 @@ from datetime import UTC, datetime
 
 import pytest
 
-from tests.support.equipment import PondRig
+from tests.support.equipment import PondHarness
 
 # Wednesday, 12:00 in the pond's time zone.
 START = datetime(2027, 6, 2, 10, tzinfo=UTC)
 
 
 @pytest.fixture
-def rig(keeper, time_machine):
+def harness(keeper, time_machine):
     time_machine.move_to(START, tick=False)
-    rig = PondRig(keeper, time_machine)
-    yield rig
-    rig.subscription.close()
+    harness = PondHarness(keeper, time_machine)
+    yield harness
+    harness.subscription.close()
 
 
 @pytest.fixture
-def controller(rig):
-    return rig.add_controller()
+def controller(harness):
+    return harness.add_controller()

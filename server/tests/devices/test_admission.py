@@ -55,38 +55,38 @@ def test_timed_out_waiter_consumes_no_slot():
     assert semaphore.acquire(timeout_seconds=0)
 
 
-def test_http_request_succeeds_while_sockets_wait_for_database(rig, controller):
-    with ThreadPoolExecutor(SOCKET_COUNT) as executor, rig.app.app_context():
+def test_http_request_succeeds_while_sockets_wait_for_database(harness, controller):
+    with ThreadPoolExecutor(SOCKET_COUNT) as executor, harness.app.app_context():
         gateway = authenticate_gateway("controller", controller.secret)
         # Every `open` blocks on this lock and keeps its database connection.
-        lock_pond_state(rig.pond.id)
+        lock_pond_state(harness.pond.id)
         for _ in range(SOCKET_COUNT):
             session = GatewaySession(gateway, controller.receive_frame)
-            executor.submit(run_in_app_context, rig.app, session.open, "worker")
+            executor.submit(run_in_app_context, harness.app, session.open, "worker")
         expected_count = SOCKET_COUNT - admission.MAX_DATABASE_SESSIONS
         wait_until(lambda: database_slots.waiter_count == expected_count)
 
-        response = rig.keeper.client.get("/equipment")
+        response = harness.keeper.client.get("/equipment")
 
     assert response.status_code == 200
 
 
-def test_report_is_stored_after_waiting_for_database_slot(rig, controller):
+def test_report_is_stored_after_waiting_for_database_slot(harness, controller):
     with (
         ThreadPoolExecutor(1) as executor,
         hold_slots(database_slots, admission.MAX_DATABASE_SESSIONS),
     ):
-        executor.submit(run_in_app_context, rig.app, controller.session.handle_frame, REPORT)
+        executor.submit(run_in_app_context, harness.app, controller.session.handle_frame, REPORT)
         wait_until(lambda: database_slots.waiter_count == 1)
 
-    assert rig.get_equipment()["gateways"][0]["reading"]["tempC"] == 23
+    assert harness.get_equipment()["gateways"][0]["reading"]["tempC"] == 23
 
 
-def test_report_is_stored_while_handshake_slots_are_taken(rig, controller):
+def test_report_is_stored_while_handshake_slots_are_taken(harness, controller):
     with hold_slots(handshake_slots, admission.MAX_HANDSHAKES):
-        run_in_app_context(rig.app, controller.session.handle_frame, REPORT)
+        run_in_app_context(harness.app, controller.session.handle_frame, REPORT)
 
-    assert rig.get_equipment()["gateways"][0]["reading"]["tempC"] == 23
+    assert harness.get_equipment()["gateways"][0]["reading"]["tempC"] == 23
 
 
 def test_handshake_is_refused_when_no_slot_becomes_free(app, monkeypatch):

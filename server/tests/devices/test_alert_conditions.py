@@ -17,104 +17,106 @@ from ikemori.devices import tasks
         ({"level_pct": 79.9}, ["levelLow"]),
     ],
 )
-def test_default_thresholds(rig, controller, water, expected):
-    rig.set_water(**water)
+def test_default_thresholds(harness, controller, water, expected):
+    harness.set_water(**water)
 
-    assert rig.list_alert_causes() == expected
-
-
-def test_threshold_is_adjustable_per_pond(rig, controller):
-    rig.pond.alert_temp_high_c = 24
-    rig.keeper.add_record(rig.pond)
-
-    rig.set_water(temp_c=25)
-
-    assert rig.list_alert_causes() == ["tempHigh"]
+    assert harness.list_alert_causes() == expected
 
 
-def test_hovering_at_threshold_is_one_episode(rig, controller):
+def test_threshold_is_adjustable_per_pond(harness, controller):
+    harness.pond.alert_temp_high_c = 24
+    harness.keeper.add_record(harness.pond)
+
+    harness.set_water(temp_c=25)
+
+    assert harness.list_alert_causes() == ["tempHigh"]
+
+
+def test_hovering_at_threshold_is_one_episode(harness, controller):
     for temp_c in (28.2, 27.8, 28.2):
-        rig.set_water(temp_c=temp_c)
+        harness.set_water(temp_c=temp_c)
 
-    assert rig.list_alert_causes() == ["tempHigh"]
+    assert harness.list_alert_causes() == ["tempHigh"]
 
 
-def test_recovery_past_hysteresis_allows_new_episode(rig, controller):
+def test_recovery_past_hysteresis_allows_new_episode(harness, controller):
     for temp_c in (28.2, 26.9, 28.2):
-        rig.set_water(temp_c=temp_c)
+        harness.set_water(temp_c=temp_c)
 
-    assert [alert["resolvedAt"] is None for alert in rig.list_alerts()] == [True, False]
+    assert [alert["resolvedAt"] is None for alert in harness.list_alerts()] == [True, False]
 
 
-def test_pump_without_power_alerts_after_2_minutes(rig, controller):
+def test_pump_without_power_alerts_after_2_minutes(harness, controller):
     controller.firmware.faults.add("pumpStalled")
-    rig.advance_time(minutes=2)
-    assert rig.list_alerts() == []
+    harness.advance_time(minutes=2)
+    assert harness.list_alerts() == []
 
-    rig.advance_time(seconds=30)
+    harness.advance_time(seconds=30)
 
-    assert rig.list_alert_causes() == ["pumpFault"]
+    assert harness.list_alert_causes() == ["pumpFault"]
 
 
-def test_pump_whose_relay_stays_off_alerts(rig):
-    plug = rig.add_plug("pump")
+def test_pump_whose_relay_stays_off_alerts(harness):
+    plug = harness.add_plug("pump")
     plug.firmware.faults.add("relayTripped")
     plug.firmware.relay.is_on = False
 
-    rig.advance_time(minutes=3)
+    harness.advance_time(minutes=3)
 
-    assert rig.list_alert_causes() == ["pumpFault"]
-
-
-def test_paused_pump_raises_no_alert(rig, controller):
-    rig.set_mode("pump", "off", pauseMinutes=3)
-
-    rig.advance_time(minutes=6)
-
-    assert rig.list_alerts() == []
+    assert harness.list_alert_causes() == ["pumpFault"]
 
 
-def test_silent_controller_raises_one_alert_after_5_minutes(rig, controller):
-    rig.set_mode("heater", "auto")
-    rig.update_device("topup", litresPerMinute=10)
-    rig.set_mode("topup", "auto")
+def test_paused_pump_raises_no_alert(harness, controller):
+    harness.set_mode("pump", "off", pauseMinutes=3)
+
+    harness.advance_time(minutes=6)
+
+    assert harness.list_alerts() == []
+
+
+def test_silent_controller_raises_one_alert_after_5_minutes(harness, controller):
+    harness.set_mode("heater", "auto")
+    harness.update_device("topup", litresPerMinute=10)
+    harness.set_mode("topup", "auto")
     controller.firmware.faults.add("silent")
-    rig.advance_time(minutes=5, step_seconds=300)
-    assert rig.list_alerts() == []
+    harness.advance_time(minutes=5, step_seconds=300)
+    assert harness.list_alerts() == []
 
-    rig.advance_time(minutes=20, step_seconds=300)
+    harness.advance_time(minutes=20, step_seconds=300)
 
-    assert rig.list_alert_causes() == ["deviceOffline"]
+    assert harness.list_alert_causes() == ["deviceOffline"]
 
 
-def test_reconnect_resolves_offline_alert(rig, controller):
-    rig.disconnect(controller)
-    rig.advance_time(minutes=6, step_seconds=360)
+def test_reconnect_resolves_offline_alert(harness, controller):
+    harness.disconnect(controller)
+    harness.advance_time(minutes=6, step_seconds=360)
 
-    rig.connect(controller)
+    harness.connect(controller)
 
-    assert [alert["resolvedAt"] is not None for alert in rig.list_alerts()] == [True]
+    assert [alert["resolvedAt"] is not None for alert in harness.list_alerts()] == [True]
 
 
 @pytest.mark.parametrize("kind", ["controller", "plug"])
-def test_85_degrees_is_a_fault_not_a_temperature(rig, kind):
-    link = rig.add_controller() if kind == "controller" else rig.add_plug("uv", has_probe=True)
+def test_85_degrees_is_a_fault_not_a_temperature(harness, kind):
+    link = (
+        harness.add_controller() if kind == "controller" else harness.add_plug("uv", has_probe=True)
+    )
     link.firmware.faults.add("probeFault")
 
-    rig.advance_time(seconds=10)
+    harness.advance_time(seconds=10)
 
-    reading = rig.get_equipment()["gateways"][0]["reading"]
+    reading = harness.get_equipment()["gateways"][0]["reading"]
     assert (reading["tempC"], reading["hasTempFault"]) == (None, True)
-    assert rig.list_alert_causes() == ["tempProbeFault"]
+    assert harness.list_alert_causes() == ["tempProbeFault"]
 
 
-def test_stopped_checks_are_reported(rig, controller):
-    rig.advance_time(seconds=30)
-    assert rig.get_equipment()["areChecksRunning"]
+def test_stopped_checks_are_reported(harness, controller):
+    harness.advance_time(seconds=30)
+    assert harness.get_equipment()["areChecksRunning"]
 
-    rig.clock.shift(timedelta(minutes=3))
+    harness.clock.shift(timedelta(minutes=3))
 
-    assert not rig.get_equipment()["areChecksRunning"]
+    assert not harness.get_equipment()["areChecksRunning"]
 
 
 def test_check_runs_every_30_seconds(app):
@@ -123,11 +125,11 @@ def test_check_runs_every_30_seconds(app):
     assert schedule[tasks.check_equipment.name]["schedule"] == timedelta(seconds=30)
 
 
-def test_deleted_pond_does_not_stop_check_of_next_pond(rig, controller):
-    rig.disconnect(controller)
-    rig.clock.shift(timedelta(minutes=6))
+def test_deleted_pond_does_not_stop_check_of_next_pond(harness, controller):
+    harness.disconnect(controller)
+    harness.clock.shift(timedelta(minutes=6))
 
-    with rig.app.app_context():
-        tasks.check_ponds.run([str(uuid4()), str(rig.pond.id)])
+    with harness.app.app_context():
+        tasks.check_ponds.run([str(uuid4()), str(harness.pond.id)])
 
-    assert rig.list_alert_causes() == ["deviceOffline"]
+    assert harness.list_alert_causes() == ["deviceOffline"]

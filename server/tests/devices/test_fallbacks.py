@@ -6,81 +6,81 @@ import pytest
 
 
 @pytest.mark.parametrize("channel", ["pump", "aeration"])
-def test_controller_runs_life_support_without_server(rig, controller, channel):
-    rig.set_mode(channel, "off", pauseMinutes=None)
+def test_controller_runs_life_support_without_server(harness, controller, channel):
+    harness.set_mode(channel, "off", pauseMinutes=None)
     assert not controller.is_on(channel)
 
-    rig.kill_server(controller)
+    harness.kill_server(controller)
 
     assert controller.is_on(channel)
 
 
 @pytest.mark.parametrize("channel", ["pump", "aeration"])
-def test_plug_runs_life_support_without_server(rig, channel):
-    plug = rig.add_plug(channel)
-    rig.set_mode(channel, "off", pauseMinutes=None)
+def test_plug_runs_life_support_without_server(harness, channel):
+    plug = harness.add_plug(channel)
+    harness.set_mode(channel, "off", pauseMinutes=None)
     assert not plug.is_on(channel)
 
-    rig.kill_server(plug)
-    rig.advance_time(minutes=10, step_seconds=600)
+    harness.kill_server(plug)
+    harness.advance_time(minutes=10, step_seconds=600)
 
     assert plug.is_on(channel)
 
 
-def test_pump_stays_off_while_server_renews_the_command(rig):
-    plug = rig.add_plug("pump")
-    rig.set_mode("pump", "off", pauseMinutes=None)
+def test_pump_stays_off_while_server_renews_the_command(harness):
+    plug = harness.add_plug("pump")
+    harness.set_mode("pump", "off", pauseMinutes=None)
     plug.frames.clear()
 
-    rig.advance_time(minutes=20, step_seconds=120)
+    harness.advance_time(minutes=20, step_seconds=120)
 
     switched = [frame["params"] for frame in plug.frames if frame["method"] == "Switch.Set"]
     assert switched == [{"id": 0, "on": False, "toggle_after": 600}] * 3
 
 
-def test_feeder_stops_without_server(rig, controller):
-    rig.update_device("feeder", gramsPerSecond=1)
-    rig.start_run("feeder", grams=60)
+def test_feeder_stops_without_server(harness, controller):
+    harness.update_device("feeder", gramsPerSecond=1)
+    harness.start_run("feeder", grams=60)
     assert controller.is_on("feeder")
 
-    rig.kill_server(controller)
+    harness.kill_server(controller)
 
     assert not controller.is_on("feeder")
 
 
-def test_controller_keeps_thermostat_without_server(rig, controller):
-    rig.update_device("heater", targetTempC=15)
-    rig.set_mode("heater", "auto")
-    rig.kill_server(controller)
+def test_controller_keeps_thermostat_without_server(harness, controller):
+    harness.update_device("heater", targetTempC=15)
+    harness.set_mode("heater", "auto")
+    harness.kill_server(controller)
 
-    rig.set_water(temp_c=12)
+    harness.set_water(temp_c=12)
 
     assert controller.is_on("heater")
 
 
-def test_heater_that_keeper_switched_off_stays_off_without_server(rig, controller):
-    rig.kill_server(controller)
+def test_heater_that_keeper_switched_off_stays_off_without_server(harness, controller):
+    harness.kill_server(controller)
 
-    rig.set_water(temp_c=5)
+    harness.set_water(temp_c=5)
 
     assert not controller.is_on("heater")
 
 
 @pytest.mark.parametrize("has_thermostat", [True, False])
-def test_heater_on_plug_stays_on_without_server_only_with_thermostat(rig, has_thermostat):
-    rig.water.temp_c = 10
-    plug = rig.add_plug("heater", has_probe=True, hasThermostat=has_thermostat)
-    rig.set_mode("heater", "auto")
+def test_heater_on_plug_stays_on_without_server_only_with_thermostat(harness, has_thermostat):
+    harness.water.temp_c = 10
+    plug = harness.add_plug("heater", has_probe=True, hasThermostat=has_thermostat)
+    harness.set_mode("heater", "auto")
     assert plug.is_on("heater")
 
-    rig.kill_server(plug)
-    rig.advance_time(minutes=10, step_seconds=600)
+    harness.kill_server(plug)
+    harness.advance_time(minutes=10, step_seconds=600)
 
     assert plug.is_on("heater") == has_thermostat
 
 
-def test_heater_plug_setup_requires_thermostat_answer(rig):
-    response = rig.send_request("POST", f"/ponds/{rig.pond.id}/plugs", channel="heater")
+def test_heater_plug_setup_requires_thermostat_answer(harness):
+    response = harness.send_request("POST", f"/ponds/{harness.pond.id}/plugs", channel="heater")
 
     assert response.status_code == 422
 
@@ -94,63 +94,65 @@ def test_heater_plug_setup_requires_thermostat_answer(rig):
         ("light", {"initial_state": "restore_last", "auto_off": False}),
     ],
 )
-def test_plug_receives_power_on_state(rig, channel, expected):
-    plug = rig.add_plug(channel)
+def test_plug_receives_power_on_state(harness, channel, expected):
+    plug = harness.add_plug(channel)
 
     assert expected.items() <= plug.firmware.config.items()
 
 
-def test_power_on_state_is_written_again_on_every_connect(rig):
-    plug = rig.add_plug("pump")
-    rig.disconnect(plug)
+def test_power_on_state_is_written_again_on_every_connect(harness):
+    plug = harness.add_plug("pump")
+    harness.disconnect(plug)
     plug.firmware.config["initial_state"] = "off"
 
-    rig.connect(plug)
+    harness.connect(plug)
 
     assert plug.firmware.config["initial_state"] == "on"
 
 
-def test_nothing_is_automated_until_power_on_state_is_confirmed(rig):
-    controller = rig.add_controller(faults=["configIgnored"])
-    rig.update_device("topup", litresPerMinute=10)
-    rig.set_mode("topup", "auto")
+def test_nothing_is_automated_until_power_on_state_is_confirmed(harness):
+    controller = harness.add_controller(faults=["configIgnored"])
+    harness.update_device("topup", litresPerMinute=10)
+    harness.set_mode("topup", "auto")
 
-    rig.set_water(level_pct=85)
+    harness.set_water(level_pct=85)
 
     assert not controller.is_on("topup")
-    assert rig.get_device("topup")["reason"] == "notReady"
+    assert harness.get_device("topup")["reason"] == "notReady"
 
 
-def test_plug_whose_timer_does_not_run_is_switched_off_again(rig):
-    rig.add_controller("light")
-    plug = rig.add_plug("feeder", faults=["timerIgnored"])
-    rig.update_device("feeder", gramsPerSecond=1)
+def test_plug_whose_timer_does_not_run_is_switched_off_again(harness):
+    harness.add_controller("light")
+    plug = harness.add_plug("feeder", faults=["timerIgnored"])
+    harness.update_device("feeder", gramsPerSecond=1)
 
-    rig.start_run("feeder", grams=60)
+    harness.start_run("feeder", grams=60)
 
     switched = [frame["params"]["on"] for frame in plug.frames if frame["method"] == "Switch.Set"]
     assert switched[-2:] == [True, False]
 
 
-def remove_device(rig):
-    rig.send_request("DELETE", f"/devices/{rig.get_device('pump')['id']}")
+def remove_device(harness):
+    harness.send_request("DELETE", f"/devices/{harness.get_device('pump')['id']}")
 
 
-def delete_account(rig):
-    rig.send_request("DELETE", "/account")
+def delete_account(harness):
+    harness.send_request("DELETE", "/account")
 
 
-def delete_pond(rig):
+def delete_pond(harness):
     operation = {"id": str(uuid4()), "action": "delete", "recordType": "pond"}
-    rig.send_request("POST", "/sync", operations=[operation | {"recordId": str(rig.pond.id)}])
+    harness.send_request(
+        "POST", "/sync", operations=[operation | {"recordId": str(harness.pond.id)}]
+    )
 
 
 @pytest.mark.parametrize("remove", [remove_device, delete_pond, delete_account])
-def test_removal_first_sets_fallback_state(rig, remove):
-    plug = rig.add_plug("pump")
-    rig.set_mode("pump", "off")
+def test_removal_first_sets_fallback_state(harness, remove):
+    plug = harness.add_plug("pump")
+    harness.set_mode("pump", "off")
 
-    remove(rig)
+    remove(harness)
 
     assert plug.is_on("pump")
     assert plug.session is None

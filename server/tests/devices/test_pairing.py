@@ -67,17 +67,17 @@ def test_removed_controller_can_be_claimed(app, keeper, other_keeper):
     assert pair_controller(other_keeper, credentials.pairing_code).status_code == 200
 
 
-def test_plug_secret_is_stored_hashed(rig):
-    plug = rig.add_plug("pump")
+def test_plug_secret_is_stored_hashed(harness):
+    plug = harness.add_plug("pump")
 
-    with rig.app.app_context():
+    with harness.app.app_context():
         assert plug.secret not in str(db_session.execute(select(Gateway.__table__)).one())
 
 
-def test_new_plug_address_disconnects_old_one(rig):
-    plug = rig.add_plug("pump")
+def test_new_plug_address_disconnects_old_one(harness):
+    plug = harness.add_plug("pump")
 
-    response = rig.send_request("POST", f"/gateways/{plug.id}/address")
+    response = harness.send_request("POST", f"/gateways/{plug.id}/address")
 
     assert plug.secret not in response.json["url"]
     assert plug.session is None
@@ -110,11 +110,14 @@ SCHEDULE = {"time": "08:00", "weekdays": [1], "action": "on"}
         ("GET", "/ponds/{pond}/energy", None),
     ],
 )
-def test_other_keeper_gets_404(rig, other_keeper, method, path, body):
-    gateway = rig.add_controller("pump")
-    [pump] = rig.add_schedule("pump", "08:00").json["devices"]
+def test_other_keeper_gets_404(harness, other_keeper, method, path, body):
+    gateway = harness.add_controller("pump")
+    [pump] = harness.add_schedule("pump", "08:00").json["devices"]
     url = path.format(
-        device=pump["id"], schedule=pump["schedules"][0]["id"], gateway=gateway.id, pond=rig.pond.id
+        device=pump["id"],
+        schedule=pump["schedules"][0]["id"],
+        gateway=gateway.id,
+        pond=harness.pond.id,
     )
 
     assert other_keeper.client.open(url, method=method, json=body).status_code == 404

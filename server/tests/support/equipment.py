@@ -56,7 +56,7 @@ class Link:
             self.firmware.handle_frame(frame)
 
 
-class PondRig:
+class PondHarness:
     """One keeper's pond. Each method returns once no frame or relayed message is pending."""
 
     def __init__(self, keeper, clock):
@@ -65,7 +65,7 @@ class PondRig:
         self.water = SimulatedPond()
         self.links = []
         self._redis = self.app.extensions["redis"]
-        self._channel = f"{self.app.extensions['settings'].redis_key_prefix}:rig:{uuid4()}"
+        self._channel = f"{self.app.extensions['settings'].redis_key_prefix}:harness:{uuid4()}"
         self.subscription = self._redis.pubsub()
         self.subscription.subscribe(self._channel)
         self.subscription.get_message(timeout=10)
@@ -167,7 +167,7 @@ class PondRig:
                 service.check_pond(self.pond.id)
             self.exchange_frames()
 
-    def jump_to(self, instant):
+    def set_time(self, instant):
         """Move the clock to `instant` without simulating the interval, and run one check."""
         self.clock.move_to(instant - timedelta(seconds=1), tick=False)
         self.water.updated_at = instant.timestamp()

@@ -23,7 +23,7 @@ class MediaVolume:
         self.launcher = launcher if is_supported else []
 
     @contextmanager
-    def fill(self, process_id):
+    def fill_volume(self, process_id):
         """Use up the free space of the volume that was launched as `process_id`."""
         if not self.launcher:
             pytest.skip("This system does not allow a mount in a user namespace")

@@ -1,4 +1,4 @@
-"""Sends every operation of the OpenAPI document as a guest, a stranger and a revoked session."""
+"""Sends every OpenAPI operation as a guest, as another keeper and with a revoked session."""
 
 import pytest
 from socketio.exceptions import ConnectionError as SocketConnectionError
@@ -35,7 +35,7 @@ def owner(app):
 
 
 @pytest.fixture
-def stranger(app):
+def other_account(app):
     return ExampleAccount(app).add_all_resources()
 
 
@@ -99,7 +99,7 @@ def test_guest_is_refused(client, owner, private_requests):
 
 
 def test_revoked_token_is_refused(owner, private_requests):
-    owner.call("sign_out")
+    owner.call_operation("sign_out")
 
     responses = {
         item.operation_id: item.send(owner.client, owner.resources) for item in private_requests
@@ -108,10 +108,12 @@ def test_revoked_token_is_refused(owner, private_requests):
     assert [name for name, response in responses.items() if response.status_code != 401] == []
 
 
-def test_id_of_another_keeper_is_not_found(owner, stranger, private_requests):
+def test_id_of_another_keeper_is_not_found(owner, other_account, private_requests):
     statuses = {
         (request.operation_id, name): response.status_code
-        for request, name, response in send_with_each_foreign_id(private_requests, stranger, owner)
+        for request, name, response in send_with_each_foreign_id(
+            private_requests, other_account, owner
+        )
     }
 
     # An unknown id gets these answers too: an empty list, and "not a photo of this koi".
@@ -119,19 +121,19 @@ def test_id_of_another_keeper_is_not_found(owner, stranger, private_requests):
     assert {key: status for key, status in statuses.items() if status != 404} == expected
 
 
-def test_id_of_another_keeper_changes_no_row(app, owner, stranger, private_requests):
+def test_id_of_another_keeper_changes_no_row(app, owner, other_account, private_requests):
     expected_rows = read_all_rows(app)
 
-    list(send_with_each_foreign_id(private_requests, stranger, owner))
+    list(send_with_each_foreign_id(private_requests, other_account, owner))
 
     assert read_all_rows(app) == expected_rows
 
 
-def test_no_response_to_another_keeper_holds_private_values(owner, stranger, private_requests):
+def test_no_response_to_another_keeper_holds_private_values(owner, other_account, private_requests):
     reads = [request for request in private_requests if request.method == "GET"]
 
-    responses = [request.send(stranger.client, stranger.resources) for request in reads]
-    responses += [item.send(stranger.client, owner.resources) for item in reads]
+    responses = [request.send(other_account.client, other_account.resources) for request in reads]
+    responses += [item.send(other_account.client, owner.resources) for item in reads]
 
     content = b"".join(response.data for response in responses if response.status_code == 200)
     assert [value for value in list_private_values(owner) if value.encode() in content] == []
@@ -141,7 +143,7 @@ def test_no_public_response_holds_private_values(app, client, owner):
     requests = list_example_requests(app).values()
     reads = [request for request in requests if request.is_public and request.method == "GET"]
     pages = ["/l/{listing}", "/s/{slug}", "/cards/{cardCode}"]
-    owner.call("update_studio_card")
+    owner.call_operation("update_studio_card")
 
     responses = [request.send(client, owner.resources) for request in reads]
     responses += [client.get(page.format(**owner.resources)) for page in pages]
@@ -153,14 +155,14 @@ def test_no_public_response_holds_private_values(app, client, owner):
 
 
 def test_socket_of_another_keeper_receives_no_event(app, live_server_url, private_requests):
-    stranger = ExampleAccount(app)
-    with connect_socket(live_server_url, stranger.token) as socket:
+    other_account = ExampleAccount(app)
+    with connect_socket(live_server_url, other_account.token) as socket:
         owner = ExampleAccount(app).add_all_resources()
         for request in private_requests:
             request.send(owner.client, owner.resources)
 
         # Events arrive in order, so any leaked one would precede this one.
-        stranger.call("update_profile")
+        other_account.call_operation("update_profile")
 
         assert [name for name, _payload in wait_until(lambda: socket.events)] == ["profileChanged"]
 

@@ -86,7 +86,7 @@ def restart_celery_worker(deployment, _load):
 
 def fill_media_volume(deployment, load):
     """The volume stays full until it has refused an upload and a studio card."""
-    with deployment.media_volume.fill(deployment.gunicorn.process.pid):
+    with deployment.media_volume.fill_volume(deployment.gunicorn.process.pid):
         load.wait_until(
             lambda: 507 in load.writer.retried_statuses & load.buyers[-1].retried_statuses
         )
