@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import {
   buildKoi,
   buildPond,
+  buildRecord,
   buildWaterTest,
   getInstantDaysAgo,
 } from '@/testing/records';
@@ -23,6 +24,44 @@ function renderOverview(records = {}, options = {}) {
     ...options,
   });
 }
+
+describe('a list of six ponds', () => {
+  const ponds = ['Garden', 'Tosai', 'Nisai', 'Sansai', 'Mud', 'Kärr'].map(
+    (name) => buildPond({ name })
+  );
+
+  test('is searched by name', async () => {
+    await renderApp({ records: { pond: ponds } });
+
+    await typeInto('Search', 'karr');
+
+    expect(screen.getAllByRole('button', { name: /^Log test/ })).toEqual([
+      screen.getByRole('button', { name: 'Log test: Kärr' }),
+    ]);
+  });
+
+  test('says when no pond matches', async () => {
+    await renderApp({ records: { pond: ponds } });
+
+    await typeInto('Search', 'lake');
+
+    expect(screen.getByText('Nothing matches your search.')).toBeOnTheScreen();
+  });
+
+  test('leads from the count of due reminders to their list', async () => {
+    const reminder = buildRecord('reminder', {
+      pondId: ponds[0].id,
+      type: 'waterChange',
+      title: 'Change water',
+      dueAt: getInstantDaysAgo(1),
+    });
+    await renderApp({ records: { pond: ponds, reminder: [reminder] } });
+
+    await pressButton(/1 to do/);
+
+    expect(getCurrentRoute().name).toBe('Reminders');
+  });
+});
 
 describe('the list', () => {
   test('leads a guest who adds a pond to Sign-in', async () => {

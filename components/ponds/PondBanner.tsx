@@ -19,7 +19,7 @@ export function PondBanner({ pondId }: { pondId: string }) {
   const count = koi.length;
   const varieties = [...new Set(koi.map(({ variety }) => variety))];
   return (
-    <Bowl className="h-20 items-start justify-end p-2.5">
+    <Bowl className="h-20 items-start justify-end">
       <Ripples left="92%" top="45%" />
       {POSITIONS.map((position, index) => {
         const variety = varieties[index];
@@ -31,6 +31,7 @@ export function PondBanner({ pondId }: { pondId: string }) {
       })}
       <ImageLabel
         icon="fish"
+        className="m-2.5"
         label={count > 0 ? t('koiCount', { count }) : t('noKoi')}
       />
     </Bowl>

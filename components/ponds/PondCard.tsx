@@ -38,7 +38,7 @@ export const PondCard = memo(function PondCard({ pond }: { pond: Pond }) {
         className="active:opacity-80"
       >
         <View
-          className={`min-h-12 flex-row flex-wrap items-center justify-between gap-1 py-1.5 pl-3 pr-2 bg-${status}Tint`}
+          className={`min-h-12 flex-row flex-wrap content-center items-center justify-between gap-1 py-1.5 pl-3 pr-2 bg-${status}Tint`}
         >
           <View
             className={`flex-row flex-wrap items-baseline gap-x-2 ${nameWidth}`}

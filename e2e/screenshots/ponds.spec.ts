@@ -187,3 +187,36 @@ defineScreenshots(
     await capture(page, 'ponds-archived');
   }
 );
+
+defineScreenshots(
+  'many ponds',
+  async ({ t, capture, openPhone, createAccount }) => {
+    const account = await createAccount({ plan: 'premium' });
+    const pondIds = [];
+    for (const name of ['Tosai', 'Nisai', 'Sansai', 'Mud 1', 'Mud 2', 'Sale'])
+      pondIds.push(
+        await account.createRecord('pond', { name, volumeL: 40000 })
+      );
+    const [pondId] = pondIds;
+    const koiIds = [];
+    for (let number = 1; number <= 12; number++) {
+      const koi = { pondId, name: `T-${number}`, variety: 'kohaku' };
+      koiIds.push(await account.createRecord('koi', koi));
+    }
+    await account.createRecord('reminder', {
+      pondId,
+      type: 'waterChange',
+      title: t('journal:types.waterChange'),
+      dueAt: new Date().toISOString(),
+    });
+    const page = await openPhone({ account });
+    await expect(getButton(page, /^Tosai/)).toBeVisible();
+    await capture(page, 'ponds-many');
+    await page.getByRole('searchbox').fill('Lake');
+    await capture(page, 'ponds-many-no-match');
+    await openScreen(page, `/koi/${koiIds[0]}/move`);
+    await capture(page, 'koi-move-many-ponds');
+    await openScreen(page, `/ponds/${pondId}/summary`);
+    await capture(page, 'summary-many-koi');
+  }
+);
