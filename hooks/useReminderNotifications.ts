@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { selectProbeTemperatures } from '@/lib/devices/equipment';
 import { formatIsoDay } from '@/lib/format/dates';
 import {
   isFeedingForbidden,
@@ -11,6 +12,7 @@ import {
   useNotificationPermissionStore,
 } from '@/lib/store/notificationPermission';
 import { useRecordStore } from '@/lib/sync/recordStore';
+import { useEquipment } from './useEquipment';
 import { useNow } from './useNow';
 import { useOnForeground } from './useOnForeground';
 import { useRecords } from './useRecords';
@@ -29,6 +31,7 @@ export function useReminderNotifications(): void {
   );
   const now = useNow();
   const today = formatIsoDay(now);
+  const { data: probeTempsC } = useEquipment(selectProbeTemperatures);
   const reminders = useRecordStore(
     useShallow(({ view }) =>
       allReminders.filter(
@@ -36,6 +39,7 @@ export function useReminderNotifications(): void {
           type !== 'feeding' ||
           !isFeedingForbidden(
             view.listRecordsBy('waterTest', 'pondId', pondId),
+            probeTempsC?.[pondId] ?? null,
             now
           )
       )

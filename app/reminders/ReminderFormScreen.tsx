@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { EVENT_ICONS } from '@/components/journal/eventIcons';
-import { FormDateTimeField } from '@/components/journal/FormDateTimeField';
+import { FormDateTimeField } from '@/components/ui/FormDateTimeField';
 import { Button } from '@/components/ui/Button';
 import { FormNumberField, FormTextField } from '@/components/ui/FormFields';
 import { FormScreen } from '@/components/ui/FormScreen';

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { buildEquipment, buildReading } from '@/testing/equipment';
 import { createFakeNotifications } from '@/testing/fakeNotifications';
 import {
   buildPond,
@@ -185,6 +186,31 @@ describe('notifications', () => {
       ],
       waterTest: [buildWaterTest(pond, { nitriteMgL: 1 })],
     });
+
+    await waitFor(() =>
+      expect(services.notifications.scheduled).toMatchObject([
+        { title: 'Change water' },
+      ])
+    );
+  });
+
+  test('leave out feeding while the probe reads cold water', async () => {
+    const equipment = buildEquipment([], {
+      pondId: pond.id,
+      gateway: { reading: buildReading({ tempC: 5 }) },
+    });
+
+    const { services } = await openScreen(
+      'Reminders',
+      {
+        reminder: [
+          buildReminder({ dueAt: tomorrow }),
+          buildReminder({ type: 'feeding', title: 'Feed', dueAt: tomorrow }),
+        ],
+        waterTest: [buildWaterTest(pond, { tempC: 20 })],
+      },
+      { api: { 'GET /equipment': { ponds: [equipment] } } }
+    );
 
     await waitFor(() =>
       expect(services.notifications.scheduled).toMatchObject([

@@ -69,6 +69,15 @@ export function getLiveValues(gateways: readonly Gateway[]): LiveValues {
   };
 }
 
+/** Returns the live temperature in °C by pond id. */
+export function selectProbeTemperatures(
+  ponds: readonly PondEquipment[]
+): Record<string, number | null> {
+  return Object.fromEntries(
+    ponds.map(({ pondId, gateways }) => [pondId, getLiveValues(gateways).tempC])
+  );
+}
+
 /** A response can arrive after the socket event that superseded it, so the later snapshot wins. */
 export function chooseLatestSnapshot(
   ponds: readonly PondEquipment[],

@@ -14,9 +14,11 @@ let lastUpdate = Promise.resolve();
 /** True while a reminder to feed would be harmful advice. `tests` is sorted newest first. */
 export function isFeedingForbidden(
   tests: readonly WaterTest[],
+  probeTempC: number | null,
   now: Date
 ): boolean {
-  const tempC = findLatestValue(tests, 'tempC')?.value ?? Infinity;
+  const tempC =
+    probeTempC ?? findLatestValue(tests, 'tempC')?.value ?? Infinity;
   return (
     tempC < MIN_FEEDING_TEMP_C ||
     isFeedingSuspended(getRecentReadings(tests, now))
