@@ -16,7 +16,6 @@ export function MessageInput(props: MessageInputProps) {
   return (
     <TextInput
       multiline
-      numberOfLines={props.value === '' ? 1 : undefined}
       aria-label={props.placeholder}
       placeholderTextColor={colors.textSecondary}
       maxLength={TEXT_LIMITS.note}

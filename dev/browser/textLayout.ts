@@ -2,11 +2,15 @@ import { Dimensions, type TextProps } from 'react-native';
 
 const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] span, input, textarea';
 
-/** On a phone a text is at most as wide as its parent, and shrinks only when told to. */
+/**
+ * On a phone a text is at most as wide as its parent and shrinks only when told to, and a multiline
+ * field grows with its text.
+ */
 function addPhoneFlexDefaults(): void {
   const style = document.createElement('style');
-  style.textContent =
-    ':where([dir="auto"]) { flex-shrink: 0; min-width: 0; max-width: 100%; }';
+  style.textContent = `
+    :where([dir="auto"]) { flex-shrink: 0; min-width: 0; max-width: 100%; }
+    textarea { field-sizing: content; }`;
   document.head.prepend(style);
 }
 
