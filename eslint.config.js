@@ -9,6 +9,12 @@ const BARREL_MODULES = [
   'date-fns/locale',
   'zod',
 ];
+// The browser preview and Jest accept a string outside <Text>, and a phone does not.
+const STRING_OUTSIDE_TEXT = {
+  selector:
+    'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S/], JSXText[value=/^ +$/], JSXExpressionContainer[expression.type="Literal"])',
+  message: 'Render a string inside <Text>.',
+};
 const DEVELOPMENT_IMPORTS = ['@/dev/*', '@/testing/*', '@/e2e/*'];
 
 /** Forbids importing `patterns`, and all development code, from production `files`. */
@@ -23,6 +29,7 @@ function forbidImports(files, patterns) {
         { paths: BARREL_MODULES, patterns: [{ group }] },
       ],
       'no-restricted-globals': ['error', '__DEV__'],
+      'no-restricted-syntax': ['error', STRING_OUTSIDE_TEXT],
       'no-console': 'error',
     },
   };

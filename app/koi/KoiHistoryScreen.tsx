@@ -83,7 +83,6 @@ function KoiHistory({
         }
         ListEmptyComponent={
           <View className="px-3 pt-3">
-            {' '}
             <EmptyState
               icon="history"
               hue="purple"

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 export function ParentPair({ children }: { children: ReactNode }) {
   return (
     <View className="flex-row gap-3">
-      <FontScaleLimit>{children}</FontScaleLimit>{' '}
+      <FontScaleLimit>{children}</FontScaleLimit>
       <View className="pointer-events-none absolute inset-x-0 top-9 items-center">
         <View className="h-10 w-10 items-center justify-center rounded-full border-4 border-background bg-pinkTint">
           <Icon name="heart" size={18} color="pink" />

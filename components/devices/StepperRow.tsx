@@ -28,7 +28,6 @@ export function StepperRow({
     );
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-2 px-3 py-2">
-      {' '}
       <Text className="max-w-full grow">{label}</Text>
       <View className="flex-row items-center gap-1">
         <IconButton
