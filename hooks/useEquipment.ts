@@ -63,6 +63,13 @@ export function usePondEquipment(pondId: string) {
   );
 }
 
+export function useHaveChecksStopped(): boolean {
+  const { data } = useEquipment((ponds) =>
+    ponds.some((pond) => !pond.areChecksRunning)
+  );
+  return data ?? false;
+}
+
 /** Each value is null unless it is arriving now. */
 export function useLiveValues(pondId: string): LiveValues {
   const isConnected = useIsSocketConnected();

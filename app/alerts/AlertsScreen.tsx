@@ -12,14 +12,21 @@ import { Screen, ScreenList } from '@/components/ui/Screen';
 import { SkeletonCards, SkeletonRow } from '@/components/ui/Skeleton';
 import { useAlerts } from '@/hooks/useAlerts';
 import { useIsOnline } from '@/hooks/useConnection';
+import { useHaveChecksStopped } from '@/hooks/useEquipment';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { ScreenProps } from '@/lib/navigation/routes';
+import { useAreNotificationsDenied } from '@/lib/store/notificationPermission';
 
 export function AlertsScreen({ route, navigation }: ScreenProps<'Alerts'>) {
   const { t } = useTranslation('alerts');
   const query = useAlerts();
+  const refreshProps = usePullToRefresh(query);
   const isOnline = useIsOnline();
   // A cached list says nothing about what has happened since.
   const isOutdated = (!isOnline || query.isError) && query.data !== undefined;
+  const haveChecksStopped = useHaveChecksStopped();
+  const areNotificationsDenied = useAreNotificationsDenied();
+  const hasNotice = isOutdated || haveChecksStopped || areNotificationsDenied;
   const openAlert = query.data?.find(({ id }) => id === route.params?.alertId);
   const selectAlert = (alertId: string | undefined) =>
     navigation.setParams({ alertId });
@@ -28,21 +35,24 @@ export function AlertsScreen({ route, navigation }: ScreenProps<'Alerts'>) {
     <Screen overline={t('overline')} title={t('title')}>
       <ScreenList
         data={query.data}
+        {...refreshProps}
         renderItem={({ item }) => (
           <AlertCard alert={item} onPress={() => selectAlert(item.id)} />
         )}
         ListHeaderComponent={
-          <>
-            <ChecksStoppedNotice />
-            <NotificationsOffNotice />
-            {isOutdated && (
-              <Notice
-                hue="slate"
-                icon="cloud-off-outline"
-                message={t('outdated')}
-              />
-            )}
-          </>
+          hasNotice ? (
+            <>
+              <ChecksStoppedNotice />
+              <NotificationsOffNotice />
+              {isOutdated && (
+                <Notice
+                  hue="slate"
+                  icon="cloud-off-outline"
+                  message={t('outdated')}
+                />
+              )}
+            </>
+          ) : null
         }
         ListHeaderComponentClassName="gap-3"
         ListEmptyComponent={

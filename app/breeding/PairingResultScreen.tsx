@@ -8,11 +8,13 @@ import {
 import { ParentCard } from '@/components/breeding/ParentCard';
 import { ParentPair } from '@/components/breeding/ParentPair';
 import { Reasoning } from '@/components/breeding/Reasoning';
+import { Card, ListCard } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { SkeletonGroup, SkeletonRow } from '@/components/ui/Skeleton';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useDeletePairing, usePairings } from '@/hooks/usePairings';
 import type { Pairing } from '@/lib/api/services/pairings';
@@ -59,11 +61,27 @@ export function PairingResultScreen({
       }
     >
       <ScreenScroll>
-        <QueryContent query={pairings}>
+        <QueryContent query={pairings} skeleton={<ResultSkeleton />}>
           {() => pairing && <ResultSections pairing={pairing} />}
         </QueryContent>
       </ScreenScroll>
     </Screen>
+  );
+}
+
+function ResultSkeleton() {
+  return (
+    <SkeletonGroup>
+      <ParentPair>
+        <Card className="h-44 flex-1" />
+        <Card className="h-44 flex-1" />
+      </ParentPair>
+      <ListCard>
+        <SkeletonRow />
+        <SkeletonRow />
+        <SkeletonRow />
+      </ListCard>
+    </SkeletonGroup>
   );
 }
 

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { PairCard } from '@/components/breeding/PairCard';
+import { PairCard, PairCardsSkeleton } from '@/components/breeding/PairCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen, ScreenList } from '@/components/ui/Screen';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePairings } from '@/hooks/usePairings';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { ScreenProps } from '@/lib/navigation/routes';
 
 export function SavedPairingsScreen({
@@ -13,10 +14,12 @@ export function SavedPairingsScreen({
   const { t } = useTranslation('breeding');
   const { formatDay } = useFormatter();
   const pairings = usePairings();
+  const refreshProps = usePullToRefresh(pairings);
   return (
     <Screen overline={t('overline')} title={t('saved.title')}>
       <ScreenList
         data={pairings.data}
+        {...refreshProps}
         renderItem={({ item }) => (
           <PairCard
             analysis={item}
@@ -27,7 +30,7 @@ export function SavedPairingsScreen({
           />
         )}
         ListEmptyComponent={
-          <QueryContent query={pairings}>
+          <QueryContent query={pairings} skeleton={<PairCardsSkeleton />}>
             {() => (
               <EmptyState
                 icon="bookmark-multiple-outline"

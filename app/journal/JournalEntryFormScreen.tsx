@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { EVENT_ICONS } from '@/components/journal/eventIcons';
-import { FormDateTimeField } from '@/components/journal/FormDateTimeField';
+import { FormDateTimeField } from '@/components/ui/FormDateTimeField';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Field } from '@/components/ui/Field';

@@ -26,6 +26,7 @@ export function ScanCardScreen({ navigation }: ScreenProps<'ScanCard'>) {
 
   return (
     <FormScreen
+      overline={t('list.overline')}
       title={t('scan.title')}
       submit={{
         icon: 'magnify',

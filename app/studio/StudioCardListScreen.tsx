@@ -9,8 +9,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen, ScreenList } from '@/components/ui/Screen';
+import { SkeletonCards, SkeletonRow } from '@/components/ui/Skeleton';
 import { useCurrentKoi, useOpenKoiForm } from '@/hooks/useKoi';
 import { useStudioCards } from '@/hooks/useStudioCards';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { ScreenProps } from '@/lib/navigation/routes';
 
 export function StudioCardListScreen({
@@ -18,6 +20,7 @@ export function StudioCardListScreen({
 }: ScreenProps<'StudioCards'>) {
   const { t } = useTranslation('studio');
   const cards = useStudioCards();
+  const refreshProps = usePullToRefresh(cards);
   const currentKoi = useCurrentKoi();
   const openKoiForm = useOpenKoiForm();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -50,6 +53,7 @@ export function StudioCardListScreen({
     >
       <ScreenList
         data={cards.data}
+        {...refreshProps}
         renderItem={({ item }) => (
           <Card>
             <CardRow
@@ -64,7 +68,14 @@ export function StudioCardListScreen({
           </Card>
         )}
         ListEmptyComponent={
-          <QueryContent query={cards}>
+          <QueryContent
+            query={cards}
+            skeleton={
+              <SkeletonCards count={3}>
+                <SkeletonRow leadingClassName="h-24 w-20 rounded-field" />
+              </SkeletonCards>
+            }
+          >
             {() => (
               <EmptyState
                 title={t('list.empty')}

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { ArtworkLayer } from '@/components/ui/ArtworkLayer';
 import { Bowl } from '@/components/ui/Bowl';
 import { Ripples } from '@/components/ui/Ripples';
 import { SwimmingKoi } from '@/components/ui/SwimmingKoi';
@@ -22,7 +23,9 @@ export function SignInHero() {
 
   return (
     <Bowl className="justify-end px-6 pb-12" style={{ height }}>
-      <Ripples left="54%" top="28%" />
+      <ArtworkLayer>
+        <Ripples left="54%" top="28%" />
+      </ArtworkLayer>
       <View
         className="absolute inset-x-0 top-0"
         style={{ height: artworkHeight }}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ArtworkLayer } from '@/components/ui/ArtworkLayer';
 import { Bowl } from '@/components/ui/Bowl';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -12,14 +13,16 @@ export function AdvisorIntro({ onAsk }: { onAsk(): void }) {
   return (
     <Card>
       <Bowl gradient="deepWater" className="p-4">
-        <Ripples left="86%" top="45%" />
-        <SwimmingKoi
-          variety="taishoSanke"
-          length={112}
-          heading={20}
-          left="85%"
-          top="52%"
-        />
+        <ArtworkLayer>
+          <Ripples left="86%" top="45%" />
+          <SwimmingKoi
+            variety="taishoSanke"
+            length={112}
+            heading={20}
+            left="85%"
+            top="52%"
+          />
+        </ArtworkLayer>
         <View className="w-[72%] gap-1">
           <Text role="heading" variant="heading" color="onHeader">
             {t('home.introTitle')}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 const FIRST_STEPS = [
   { name: 'aerate', icon: 'chart-bubble' },
@@ -19,6 +20,7 @@ export function CallVetCard({
 }) {
   const { t } = useTranslation('advisor');
   const navigation = useNavigation();
+  useAnnouncement(t('vet.title'));
   return (
     <View
       role="alert"

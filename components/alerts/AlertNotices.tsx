@@ -1,16 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useEquipment } from '@/hooks/useEquipment';
+import { useHaveChecksStopped } from '@/hooks/useEquipment';
 import { getServices } from '@/lib/services/registry';
-import { useNotificationPermissionStore } from '@/lib/store/notificationPermission';
+import { useAreNotificationsDenied } from '@/lib/store/notificationPermission';
 
 export function ChecksStoppedNotice() {
   const { t } = useTranslation('alerts');
-  const { data: haveStopped } = useEquipment((ponds) =>
-    ponds.some((pond) => !pond.areChecksRunning)
-  );
-  if (!haveStopped) return null;
+  if (!useHaveChecksStopped()) return null;
   return (
     <Notice
       hue="red"
@@ -23,10 +20,7 @@ export function ChecksStoppedNotice() {
 
 export function NotificationsOffNotice() {
   const { t } = useTranslation(['alerts', 'common']);
-  const isDenied = useNotificationPermissionStore(
-    (state) => state.permission === 'denied'
-  );
-  if (!isDenied) return null;
+  if (!useAreNotificationsDenied()) return null;
   return (
     <Notice
       hue="amber"

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { QueryContent } from '@/components/ui/QueryContent';
-import { SkeletonList } from '@/components/ui/Skeleton';
 import { useBestPairs } from '@/hooks/usePairings';
-import { PairCard } from './PairCard';
+import { PairCard, PairCardsSkeleton } from './PairCard';
 
 export function BestPairs({
   onSelect,
@@ -12,7 +11,7 @@ export function BestPairs({
 }) {
   const { t } = useTranslation('breeding');
   return (
-    <QueryContent query={useBestPairs()} skeleton={<SkeletonList count={3} />}>
+    <QueryContent query={useBestPairs()} skeleton={<PairCardsSkeleton />}>
       {(pairs) =>
         pairs.length === 0 ? (
           <Notice message={t('best.none')} />

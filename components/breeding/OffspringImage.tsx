@@ -23,6 +23,7 @@ export function OffspringImage({ pairing }: { pairing: Pairing }) {
         <Bowl className="aspect-square">
           <Image
             source={getPrivateImageSource(pairing.imageUrl)}
+            accessible
             alt={t('image.alt')}
             style={StyleSheet.absoluteFill}
           />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { SkeletonCards, SkeletonRow } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useColors } from '@/hooks/useColors';
 import { usePressHandler, type PressHandler } from '@/hooks/usePressHandler';
@@ -67,5 +68,13 @@ export function PairCard({ analysis, overline, onPress }: PairCardProps) {
         <PairingNoteSummary analysis={analysis} />
       </Pressable>
     </Card>
+  );
+}
+
+export function PairCardsSkeleton() {
+  return (
+    <SkeletonCards count={3}>
+      <SkeletonRow leadingClassName="h-16 w-24 rounded-field" />
+    </SkeletonCards>
   );
 }

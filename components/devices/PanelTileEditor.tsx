@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useDeviceNames } from '@/hooks/useDeviceNames';
 import { useRecords } from '@/hooks/useRecords';
+import { useIsNarrow } from '@/hooks/useTextSpace';
 import { selectDeviceContexts } from '@/lib/devices/equipment';
 import { CHANNEL_STYLES } from '@/lib/devices/styles';
 import type { DeviceContext } from '@/lib/devices/types';
@@ -29,6 +30,7 @@ export function PanelTileEditor({
   const { t } = useTranslation('devices');
   const ponds = useRecords('pond');
   const { getDeviceName } = useDeviceNames();
+  const isNarrow = useIsNarrow();
   const chosen = selectDeviceContexts(contexts, value);
   const available = contexts.filter(({ device }) => !value.includes(device.id));
 
@@ -72,7 +74,8 @@ export function PanelTileEditor({
         />
       </View>
     );
-    return <ListRow key={id} {...row} trailing={buttons} />;
+    const iconProps = isNarrow ? {} : CHANNEL_STYLES[context.device.channel];
+    return <ListRow key={id} {...row} {...iconProps} trailing={buttons} />;
   }
 
   return (

@@ -30,7 +30,7 @@ export function FamilyActions({ koi }: { koi: Koi }) {
         variant="tinted"
         icon="plus"
         label={t('addOffspring')}
-        className="flex-1 self-stretch"
+        className="max-w-[55%] grow self-stretch"
         onPress={() =>
           knownRole ? addOffspring(knownRole) : setIsAskingRole(true)
         }

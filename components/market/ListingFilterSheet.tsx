@@ -6,15 +6,15 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { FormNumberField, FormTextField } from '@/components/ui/FormFields';
+import { FormSelectField } from '@/components/ui/FormSelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useCountryOptions } from '@/hooks/useListings';
-import { formatPriceInput } from '@/lib/format/prices';
+import { CURRENCY_OPTIONS, formatPriceInput } from '@/lib/format/prices';
 import { createListingFilterSchema } from '@/lib/forms/listingSchemas';
 import { createResolver } from '@/lib/forms/resolver';
 import { SEXES } from '@/lib/rules/koiFilter';
 import type { ListingFilter } from '@/lib/rules/listingFilter';
-import { CURRENCY_OPTIONS, FormSelectField } from './FormSelectField';
 
 const SCOPE_FIELDS = {
   length: ['minLengthCm', 'maxLengthCm'],

@@ -4,6 +4,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Columns } from '@/components/ui/Columns';
 import { FormTextField } from '@/components/ui/FormFields';
+import { FormSelectField } from '@/components/ui/FormSelectField';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Notice } from '@/components/ui/Notice';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -12,14 +13,13 @@ import { useKoiPhotos } from '@/hooks/useKoi';
 import { useCountryOptions, useSaveListing } from '@/hooks/useListings';
 import { useLocalRegion } from '@/hooks/useMarketText';
 import type { Schemas } from '@/lib/api/types';
-import { formatPriceInput } from '@/lib/format/prices';
+import { CURRENCY_OPTIONS, formatPriceInput } from '@/lib/format/prices';
 import { createListingSchema } from '@/lib/forms/listingSchemas';
 import { createResolver } from '@/lib/forms/resolver';
 import type { StackParams } from '@/lib/navigation/routes';
 import { showToast } from '@/lib/store/toast';
 import type { Koi } from '@/lib/sync/recordTypes';
 import { CloseListingRows } from './CloseListingRows';
-import { CURRENCY_OPTIONS, FormSelectField } from './FormSelectField';
 import { ListingPhotoChoice } from './ListingPhotoChoice';
 
 interface ListingFormProps extends Pick<

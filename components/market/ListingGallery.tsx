@@ -52,6 +52,7 @@ export function ListingGallery({
           <Image
             key={url}
             source={getPublicImageSource(url)}
+            accessible
             alt={t('form.photo', { number: index + 1 })}
             contentFit="contain"
             style={{ width, height: width }}

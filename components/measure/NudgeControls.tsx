@@ -1,8 +1,9 @@
 import type { Dispatch } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
 import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { useIsNarrow } from '@/hooks/useTextSpace';
 import {
   getLineName,
   LINE_HANDLES,
@@ -29,6 +30,7 @@ export function NudgeControls({
   dispatch,
 }: NudgeControlsProps) {
   const { t } = useTranslation('measure');
+  const isNarrow = useIsNarrow();
   const [start, end] = LINE_HANDLES[getLineName(selectedHandle)];
   const otherHandle = selectedHandle === start ? end : start;
   const name = t(`handles.${selectedHandle}`);
@@ -38,7 +40,7 @@ export function NudgeControls({
       <Button
         variant="outline"
         isCompact
-        icon="swap-horizontal"
+        icon={isNarrow ? undefined : 'swap-horizontal'}
         label={name}
         accessibilityLabel={t('nudge.select', {
           name: t(`handles.${otherHandle}`),

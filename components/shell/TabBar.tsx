@@ -53,6 +53,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               <CenterButton />
             ) : (
               <View
+                // Android drops the radius of a flattened view that gains a background.
+                collapsable={false}
                 className={`h-[30px] w-14 items-center justify-center rounded-full ${isSelected ? 'bg-primaryTint' : ''}`}
               >
                 <Icon name={TAB_ICONS[name]} size={24} color={color} />

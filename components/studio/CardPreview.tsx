@@ -26,6 +26,7 @@ export function CardPreview({ koi, photo, isGenerating }: CardPreviewProps) {
       {photo ? (
         <Image
           source={source}
+          accessible
           alt={koi.name}
           contentFit="contain"
           style={StyleSheet.absoluteFill}

@@ -95,6 +95,7 @@ export function CardViewer({
           {imageState !== 'failed' && (
             <Image
               source={getPrivateImageSource(card.imageUrl)}
+              accessible
               alt={t('card.picture', { name: card.name })}
               onLoad={() => setImageState('loaded')}
               onError={() => setImageState('failed')}

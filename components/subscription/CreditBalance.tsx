@@ -6,7 +6,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useProfile } from '@/hooks/useSession';
 import { PLAN_LIMITS } from '@/lib/generated/planLimits';
 
-/** One line with the studio credits that are left and the day on which they renew. */
+/** The studio credits that are left and the day on which they renew. */
 export function CreditBalance() {
   const { t } = useTranslation('subscription');
   const { formatDate } = useFormatter();
@@ -18,20 +18,24 @@ export function CreditBalance() {
     amount: studioCredits,
     total: PLAN_LIMITS.premium.monthlyStudioCredits,
   });
-  const renewal =
-    creditsResetAt && t('credits.renews', { date: formatDate(creditsResetAt) });
+  const isPremium = plan === 'premium';
   return (
-    <View className="flex-row items-center justify-center gap-1.5">
-      <Icon name="star-four-points" size={16} color="accentText" />
-      <Text
-        variant="small"
-        color="textSecondary"
-        className="shrink text-center"
-      >
-        {plan === 'premium'
-          ? [balance, renewal].filter(Boolean).join(' · ')
-          : t('credits.premiumOnly')}
-      </Text>
+    <View>
+      <View className="flex-row items-center justify-center gap-1.5">
+        <Icon name="star-four-points" size={16} color="accentText" />
+        <Text
+          variant="label"
+          color="textSecondary"
+          className="shrink text-center"
+        >
+          {isPremium ? balance : t('credits.premiumOnly')}
+        </Text>
+      </View>
+      {isPremium && creditsResetAt && (
+        <Text variant="small" color="textSecondary" className="text-center">
+          {t('credits.renews', { date: formatDate(creditsResetAt) })}
+        </Text>
+      )}
     </View>
   );
 }

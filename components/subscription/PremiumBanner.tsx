@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { ArtworkLayer } from '@/components/ui/ArtworkLayer';
 import { Bowl } from '@/components/ui/Bowl';
 import { Icon } from '@/components/ui/Icon';
 import { Ripples } from '@/components/ui/Ripples';
@@ -14,14 +15,16 @@ export function PremiumBanner({ title }: { title: string }) {
   const isNarrow = useWindowDimensions().width < MIN_DISPLAY_WIDTH;
   return (
     <Bowl gradient="deepWater" className="min-h-[156px] justify-end p-5">
-      <Ripples left="88%" top="20%" />
-      <SwimmingKoi
-        variety="yamabukiOgon"
-        length={180}
-        heading={44}
-        left="78%"
-        top="52%"
-      />
+      <ArtworkLayer>
+        <Ripples left="88%" top="20%" />
+        <SwimmingKoi
+          variety="yamabukiOgon"
+          length={180}
+          heading={44}
+          left="78%"
+          top="52%"
+        />
+      </ArtworkLayer>
       <View className="w-[64%] gap-1.5">
         <View className="flex-row items-center gap-1">
           <Icon name="star-four-points" size={14} color="accentOnHeader" />

@@ -39,6 +39,7 @@ export function TransferHero({
         {photoUrl && (
           <Image
             source={getPrivateImageSource(photoUrl)}
+            accessible
             alt={koiName}
             style={StyleSheet.absoluteFill}
           />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { IconName } from '@/lib/theme/icons';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -14,6 +15,7 @@ export const FIELD_BOX_CLASSES =
   'min-h-[52px] flex-row items-center gap-2 rounded-control border bg-surface px-3';
 
 export function FieldError({ message }: { message: string }) {
+  useAnnouncement(message);
   return (
     <View role="alert" className="flex-row gap-1">
       <Icon name="alert-circle" size={17} color="red" />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useHasLargeText } from '@/hooks/useTextSpace';
 import { useTopBarPadding } from '@/hooks/useTopBarPadding';
+import { ArtworkLayer } from './ArtworkLayer';
 import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -41,7 +42,7 @@ export function Header({
         className="gap-3 overflow-hidden bg-header px-4 pb-3"
         style={{ paddingTop: topPadding }}
       >
-        {headerBackground}
+        {headerBackground && <ArtworkLayer>{headerBackground}</ArtworkLayer>}
         <View className="min-h-11 flex-row items-center gap-2">
           {leading !== 'none' && (
             <IconButton

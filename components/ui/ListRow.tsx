@@ -40,7 +40,7 @@ export function ListRow({
   const hasLargeText = useHasLargeText();
   // At a large font size the value goes below the title, and so does a wide trailing view.
   const canWrap = hasLargeText && Boolean(trailing);
-  const rowClasses = `min-h-14 flex-row items-center justify-end gap-x-3 px-3 py-2 ${canWrap ? 'flex-wrap' : ''}`;
+  const rowClasses = `min-h-14 flex-row items-center justify-end gap-x-3 px-3 py-2 ${canWrap ? 'flex-wrap content-center' : ''}`;
   const valueText = value ? (
     <Text
       variant="small"

@@ -2,11 +2,11 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, type FlatListProps } from 'react-native';
+import { useColors } from '@/hooks/useColors';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { Button } from './Button';
 import { QueryContent } from './QueryContent';
 import { ScreenList } from './Screen';
-import { useColors } from '@/hooks/useColors';
-import { usePressHandler } from '@/hooks/usePressHandler';
 
 interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data'> {
   query: UseInfiniteQueryResult<Item[]>;
@@ -23,7 +23,7 @@ export function PagedList<Item>({
 }: PagedListProps<Item>) {
   const { t } = useTranslation();
   const colors = useColors();
-  const refresh = usePressHandler(query.refetch);
+  const refreshProps = usePullToRefresh(query);
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetchNextPageError)
@@ -44,8 +44,7 @@ export function PagedList<Item>({
   return (
     <ScreenList
       data={query.data}
-      refreshing={refresh.isPending}
-      onRefresh={refresh.handlePress}
+      {...refreshProps}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1.5}
       ListEmptyComponent={

@@ -56,6 +56,8 @@ export function SegmentedControl<Value extends string | number>({
             className="min-h-11 flex-auto p-[3px] active:opacity-70"
           >
             <View
+              // Android drops the radius of a flattened view that gains a background.
+              collapsable={false}
               className={`grow flex-row items-center justify-center gap-1.5 rounded-field px-1 ${isSelected ? thumb : ''}`}
             >
               {option.icon && <Icon name={option.icon} color={color} />}

@@ -41,7 +41,7 @@ export function ReadingRow({
   return (
     <View
       accessible
-      className="min-h-[52px] flex-row flex-wrap items-center justify-end gap-x-2.5 px-3 py-1.5"
+      className="min-h-[52px] flex-row flex-wrap content-center items-center justify-end gap-x-2.5 px-3 py-1.5"
     >
       {!hasLargeText && <IconCircle name={icon} hue={hue} />}
       <View className={`flex-1 ${hasLargeText ? 'min-w-[60%]' : ''}`}>

@@ -1,12 +1,13 @@
 import { useController, useFormContext } from 'react-hook-form';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, useWindowDimensions, View } from 'react-native';
+import { Platform, TextInput, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/Field';
 import { MAX_CONFINED_FONT_SCALE } from '@/components/ui/FontScaleLimit';
 import { IconCircle } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsNarrow } from '@/hooks/useTextSpace';
 import {
@@ -67,6 +68,13 @@ export function WaterValueField({
     fieldState.error?.message ??
     (isUnfinished ? undefined : result.error?.issues[0]?.message);
   const valueAsPpm = findHardnessAsPpm(formatter, parameter, text);
+
+  // iOS ignores `aria-live`.
+  useAnnouncement(
+    Platform.OS === 'ios' && isFocused && value !== null
+      ? t(`levels.${getWaterLevel(parameter, value)}`)
+      : undefined
+  );
 
   function getBorderClasses(): string {
     if (error) return 'border-2 border-red';

@@ -5,6 +5,10 @@ import { formatNumber, LOCALE_TAGS, normalizeNumberText } from './numbers';
 
 const FRACTION_DIGITS: Record<string, number> = MARKET_RULES.fractionDigits;
 export const CURRENCIES = Object.keys(FRACTION_DIGITS);
+export const CURRENCY_OPTIONS = CURRENCIES.map((code) => ({
+  value: code,
+  label: code,
+}));
 
 // Captures the whole part, its group separator and the fraction.
 const PRICE_PATTERN =

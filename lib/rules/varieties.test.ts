@@ -1,7 +1,12 @@
-import { getVariety, searchVarieties } from './varieties';
+import { createSearchMatcher } from '@/lib/format/searchText';
+import { VARIETIES } from '@/lib/generated/varieties';
+import { getVariety, getVarietySearchText } from './varieties';
 
 function searchIds(query) {
-  return searchVarieties(query).map(({ id }) => id);
+  const isMatch = createSearchMatcher(query);
+  return VARIETIES.map(({ id }) => id).filter((id) =>
+    isMatch(getVarietySearchText(id))
+  );
 }
 
 test('getVariety returns the row of a known id', () => {
@@ -21,14 +26,14 @@ test.each([
   ['a Japanese name', '大正', 'taishoSanke'],
   ['a reading in katakana', 'チャゴイ', 'chagoi'],
   ['word order', ' utsuri  shiro ', 'shiroUtsuri'],
-])('searchVarieties matches across %s', (_difference, query, expectedId) => {
+])('a variety search matches across %s', (_difference, query, expectedId) => {
   expect(searchIds(query)).toContain(expectedId);
 });
 
-test('searchVarieties requires every word', () => {
+test('a variety search requires every word', () => {
   expect(searchIds('tancho showa')).toEqual(['tanchoShowa']);
 });
 
-test('searchVarieties returns every variety for a blank query', () => {
+test('a variety search returns every variety for a blank query', () => {
   expect(searchIds(' ')).toHaveLength(41);
 });

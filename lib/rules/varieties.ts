@@ -1,7 +1,4 @@
-import {
-  createSearchMatcher,
-  normalizeSearchText,
-} from '@/lib/format/searchText';
+import { normalizeSearchText } from '@/lib/format/searchText';
 import { VARIETIES } from '@/lib/generated/varieties';
 
 export type Variety = (typeof VARIETIES)[number];
@@ -28,9 +25,4 @@ export function getVariety(varietyId: string): Variety {
 /** Returns the normalized names and aliases of `varietyId`. */
 export function getVarietySearchText(varietyId: string): string {
   return SEARCH_TEXTS.get(getVariety(varietyId).id) ?? '';
-}
-
-export function searchVarieties(query: string): Variety[] {
-  const isMatch = createSearchMatcher(query);
-  return VARIETIES.filter(({ id }) => isMatch(getVarietySearchText(id)));
 }

@@ -17,3 +17,9 @@ export async function requestNotificationPermission(): Promise<void> {
   const permission = await getServices().notifications.requestPermission();
   useNotificationPermissionStore.setState({ permission });
 }
+
+export function useAreNotificationsDenied(): boolean {
+  return useNotificationPermissionStore(
+    (state) => state.permission === 'denied'
+  );
+}

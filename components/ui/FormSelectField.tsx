@@ -4,15 +4,9 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import type { FieldProps } from '@/components/ui/Field';
-import { type PickerOption } from '@/components/ui/PickerSheet';
-import { SelectField } from '@/components/ui/SelectField';
-import { CURRENCIES } from '@/lib/format/prices';
-
-export const CURRENCY_OPTIONS = CURRENCIES.map((code) => ({
-  value: code,
-  label: code,
-}));
+import type { FieldProps } from './Field';
+import { type PickerOption } from './PickerSheet';
+import { SelectField } from './SelectField';
 
 interface FormSelectFieldProps<
   Values extends FieldValues,

@@ -4,7 +4,7 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import { DateField } from '@/components/ui/DateField';
+import { DateField } from './DateField';
 
 interface FormDateTimeFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
