@@ -39,7 +39,7 @@ export function FamilyActions({ koi }: { koi: Koi }) {
         <Button
           icon="heart-multiple-outline"
           label={t('planPairing')}
-          className="flex-1 self-stretch"
+          className="flex-auto self-stretch"
           onPress={() => navigation.navigate('Pairing', { koiId: koi.id })}
         />
       )}

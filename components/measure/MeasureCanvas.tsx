@@ -1,5 +1,5 @@
 import type { ImageSource } from 'expo-image';
-import { useState, type Dispatch } from 'react';
+import { useState, type Dispatch, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -12,7 +12,7 @@ import {
   type Marks,
   type MarksAction,
 } from '@/lib/rules/photoMarks';
-import type { Size } from '@/lib/rules/photoMeasure';
+import { getDistance, type Size } from '@/lib/rules/photoMeasure';
 import {
   constrainViewport,
   createViewport,
@@ -29,11 +29,17 @@ import { MeasureLines } from './MeasureLines';
 import { PhotoLayer } from './PhotoLayer';
 
 const ZOOM_STEP = 2;
+/** The hint at the bottom would cover a handle that is nearer to that edge than this. */
+const HINT_CLEARANCE = 110;
+/** The labels of two handles overlap within this distance. */
+const MIN_LABEL_DISTANCE = 72;
 
 interface MeasureCanvasProps {
   source: ImageSource;
   marks: Marks;
   dispatch: Dispatch<MarksAction>;
+  /** Lies over the photo, so that a change of its text never resizes the canvas during a drag. */
+  hint: ReactNode;
 }
 
 /** The photo with its handles. It is pinched to zoom and dragged to pan. */
@@ -56,6 +62,7 @@ function CanvasContent({
   source,
   marks,
   dispatch,
+  hint,
   frame,
 }: MeasureCanvasProps & { frame: Size }) {
   const { t } = useTranslation('measure');
@@ -67,6 +74,13 @@ function CanvasContent({
   const otherLine: LineName = activeLine === 'fish' ? 'reference' : 'fish';
   const locateHandle = (handle: HandleName) =>
     projectToFrame(positions[handle], viewport, layout);
+  const [startHandle, endHandle] = LINE_HANDLES[activeLine];
+  const start = locateHandle(startHandle);
+  const end = locateHandle(endHandle);
+  const hasRoomForLabels = getDistance(start, end) >= MIN_LABEL_DISTANCE;
+  // During a drag the magnifier takes the top.
+  const isHintAtTop =
+    !marks.drag && Math.min(start.y, end.y) > frame.height - HINT_CLEARANCE;
 
   // The other line's handles may lie outside a zoomed view.
   const [viewportLine, setViewportLine] = useState(activeLine);
@@ -112,6 +126,11 @@ function CanvasContent({
             }
             locateHandle={locateHandle}
           />
+          <View
+            className={`pointer-events-none absolute inset-x-2 ${isHintAtTop ? 'top-14' : 'bottom-2'}`}
+          >
+            {hint}
+          </View>
           {LINE_HANDLES[activeLine].map((handle) => (
             <MeasureHandle
               key={handle}
@@ -119,6 +138,7 @@ function CanvasContent({
               position={locateHandle(handle)}
               scale={scale}
               isSelected={handle === selectedHandle}
+              hasLabel={hasRoomForLabels || handle === selectedHandle}
               dispatch={dispatch}
             />
           ))}

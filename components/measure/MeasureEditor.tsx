@@ -105,14 +105,12 @@ export function MeasureEditor({
         />
       }
     >
-      <View className="flex-1">
-        <MeasureCanvas
-          source={photo.source}
-          marks={marks}
-          dispatch={dispatch}
-        />
-        <MeasureHint marks={marks} result={result} />
-      </View>
+      <MeasureCanvas
+        source={photo.source}
+        marks={marks}
+        dispatch={dispatch}
+        hint={<MeasureHint marks={marks} result={result} />}
+      />
       <FontScaleLimit max={1.2}>
         <View className="gap-2 bg-surface px-4 py-2">
           <NudgeControls

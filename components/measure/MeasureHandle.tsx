@@ -20,6 +20,7 @@ interface MeasureHandleProps {
   position: Point;
   scale: number;
   isSelected: boolean;
+  hasLabel: boolean;
   dispatch: Dispatch<MarksAction>;
 }
 
@@ -29,6 +30,7 @@ export function MeasureHandle({
   position,
   scale,
   isSelected,
+  hasLabel,
   dispatch,
 }: MeasureHandleProps) {
   const { t } = useTranslation('measure');
@@ -47,28 +49,30 @@ export function MeasureHandle({
 
   return (
     <>
-      <View
-        aria-hidden
-        className="pointer-events-none absolute items-center"
-        style={{
-          left: position.x - LABEL_WIDTH / 2,
-          top: position.y + TOUCH_SIZE / 2 - 2,
-          width: LABEL_WIDTH,
-        }}
-      >
+      {hasLabel && (
         <View
-          className={`rounded-full px-2 py-0.5 ${isSelected ? `bg-${color}` : 'bg-imageLabel'}`}
+          aria-hidden
+          className="pointer-events-none absolute items-center"
+          style={{
+            left: position.x - LABEL_WIDTH / 2,
+            top: position.y + TOUCH_SIZE / 2 - 2,
+            width: LABEL_WIDTH,
+          }}
         >
-          <Text
-            variant="captionStrong"
-            color={isSelected ? 'onAccent' : 'onHeader'}
-            selectable={false}
-            maxFontSizeMultiplier={1.3}
+          <View
+            className={`rounded-full px-2 py-0.5 ${isSelected ? `bg-${color}` : 'bg-imageLabel'}`}
           >
-            {t(`handles.${handle}`)}
-          </Text>
+            <Text
+              variant="captionStrong"
+              color={isSelected ? 'onAccent' : 'onHeader'}
+              selectable={false}
+              maxFontSizeMultiplier={1.3}
+            >
+              {t(`handles.${handle}`)}
+            </Text>
+          </View>
         </View>
-      </View>
+      )}
       <GestureDetector gesture={dragGesture}>
         <View
           accessible

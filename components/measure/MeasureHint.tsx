@@ -9,13 +9,9 @@ import { MIN_REFERENCE_PX, classifyReference } from '@/lib/rules/photoMeasure';
 
 type MeasureHintProps = Pick<PhotoMeasure, 'marks' | 'result'>;
 
-/** Lies over the photo, so that a change of text never resizes the canvas during a drag. */
 export function MeasureHint(props: MeasureHintProps) {
   return (
-    <View
-      aria-live="polite"
-      className="pointer-events-none absolute inset-x-2 bottom-2"
-    >
+    <View aria-live="polite">
       <FontScaleLimit>
         <HintContent {...props} />
       </FontScaleLimit>

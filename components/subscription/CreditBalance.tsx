@@ -4,6 +4,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useProfile } from '@/hooks/useSession';
+import { useIsNarrow } from '@/hooks/useTextSpace';
 import { PLAN_LIMITS } from '@/lib/generated/planLimits';
 
 /** The studio credits that are left and the day on which they renew. */
@@ -11,6 +12,7 @@ export function CreditBalance() {
   const { t } = useTranslation('subscription');
   const { formatDate } = useFormatter();
   const profile = useProfile();
+  const separator = useIsNarrow() ? '\n' : ' · ';
   if (!profile) return null;
 
   const { plan, studioCredits, creditsResetAt } = profile;
@@ -18,24 +20,20 @@ export function CreditBalance() {
     amount: studioCredits,
     total: PLAN_LIMITS.premium.monthlyStudioCredits,
   });
-  const isPremium = plan === 'premium';
+  const renewal =
+    creditsResetAt && t('credits.renews', { date: formatDate(creditsResetAt) });
   return (
-    <View>
-      <View className="flex-row items-center justify-center gap-1.5">
-        <Icon name="star-four-points" size={16} color="accentText" />
-        <Text
-          variant="label"
-          color="textSecondary"
-          className="shrink text-center"
-        >
-          {isPremium ? balance : t('credits.premiumOnly')}
-        </Text>
-      </View>
-      {isPremium && creditsResetAt && (
-        <Text variant="small" color="textSecondary" className="text-center">
-          {t('credits.renews', { date: formatDate(creditsResetAt) })}
-        </Text>
-      )}
+    <View className="flex-row items-center justify-center gap-1.5">
+      <Icon name="star-four-points" size={16} color="accentText" />
+      <Text
+        variant="small"
+        color="textSecondary"
+        className="shrink text-center"
+      >
+        {plan === 'premium'
+          ? [balance, renewal].filter(Boolean).join(separator)
+          : t('credits.premiumOnly')}
+      </Text>
     </View>
   );
 }

@@ -18,6 +18,8 @@ export async function callApi(
     headers: {
       'Content-Type': 'application/json',
       Authorization: `Bearer ${token}`,
+      // gunicorn closes an idle connection after 2 s, which races with its reuse.
+      Connection: 'close',
     },
     body: body && JSON.stringify(body),
   });

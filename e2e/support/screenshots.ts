@@ -73,6 +73,8 @@ export function defineScreenshots(title, walk) {
           expect.soft(problems, fileName).toEqual([]);
         }
         await page.emulateMedia({ colorScheme: 'light' });
+        // react-native-web's useColorScheme misses a change that arrives during another render.
+        if (colorSchemes.dark) await waitUntilPainted(page);
       }
 
       await walk({

@@ -36,7 +36,7 @@ const PATTERNS: Record<Language, typeof DAY_FIRST_PATTERNS> = {
   de: { ...ORDINAL_DAY_PATTERNS, weekdayAndDay: 'EEEE, d. MMMM' },
   ja: {
     day: 'M月d日',
-    dayWithYear: 'yyyy年M月d日',
+    dayWithYear: 'yyyy/M/d',
     shortDay: 'M/d',
     weekdayAndDay: 'M月d日 EEEE',
     month: 'yyyy年M月',

@@ -5,6 +5,7 @@ import { FontScaleLimit } from '@/components/ui/FontScaleLimit';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLatestSize } from '@/hooks/useKoi';
+import { useIsNarrow } from '@/hooks/useTextSpace';
 import { joinParts } from '@/lib/format/text';
 import { getAgeYears } from '@/lib/rules/koiSize';
 import type { Koi } from '@/lib/sync/recordTypes';
@@ -14,10 +15,9 @@ export function KoiStatistics({ koi }: { koi: Koi }) {
   const formatter = useFormatter();
   const size = useLatestSize(koi.id);
   const ageYears = getAgeYears(koi, new Date());
-  const ageCaption = joinParts([
-    koi.sex !== 'unknown' && t(`sex.${koi.sex}`),
-    koi.birthYear,
-  ]);
+  const isNarrow = useIsNarrow();
+  const sex = koi.sex !== 'unknown' && t(`sex.${koi.sex}`);
+  const ageCaption = isNarrow && sex ? sex : joinParts([sex, koi.birthYear]);
 
   return (
     <Card className="flex-row py-3">
