@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { PairingPlanner } from '@/components/breeding/PairingPlanner';
 import { IconButton } from '@/components/ui/IconButton';
 import { MissingRecordScreen } from '@/components/ui/MissingRecordScreen';
-import { Screen, ScreenScroll } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { usePairings } from '@/hooks/usePairings';
 import { useHasPulled } from '@/hooks/useRecords';
 import { useProfile } from '@/hooks/useSession';
@@ -28,9 +28,7 @@ export function PairingScreen({ route, navigation }: ScreenProps<'Pairing'>) {
         />
       }
     >
-      <ScreenScroll>
-        <PairingPlanner initialKoiId={route.params?.koiId} />
-      </ScreenScroll>
+      <PairingPlanner initialKoiId={route.params?.koiId} />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Section } from '@/components/ui/Section';
+import { ScreenScroll } from '@/components/ui/Screen';
 import { useCurrentKoi } from '@/hooks/useKoi';
 import { useCreatePairing } from '@/hooks/usePairings';
 import { BestPairs } from './BestPairs';
@@ -31,19 +31,21 @@ export function PairingPlanner({ initialKoiId }: { initialKoiId?: string }) {
 
   if (females.length === 0 || males.length === 0) {
     return (
-      <EmptyState
-        title={t('empty.title')}
-        message={t('empty.message')}
-        action={{
-          label: t('empty.action'),
-          onPress: () =>
-            navigation.navigate('Tabs', { screen: 'Koi' }, { pop: true }),
-        }}
-      />
+      <ScreenScroll>
+        <EmptyState
+          title={t('empty.title')}
+          message={t('empty.message')}
+          action={{
+            label: t('empty.action'),
+            onPress: () =>
+              navigation.navigate('Tabs', { screen: 'Koi' }, { pop: true }),
+          }}
+        />
+      </ScreenScroll>
     );
   }
   return (
-    <>
+    <BestPairs onSelect={openResult}>
       <ParentPair>
         <ParentPicker
           sex="f"
@@ -66,9 +68,6 @@ export function PairingPlanner({ initialKoiId }: { initialKoiId?: string }) {
           female && male && openResult({ femaleId: female.id, maleId: male.id })
         }
       />
-      <Section title={t('best.title')} detail={t('best.detail')}>
-        <BestPairs onSelect={openResult} />
-      </Section>
-    </>
+    </BestPairs>
   );
 }
