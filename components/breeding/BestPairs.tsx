@@ -20,7 +20,7 @@ export function BestPairs({ children, onSelect }: BestPairsProps) {
     <ScreenList
       data={query.data}
       keyExtractor={({ female, male }) => female.koiId + male.koiId}
-      initialNumToRender={3}
+      initialNumToRender={2}
       renderItem={({ item, index }) => (
         <PairCard
           analysis={item}
