@@ -77,3 +77,21 @@ test('a pond that the server refuses with 402 is kept, and syncs after an upgrad
 
   await expect.poll(() => account.listRecords('waterTest')).toHaveLength(1);
 });
+
+test('a long pond list scrolls to its last pond', async ({ openPhone }) => {
+  const account = await createAccount({ plan: 'premium' });
+  for (let number = 1; number <= 12; number++)
+    await account.createRecord('pond', {
+      name: `Pond ${number}`,
+      volumeL: 900,
+    });
+  const page = await openPhone({ account });
+  await getButton(page, /^Pond 1/).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 800);
+    await expect(getButton(page, 'Log test: Pond 12')).toBeInViewport({
+      timeout: 500,
+    });
+  }).toPass({ timeout: 30_000 });
+});
