@@ -1,8 +1,9 @@
 import type { ImageSource } from 'expo-image';
 import { useState, type Dispatch, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { MAX_CONFINED_FONT_SCALE } from '@/components/ui/FontScaleLimit';
 import { IconButton } from '@/components/ui/IconButton';
 import {
   getLineName,
@@ -78,9 +79,12 @@ function CanvasContent({
   const start = locateHandle(startHandle);
   const end = locateHandle(endHandle);
   const hasRoomForLabels = getDistance(start, end) >= MIN_LABEL_DISTANCE;
+  const { fontScale } = useWindowDimensions();
+  const clearance =
+    HINT_CLEARANCE * Math.min(fontScale, MAX_CONFINED_FONT_SCALE);
   // During a drag the magnifier takes the top.
   const isHintAtTop =
-    !marks.drag && Math.min(start.y, end.y) > frame.height - HINT_CLEARANCE;
+    !marks.drag && Math.min(start.y, end.y) > frame.height - clearance;
 
   // The other line's handles may lie outside a zoomed view.
   const [viewportLine, setViewportLine] = useState(activeLine);
