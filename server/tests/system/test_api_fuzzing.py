@@ -46,9 +46,7 @@ def use_existing_ids(case, account):
 
 
 def call_and_validate(case, account):
-    response = case.call_operation(
-        app=account.app, headers={"Authorization": f"Bearer {account.token}"}
-    )
+    response = case.call(app=account.app, headers={"Authorization": f"Bearer {account.token}"})
     # Other 5xx statuses are deliberate, such as 503 from a store that is not configured.
     assert response.status_code != 500
     response_checks = [checks.content_type_conformance, checks.response_schema_conformance]
